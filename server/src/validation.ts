@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { ApiError } from './errors.js';
+
+export const MAX_NAME_LENGTH = 200;
+export const MAX_ADDRESS_LENGTH = 500;
+export const MAX_NOTES_LENGTH = 5000;
+
+const MAX_REPORTED_ISSUES = 5;
+const MIN_DATE = '1900-01-01';
+
+// PostgreSQL stores neither NUL nor a lone surrogate. With the u flag, pairs do not match.
+const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, ''))
+    .max(maxLength);
+}
+
+export function createRequiredTextSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).trim().min(1);
+}
+
+// PostgreSQL returns UUIDs in lowercase, and ids are also compared in memory.
+export const idSchema = z.guid().toLowerCase().meta({ id: 'Id' });
+
+export const dateSchema = z.iso
+  .date()
+  .refine((date) => date >= MIN_DATE, `must not be before ${MIN_DATE}`);
+
+export const instantSchema = z.iso
+  .datetime({ abort: true })
+  .refine((instant) => instant >= MIN_DATE, `must not be before ${MIN_DATE}`)
+  .overwrite((instant) => new Date(instant).toISOString())
+  .meta({ id: 'Instant' });
+
+export const languageSchema = z.enum(['en', 'ru']).meta({ id: 'Language' });
+
+export type Language = z.infer<typeof languageSchema>;
+
+/** Returns the parsed input, or throws `validation_failed` with the paths of the invalid fields. */
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+
+  const descriptions = result.error.issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map((issue) => `${issue.path.join('.') || 'input'}: ${issue.message}`);
+  throw new ApiError('validation_failed', descriptions.join('; '));
+}
