@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@reduxjs/toolkit',
+  'iconv-lite',
   'immer',
   'react-redux',
   'react-error-boundary',
