@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '../../theme/colors';
+import { size, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'
+> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string | null;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** An amount or another short figure at the end of the row. */
+  value?: string | null;
+  valueColor?: ColorName;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  leading,
+  value,
+  valueColor,
+  trailing,
+  hasChevron = false,
+  onPress,
+  ...controlProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={22} color={titleColor ?? 'textSecondary'} />}
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong" color={titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="secondary" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText variant="bodyStrong" color={valueColor}>
+            {value}
+          </AppText>
+        ) : null}
+        {trailing}
+      </View>
+      {hasChevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable {...controlProps} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** A value that would leave the title less than this width wraps under it. */
+const MIN_TITLE_WIDTH = 112;
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },
+});

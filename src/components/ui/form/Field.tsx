@@ -1,0 +1,56 @@
+import { useFormikContext } from 'formik';
+import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { useRequiredContext } from '../../../context/useRequiredContext';
+import { AppText } from '../AppText';
+import { FieldRegistryContext } from './fieldRegistry';
+
+interface FieldProps {
+  name: string;
+  label?: string;
+  hint?: string;
+  inputRef?: RefObject<TextInput | null>;
+  children: ReactNode;
+}
+
+/** Puts a label above any control, and the error of the form value `name` under it. */
+export function Field({ name, label, hint, inputRef, children }: FieldProps): ReactElement {
+  const { registerField } = useRequiredContext(FieldRegistryContext, 'Form');
+  const containerRef = useRef<View>(null);
+  const error = useFieldError(name);
+
+  useEffect(() => registerField({ name, containerRef, inputRef }), [registerField, name, inputRef]);
+
+  return (
+    <View ref={containerRef} collapsable={false} style={styles.field}>
+      {label ? (
+        <AppText variant="captionStrong" color="textSecondary">
+          {label}
+        </AppText>
+      ) : null}
+      {children}
+      {error ? (
+        <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+/** Returns the field's error once the user has left the field or tried to submit. */
+export function useFieldError(name: string): string | undefined {
+  const form = useFormikContext();
+  const { touched, error } = form.getFieldMeta(name);
+  return touched || form.submitCount > 0 ? error : undefined;
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});

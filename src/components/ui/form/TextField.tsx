@@ -1,0 +1,64 @@
+import { useField } from 'formik';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { useRequiredContext } from '../../../context/useRequiredContext';
+import { Input, type InputProps } from '../Input';
+import { Field, useFieldError } from './Field';
+import { FieldRegistryContext } from './fieldRegistry';
+
+export interface TextFieldProps extends Omit<InputProps, 'value' | 'ref' | 'onBlur'> {
+  name: string;
+  label: string;
+  hint?: string;
+}
+
+export function TextField({
+  name,
+  label,
+  hint,
+  onChangeText,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [{ value }, , { setValue, setTouched }] = useField<string>(name);
+  const { focusNextField } = useRequiredContext(FieldRegistryContext, 'Form');
+  const error = useFieldError(name);
+  const inputRef = useRef<TextInput>(null);
+
+  const nextKeyProps: InputProps = {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => focusNextField(name),
+  };
+
+  function handleChangeText(text: string): void {
+    void setValue(text);
+    onChangeText?.(text);
+  }
+
+  function handleBlur(): void {
+    // A field that was only passed through reports its error on submit.
+    if (value !== '') void setTouched(true);
+  }
+
+  return (
+    <Field name={name} label={label} hint={hint} inputRef={inputRef}>
+      <Input
+        ref={inputRef}
+        aria-label={label}
+        {...(!inputProps.multiline && nextKeyProps)}
+        {...inputProps}
+        value={value}
+        isInvalid={error !== undefined}
+        onChangeText={handleChangeText}
+        onBlur={handleBlur}
+        style={[inputProps.multiline && styles.multiline, style]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 72 },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { DialogContent } from '../../../context/DialogContext';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radius, spacing } from '../../../theme/tokens';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Backdrop } from './Backdrop';
+import { ModalLayer } from './ModalLayer';
+
+interface DialogProps {
+  dialog: DialogContent;
+}
+
+export function Dialog({ dialog }: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { title, message, buttons, cancelLabel = t('common.cancel'), onCancel } = dialog;
+
+  return (
+    <ModalLayer label={title} onRequestClose={onCancel}>
+      <View style={styles.container}>
+        <Backdrop onPress={onCancel} />
+        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {message ? <AppText color="textSecondary">{message}</AppText> : null}
+            <View style={styles.buttons}>
+              {buttons.map((button) => (
+                <Button key={button.label} {...button} />
+              ))}
+              <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
+            </View>
+          </ScrollView>
+        </View>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    maxHeight: '90%',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  buttons: { gap: spacing.sm, marginTop: spacing.md },
+}));
