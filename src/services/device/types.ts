@@ -77,9 +77,7 @@ export interface DatePickerProps {
 }
 
 export type PickResult<Value> =
-  | { status: 'picked'; value: Value }
-  | { status: 'cancelled' }
-  | { status: 'permission_denied' };
+  { status: 'picked'; value: Value } | { status: 'cancelled' } | { status: 'permission_denied' };
 
 export interface PhotoPicker {
   /** Returns a JPEG of about 300 KB. */

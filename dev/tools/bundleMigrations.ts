@@ -1,0 +1,11 @@
+// Metro cannot import drizzle-kit's .sql files, so the app reads their statements from JSON.
+import { writeFileSync } from 'node:fs';
+
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+
+const MIGRATIONS_DIRECTORY = 'src/database/migrations';
+
+const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map((migration) =>
+  migration.sql.map((statement) => statement.trim()),
+);
+writeFileSync(`${MIGRATIONS_DIRECTORY}/bundle.json`, `${JSON.stringify(migrations, null, 2)}\n`);

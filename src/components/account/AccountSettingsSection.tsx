@@ -1,0 +1,3 @@
+export function AccountSettingsSection(): null {
+  return null;
+}

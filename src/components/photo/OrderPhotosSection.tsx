@@ -1,0 +1,7 @@
+interface OrderPhotosSectionProps {
+  orderId: string;
+}
+
+export function OrderPhotosSection(_props: OrderPhotosSectionProps): null {
+  return null;
+}

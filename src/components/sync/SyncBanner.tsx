@@ -1,0 +1,3 @@
+export function SyncBanner(): null {
+  return null;
+}

@@ -1,0 +1,107 @@
+import { getTableColumns } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { compact, omit } from 'es-toolkit';
+
+import type { RecordByTable, SyncedTableName } from '../domain/records';
+import { RuleError } from '../domain/ruleError';
+import { buildSearchText } from '../domain/search';
+import { buildBulkUpsert } from './bulkInsert';
+import type { Database, Transaction } from './database';
+import { refreshOrderAggregates } from './orderAggregates';
+import { isOneOf } from './sqlExpressions';
+import { refreshStockAggregates } from './stockAggregates';
+import { SYNCED_TABLES, type StoredRow } from './syncedTables';
+
+/** What the device derives from the records of one table. */
+interface Derivation<Entity> {
+  getSearchValues?: (record: Entity) => (string | number | null)[];
+  /** The order whose total or balance depends on the record. */
+  getOrderId?: (record: Entity) => string;
+  /** The part whose stock depends on the record. */
+  getPartId?: (record: Entity) => string | null;
+}
+
+const DERIVATIONS: { [Name in SyncedTableName]?: Derivation<RecordByTable[Name]> } = {
+  clients: {
+    getSearchValues: (client) => [client.name, client.phone, client.altPhone, client.address],
+  },
+  orders: {
+    getSearchValues: (order) => [order.address, order.number, order.temporaryNumber],
+    getOrderId: (order) => order.id,
+  },
+  lineItems: {
+    getOrderId: (lineItem) => lineItem.orderId,
+    getPartId: (lineItem) => lineItem.partId,
+  },
+  payments: { getOrderId: (payment) => payment.orderId },
+  parts: {
+    getSearchValues: (part) => [part.name, part.sku, part.category],
+    getPartId: (part) => part.id,
+  },
+  stockMoves: { getPartId: (move) => move.partId },
+  priceListItems: { getSearchValues: (item) => [item.name] },
+};
+
+const AGGREGATE_KEYS: Partial<Record<SyncedTableName, string[]>> = {
+  orders: ['totalMinor', 'paidMinor', 'balanceMinor'],
+  parts: ['stockMilli'],
+};
+
+/**
+ * Writes whole records, edited or pulled, and brings the derived columns up to date. It queues
+ * nothing: user edits go through `recordWrites`.
+ */
+export async function storeRecords<Name extends SyncedTableName>(
+  transaction: Transaction,
+  tableName: Name,
+  records: RecordByTable[Name][],
+): Promise<void> {
+  if (records.length === 0) return;
+  const { getSearchValues, getOrderId, getPartId }: Derivation<RecordByTable[Name]> =
+    DERIVATIONS[tableName] ?? {};
+  const table = SYNCED_TABLES[tableName];
+  const columns: Record<string, SQLiteColumn> = getTableColumns(table);
+  const rows = getSearchValues
+    ? records.map((record) => ({ ...record, searchText: buildSearchText(getSearchValues(record)) }))
+    : records;
+
+  await transaction.orm.run(
+    buildBulkUpsert(table, omit(columns, AGGREGATE_KEYS[tableName] ?? []), rows),
+  );
+  transaction.markChanged(tableName);
+  if (getOrderId) await refreshOrderAggregates(transaction, records.map(getOrderId));
+  if (getPartId) await refreshStockAggregates(transaction, compact(records.map(getPartId)));
+}
+
+/** Returns the records that exist, deleted ones included, in no particular order. */
+export async function findRecords<Name extends SyncedTableName>(
+  database: Database,
+  tableName: Name,
+  recordIds: string[],
+): Promise<StoredRow<Name>[]> {
+  const table: (typeof SYNCED_TABLES)[SyncedTableName] = SYNCED_TABLES[tableName];
+  const rows = await database.orm.select().from(table).where(isOneOf(table.id, recordIds));
+  // Drizzle cannot narrow the row type by a generic table name.
+  return rows as StoredRow<Name>[];
+}
+
+export async function findRecord<Name extends SyncedTableName>(
+  database: Database,
+  tableName: Name,
+  recordId: string,
+): Promise<StoredRow<Name> | null> {
+  const [record] = await findRecords(database, tableName, [recordId]);
+  return record ?? null;
+}
+
+/** Like `findRecord`, but throws when the record is absent. */
+export async function getRecord<Name extends SyncedTableName>(
+  database: Database,
+  tableName: Name,
+  recordId: string,
+): Promise<StoredRow<Name>> {
+  const record = await findRecord(database, tableName, recordId);
+  if (!record)
+    throw new RuleError('record_deleted', `${tableName} has no record with id ${recordId}`);
+  return record;
+}

@@ -1,0 +1,32 @@
+import { addDays, endOfMonth, lightFormat, parseISO, startOfMonth } from 'date-fns';
+
+/** An inclusive range of calendar dates (`YYYY-MM-DD`) in the device's time zone. */
+export interface Period {
+  firstDate: string;
+  lastDate: string;
+}
+
+/** A half-open range of instants: `start <= instant < end`. */
+export interface InstantRange {
+  start: string;
+  end: string;
+}
+
+/** Returns the calendar date of an instant in the device's time zone. */
+export function toCalendarDate(instant: Date | string): string {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+export function toInstantRange({ firstDate, lastDate }: Period): InstantRange {
+  return {
+    start: parseISO(firstDate).toISOString(),
+    end: addDays(parseISO(lastDate), 1).toISOString(),
+  };
+}
+
+export function getMonthPeriod(instant: Date): Period {
+  return {
+    firstDate: toCalendarDate(startOfMonth(instant)),
+    lastDate: toCalendarDate(endOfMonth(instant)),
+  };
+}

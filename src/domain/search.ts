@@ -1,0 +1,31 @@
+import { uniq } from 'es-toolkit';
+
+import { getPhoneFragments } from './phone';
+import { foldText } from './text';
+
+/** A record matches when its search text contains, for every term, one of the term's spellings. */
+export type SearchQuery = string[][];
+
+const MAX_TERM_COUNT = 12;
+
+// Digit groups that start like a phone number (`8 900 123`, `123 45 67`) form one term. Shorter
+// groups, such as the house and flat in `14 52`, stay separate words.
+const TERM_PATTERN = /(?:\+?\d{1,3}[ (-]+|\()?\d{3}(?:[ ()-]*\d)*(?!\S)|\+\d(?:[ ()-]*\d)*|\S+/g;
+const SURROUNDING_PUNCTUATION = /^[#№(]+|[,.;)]+$/g;
+
+export function parseSearchQuery(text: string, defaultCountry: string): SearchQuery {
+  const terms = foldText(text).match(TERM_PATTERN) ?? [];
+  return terms
+    .map((term) => term.replace(SURROUNDING_PUNCTUATION, ''))
+    .filter((term) => term !== '')
+    .slice(0, MAX_TERM_COUNT)
+    .map((term) => uniq([term, ...getPhoneFragments(term, defaultCountry)]));
+}
+
+/** Line breaks sort before every character of a name, so the result also sorts by the first value. */
+export function buildSearchText(values: (string | number | null)[]): string {
+  return values
+    .filter((value) => value !== null)
+    .map((value) => foldText(String(value)))
+    .join('\n');
+}

@@ -1,0 +1,22 @@
+import { addMonths } from 'date-fns';
+
+import { toCalendarDate } from './dates';
+import type { Order } from './records';
+
+export type Warranty = Pick<Order, 'warrantyMonths' | 'warrantyUntil'>;
+
+export function calculateWarranty(completedAt: Date, warrantyMonths: number): Warranty {
+  if (warrantyMonths === 0) return { warrantyMonths, warrantyUntil: null };
+  return { warrantyMonths, warrantyUntil: toCalendarDate(addMonths(completedAt, warrantyMonths)) };
+}
+
+export function isUnderWarranty(
+  order: Pick<Order, 'status' | 'warrantyUntil'>,
+  now: Date,
+): boolean {
+  return (
+    order.status === 'done' &&
+    order.warrantyUntil !== null &&
+    order.warrantyUntil >= toCalendarDate(now)
+  );
+}

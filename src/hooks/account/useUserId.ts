@@ -1,0 +1,3 @@
+export function useUserId(): string {
+  throw new Error('useUserId requires a signed-in account');
+}

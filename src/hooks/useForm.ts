@@ -1,0 +1,65 @@
+import {
+  setIn,
+  useFormik,
+  type FormikContextType,
+  type FormikErrors,
+  type FormikValues,
+} from 'formik';
+import type { TFunction } from 'i18next';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ValidationError, type Schema } from 'yup';
+
+import { validation } from '../i18n/en/validation';
+
+interface FormOptions<Values, Output> {
+  /** What the inputs hold; amounts and quantities are text. */
+  initialValues: Values;
+  /** Validates the values and casts them to `Output`; see `domain/forms/fields`. */
+  schema: Schema<Output>;
+  onSubmit: (output: Output) => Promise<void>;
+}
+
+function isValidationKey(message: string): message is keyof typeof validation {
+  return message in validation;
+}
+
+function validateValues<Values>(
+  schema: Schema,
+  values: Values,
+  t: TFunction,
+): FormikErrors<Values> {
+  try {
+    schema.validateSync(values, { abortEarly: false });
+    return {};
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    let errors: FormikErrors<Values> = {};
+    for (const { path = '', message, params } of error.inner) {
+      const key = isValidationKey(message) ? message : 'invalid';
+      errors = setIn(errors, path, t(`validation.${key}`, { max: params?.max }));
+    }
+    return errors;
+  }
+}
+
+/** Formik with a Yup schema, translated errors, and one submission at a time. */
+export function useForm<Values extends FormikValues, Output>({
+  initialValues,
+  schema,
+  onSubmit,
+}: FormOptions<Values, Output>): FormikContextType<Values> {
+  const { t } = useTranslation();
+  const isSubmittingRef = useRef(false);
+  return useFormik({
+    initialValues,
+    validate: (values) => validateValues(schema, values, t),
+    onSubmit: async (values) => {
+      if (isSubmittingRef.current) return;
+      isSubmittingRef.current = true;
+      await onSubmit(schema.validateSync(values)).finally(() => {
+        isSubmittingRef.current = false;
+      });
+    },
+  });
+}

@@ -1,0 +1,1 @@
+export const errors = { unknown: 'Something went wrong. Try again.' };

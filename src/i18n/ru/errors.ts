@@ -1,0 +1,1 @@
+export const errors = { unknown: 'Что-то пошло не так. Попробуйте ещё раз.' };

@@ -1,0 +1,3 @@
+export function DevicesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecoveryEmailScreen(): null {
+  return null;
+}

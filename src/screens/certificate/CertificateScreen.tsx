@@ -1,0 +1,3 @@
+export function CertificateScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EstimateScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ClientCardScreen(): null {
+  return null;
+}

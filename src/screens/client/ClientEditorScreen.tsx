@@ -1,0 +1,3 @@
+export function ClientEditorScreen(): null {
+  return null;
+}

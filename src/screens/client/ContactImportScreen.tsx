@@ -1,0 +1,3 @@
+export function ContactImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ErrorCodeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DebtsScreen(): null {
+  return null;
+}

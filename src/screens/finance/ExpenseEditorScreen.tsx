@@ -1,0 +1,3 @@
+export function ExpenseEditorScreen(): null {
+  return null;
+}

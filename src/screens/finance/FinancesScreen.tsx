@@ -1,0 +1,3 @@
+export function FinancesScreen(): null {
+  return null;
+}

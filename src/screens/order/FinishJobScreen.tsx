@@ -1,0 +1,3 @@
+export function FinishJobScreen(): null {
+  return null;
+}

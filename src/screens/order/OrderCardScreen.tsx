@@ -1,0 +1,3 @@
+export function OrderCardScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OrderEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PartCardScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PartEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PartsScreen(): null {
+  return null;
+}

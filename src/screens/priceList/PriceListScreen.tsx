@@ -1,0 +1,3 @@
+export function PriceListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CertificateHeaderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WorkspaceSettingsScreen(): null {
+  return null;
+}

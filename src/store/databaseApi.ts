@@ -1,0 +1,50 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+
+import type { Database, TableName } from '../database/database';
+import { FIRST_PAGE, type Page } from '../database/paging';
+import { SYNCED_TABLE_NAMES } from '../database/syncedTables';
+import type { Logger } from '../services/device/types';
+
+export interface StoreDependencies {
+  database: Database;
+  logger: Logger;
+}
+
+type DatabaseRead = (database: Database) => Promise<unknown>;
+
+const runDatabaseRead: BaseQueryFn<DatabaseRead, unknown, string> = async (
+  read,
+  { endpoint, extra },
+) => {
+  // RTK Query types the thunk's extra argument as `unknown`; `createStore` sets it.
+  const { database, logger } = extra as StoreDependencies;
+  try {
+    return { data: await read(database) };
+  } catch (error) {
+    logger.logError(`Query ${endpoint} failed`, error);
+    return { error: String(error) };
+  }
+};
+
+const TABLE_NAMES: TableName[] = [...SYNCED_TABLE_NAMES, 'pendingChanges', 'aiMessages'];
+
+/**
+ * The cache of database reads. Each file in `queries/` injects its endpoints, whose `providesTags`
+ * name the tables that they read. A commit invalidates the tables that it changed, so screens
+ * follow local edits and pulls alike.
+ */
+export const databaseApi = createApi({
+  reducerPath: 'databaseApi',
+  baseQuery: runDatabaseRead,
+  tagTypes: TABLE_NAMES,
+  endpoints: () => ({}),
+});
+
+/** The `infiniteQueryOptions` of every paged list. */
+export const PAGING_OPTIONS = {
+  initialPageParam: FIRST_PAGE,
+  getNextPageParam: (lastRows: unknown[], _allRows: unknown, lastPage: Page): Page | undefined =>
+    lastRows.length < lastPage.limit
+      ? undefined
+      : { ...lastPage, offset: lastPage.offset + lastPage.limit },
+};
