@@ -39,13 +39,16 @@ export const languageSchema = z.enum(['en', 'ru']).meta({ id: 'Language' });
 
 export type Language = z.infer<typeof languageSchema>;
 
+export function createValidationError(error: z.ZodError): ApiError {
+  const descriptions = error.issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map((issue) => `${issue.path.join('.') || 'input'}: ${issue.message}`);
+  return new ApiError('validation_failed', descriptions.join('; '));
+}
+
 /** Returns the parsed input, or throws `validation_failed` with the paths of the invalid fields. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
-  if (result.success) return result.data;
-
-  const descriptions = result.error.issues
-    .slice(0, MAX_REPORTED_ISSUES)
-    .map((issue) => `${issue.path.join('.') || 'input'}: ${issue.message}`);
-  throw new ApiError('validation_failed', descriptions.join('; '));
+  if (!result.success) throw createValidationError(result.error);
+  return result.data;
 }

@@ -9,6 +9,15 @@ export const fileKeySchema = z.string().regex(/^\w[\w.-]{0,199}$/);
 export const uploadFieldsSchema = z.object({ fileKey: fileKeySchema });
 export const fileParamsSchema = z.object({ id: idSchema });
 
+export const fileTableNameSchema = z.enum(['certificates', 'photos']);
+
+const missingFileSchema = z
+  .object({ table: fileTableNameSchema, recordId: idSchema, fileKey: z.string() })
+  .meta({ id: 'MissingFile' });
+
+export type FileTableName = z.infer<typeof fileTableNameSchema>;
+export type MissingFile = z.infer<typeof missingFileSchema>;
+
 const binarySchema = z.string().meta({ format: 'binary' });
 
 function describeUpload(operationId: string, contentType: string): ZodOpenApiOperationObject {
@@ -37,4 +46,11 @@ export const filePaths: ZodOpenApiPathsObject = {
   '/certificates/{id}/file': { get: describeDownload('downloadCertificate', 'application/pdf') },
   '/photos/upload': { post: describeUpload('uploadPhoto', 'image/jpeg') },
   '/photos/{id}/file': { get: describeDownload('downloadPhoto', 'image/jpeg') },
+  '/sync/missing-files': {
+    get: describeOperation({
+      operationId: 'listMissingFiles',
+      summary: 'Lists the records whose file the server lacks',
+      response: z.object({ files: z.array(missingFileSchema) }),
+    }),
+  },
 };

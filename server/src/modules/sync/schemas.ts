@@ -133,18 +133,11 @@ export const pullResponseSchema = z
 
 export const recordParamsSchema = z.object({ table: tableNameSchema, recordId: idSchema });
 
-const missingFileSchema = z
-  .object({ table: z.enum(['certificates', 'photos']), recordId: idSchema, fileKey: z.string() })
-  .meta({ id: 'MissingFile' });
-
 export type TableName = z.infer<typeof tableNameSchema>;
-export type Change = z.infer<typeof changeSchema>;
 export type ChangeResult = z.infer<typeof changeResultSchema>;
-export type RecordCopy = z.infer<typeof recordCopySchema>;
 export type PushEnvelope = z.infer<typeof pushEnvelopeSchema>;
 export type RestoreEnvelope = z.infer<typeof restoreEnvelopeSchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
-export type MissingFile = z.infer<typeof missingFileSchema>;
 
 export const syncPaths: ZodOpenApiPathsObject = {
   '/sync/push': {
@@ -178,13 +171,6 @@ export const syncPaths: ZodOpenApiPathsObject = {
       description: 'Send parents before their children. The id of a result is the record id.',
       body: restoreRequestSchema,
       response: pushResponseSchema,
-    }),
-  },
-  '/sync/missing-files': {
-    get: describeOperation({
-      operationId: 'listMissingFiles',
-      summary: 'Lists the records whose file the server lacks',
-      response: z.object({ files: z.array(missingFileSchema) }),
     }),
   },
 };

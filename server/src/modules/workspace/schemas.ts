@@ -9,7 +9,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
 } from '../../validation.js';
-import { CURRENCIES } from './currencies.js';
+import { CURRENCIES } from '../../currencies.js';
 
 const MAX_WARRANTY_MONTHS = 120;
 
@@ -71,6 +71,7 @@ export const updateWorkspaceRequestSchema = settingsSchema
 
 export const memberReferenceSchema = z.object({ userId: idSchema });
 
+export type Member = z.infer<typeof memberSchema>;
 export type Workspace = z.infer<typeof workspaceSchema>;
 export type CreateWorkspaceRequest = z.infer<typeof createWorkspaceRequestSchema>;
 export type JoinWorkspaceRequest = z.infer<typeof joinWorkspaceRequestSchema>;

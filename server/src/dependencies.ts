@@ -1,0 +1,12 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.js';
+import type { Database } from './database/connection.js';
+import type { Mailer } from './mailer.js';
+
+/** What an entry point passes to the app. A null service is a feature that is not set up. */
+export interface Dependencies {
+  database: Database;
+  mailer: Mailer | null;
+  config: Config;
+  logger: Logger;
+}

@@ -1,0 +1,96 @@
+import { and, eq, getTableColumns, is, sql, type Column, type SQL } from 'drizzle-orm';
+import { PgTimestamp } from 'drizzle-orm/pg-core';
+import { mapValues, omit, snakeCase } from 'es-toolkit';
+import type { Executor } from '../../database/connection.js';
+import type { appliedChanges } from '../../database/schema/workspaces.js';
+import type { Row } from './merge.js';
+import type { RecordTable } from './tables.js';
+
+// Rows travel to and from PostgreSQL as JSON. One statement then takes any number of rows, and a
+// pull passes the text on without parsing it.
+
+const INTERNAL_COLUMNS = [
+  'workspaceId',
+  'initialTimestampMs',
+  'restoredVersion',
+  'fieldEdits',
+] as const;
+
+type KeyedTable = RecordTable | typeof appliedChanges;
+
+function buildJsonValue(column: Column): SQL {
+  if (!is(column, PgTimestamp)) return sql`${column}`;
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+function buildJsonObject(columns: Record<string, Column>): SQL {
+  const values = Object.entries(columns).map(
+    ([field, column]) => sql`${buildJsonValue(column)} as ${sql.identifier(field)}`,
+  );
+  return sql`(select row_to_json(fields) from (select ${sql.join(values, sql`, `)}) as fields)`;
+}
+
+/** Builds the expression for the JSON text of a row as devices receive it. */
+export function buildRecordJson(table: RecordTable): SQL<string> {
+  return sql`${buildJsonObject(omit(getTableColumns(table), INTERNAL_COLUMNS))}::text`;
+}
+
+/** Unlike `inArray`, binds one parameter for all ids. */
+function buildIdCondition(table: KeyedTable, workspaceId: string, ids: string[]): SQL | undefined {
+  return and(eq(table.workspaceId, workspaceId), sql`${table.id} = any(${sql.param(ids)})`);
+}
+
+export async function loadRows(
+  database: Executor,
+  table: RecordTable,
+  workspaceId: string,
+  ids: string[],
+): Promise<Row[]> {
+  if (ids.length === 0) return [];
+  const results = await database
+    .select({ row: sql<Row>`${buildJsonObject(getTableColumns(table))}` })
+    .from(table)
+    .where(buildIdCondition(table, workspaceId, ids));
+  return results.map((result) => result.row);
+}
+
+export async function findExistingIds(
+  database: Executor,
+  table: KeyedTable,
+  workspaceId: string,
+  ids: string[],
+): Promise<Set<string>> {
+  if (ids.length === 0) return new Set();
+  const rows = await database
+    .select({ id: table.id })
+    .from(table)
+    .where(buildIdCondition(table, workspaceId, ids));
+  return new Set(rows.map((row) => row.id));
+}
+
+export async function saveRows(
+  transaction: Executor,
+  table: RecordTable,
+  workspaceId: string,
+  rows: Row[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns: Record<string, Column> = getTableColumns(table);
+  const definitions = Object.entries(columns).map(
+    ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
+  );
+  const json = JSON.stringify(rows.map((row) => ({ ...row, workspaceId })));
+
+  await transaction
+    .insert(table)
+    .select(
+      sql`select * from json_to_recordset(${json}) as fields(${sql.join(definitions, sql`, `)})`,
+    )
+    .onConflictDoUpdate({
+      target: [table.workspaceId, table.id],
+      set: mapValues(
+        omit(columns, ['workspaceId', 'id']),
+        (_column, field) => sql`excluded.${sql.identifier(snakeCase(String(field)))}`,
+      ),
+    });
+}
