@@ -1,0 +1,43 @@
+import { parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toCalendarDate } from '../../domain/dates';
+import { PERIOD_KINDS, type PeriodSelection } from '../../hooks/finance/usePeriodSelection';
+import { DateTimeButton } from '../ui/form/DateTimeButton';
+import { FieldRow } from '../ui/form/FieldRow';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+interface PeriodPickerProps {
+  selection: PeriodSelection;
+}
+
+export function PeriodPicker({ selection }: PeriodPickerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SegmentedControl
+        label={t('finances.period.label')}
+        options={PERIOD_KINDS.map((value) => ({ value, label: t(`finances.period.${value}`) }))}
+        value={selection.kind}
+        onChange={selection.selectKind}
+      />
+      {selection.kind === 'custom' && (
+        <FieldRow>
+          <DateTimeButton
+            label={t('finances.period.firstDate')}
+            mode="date"
+            value={parseISO(selection.period.firstDate)}
+            onChange={(date) => selection.selectFirstDate(toCalendarDate(date))}
+          />
+          <DateTimeButton
+            label={t('finances.period.lastDate')}
+            mode="date"
+            value={parseISO(selection.period.lastDate)}
+            onChange={(date) => selection.selectLastDate(toCalendarDate(date))}
+          />
+        </FieldRow>
+      )}
+    </>
+  );
+}
