@@ -1,0 +1,18 @@
+const path = require('node:path');
+
+const { escapeRegExp } = require('es-toolkit');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const rootDirectory = path.dirname(__dirname);
+const serverDirectory = new RegExp(
+  `^${escapeRegExp(path.join(rootDirectory, 'server', path.sep))}`,
+);
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [rootDirectory];
+config.resolver.blockList = [config.resolver.blockList, serverDirectory].flat();
+// expo-sqlite runs as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
