@@ -14,6 +14,8 @@ interface ChipProps {
   /** A count or a short remark after the label. */
   detail?: string | number;
   icon?: IconName;
+  /** Shows only the icon; `label` stays the accessible name. */
+  isLabelHidden?: boolean;
   /** When defined, the chip has the radio role; otherwise it is a button. */
   isSelected?: boolean;
   tone?: Tone;
@@ -28,6 +30,7 @@ export function Chip({
   label,
   detail,
   icon,
+  isLabelHidden = false,
   isSelected,
   tone,
   disabled,
@@ -50,9 +53,11 @@ export function Chip({
       style={[styles.chip, { backgroundColor: colors[background] }]}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}
-      <AppText variant="secondaryStrong" color={foreground}>
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="secondaryStrong" color={foreground}>
+          {label}
+        </AppText>
+      )}
       {detail !== undefined && (
         <AppText variant="caption" color={foreground}>
           {detail}

@@ -14,6 +14,7 @@ interface ListRowProps extends Pick<
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;
+  subtitleLineCount?: number;
   icon?: IconName;
   leading?: ReactNode;
   /** An amount or another short figure at the end of the row. */
@@ -29,6 +30,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleLineCount,
   icon,
   leading,
   value,
@@ -48,7 +50,7 @@ export function ListRow({
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="secondary" color="textSecondary">
+            <AppText variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
               {subtitle}
             </AppText>
           ) : null}

@@ -1,14 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { useServices } from '../../../context/RuntimeContext';
+import { type DatePickerOptions, useDatePicker } from '../../../hooks/useDatePicker';
 import { useFormat } from '../../../hooks/useFormat';
 import { PickerButton } from './PickerButton';
 
-interface DateTimeButtonProps {
+interface DateTimeButtonProps extends DatePickerOptions {
   label: string;
-  mode: 'date' | 'time';
-  value: Date;
-  onChange: (value: Date) => void;
 }
 
 export function DateTimeButton({
@@ -17,14 +14,8 @@ export function DateTimeButton({
   value,
   onChange,
 }: DateTimeButtonProps): ReactElement {
-  const { DatePicker } = useServices();
   const { formatRelativeDate, formatTime } = useFormat();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function handleConfirm(pickedValue: Date): void {
-    setIsOpen(false);
-    onChange(pickedValue);
-  }
+  const { openPicker, picker } = useDatePicker({ mode, value, onChange });
 
   return (
     <>
@@ -32,16 +23,9 @@ export function DateTimeButton({
         label={label}
         icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
         value={mode === 'date' ? formatRelativeDate(value) : formatTime(value)}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
       />
-      {isOpen && (
-        <DatePicker
-          mode={mode}
-          value={value}
-          onConfirm={handleConfirm}
-          onCancel={() => setIsOpen(false)}
-        />
-      )}
+      {picker}
     </>
   );
 }

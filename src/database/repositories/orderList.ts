@@ -1,0 +1,130 @@
+import { startOfDay } from 'date-fns';
+import { and, count, desc, eq, gt, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
+
+import { ORDER_STATUSES } from '../../domain/enumerations';
+import { ACTIVE_ORDER_STATUSES, isActiveStatus, type OrderFilter } from '../../domain/orderStatus';
+import type { SearchQuery } from '../../domain/search';
+import type { Database } from '../database';
+import type { Page } from '../paging';
+import { appliances, clients } from '../schema/clients';
+import { orders } from '../schema/orders';
+import { containsAnyOf } from '../sqlExpressions';
+import { type OrderSummary, orderSummaryColumns } from './orderSummary';
+
+export interface OrderListCriteria {
+  filter: OrderFilter;
+  searchQuery: SearchQuery;
+}
+
+export type OrderCounts = Partial<Record<OrderFilter, number>>;
+
+export const ATTENTION_FILTERS = ['overdue', 'unscheduled', 'unpaid', 'waiting_parts'] as const;
+
+const isNotDeleted = eq(orders.deleted, false);
+const needsVisit = and(inArray(orders.status, ['new', 'scheduled', 'in_progress']), isNotDeleted);
+
+function matchesFilter(filter: OrderFilter, now: Date): SQL | undefined {
+  switch (filter) {
+    case 'all':
+      return isNotDeleted;
+    case 'active':
+      return and(inArray(orders.status, ACTIVE_ORDER_STATUSES), isNotDeleted);
+    case 'overdue':
+      return and(
+        needsVisit,
+        lt(orders.visitEnd, now.toISOString()),
+        // Work that runs past its planned end is not overdue until the next day.
+        or(ne(orders.status, 'in_progress'), lt(orders.visitEnd, startOfDay(now).toISOString())),
+      );
+    case 'unscheduled':
+      return and(needsVisit, isNull(orders.visitEnd));
+    case 'unpaid':
+      return and(eq(orders.status, 'done'), isNotDeleted, gt(orders.balanceMinor, 0));
+    case 'deleted':
+      // Listing every status lets SQLite use the (status, deleted) indexes.
+      return and(inArray(orders.status, ORDER_STATUSES), eq(orders.deleted, true));
+    default:
+      return and(eq(orders.status, filter), isNotDeleted);
+  }
+}
+
+function getSortOrder(filter: OrderFilter): SQL[] {
+  switch (filter) {
+    case 'all':
+      return [desc(orders.createdAt)];
+    case 'done':
+    case 'cancelled':
+      return [desc(orders.statusChangedAt)];
+    case 'unpaid':
+    case 'deleted':
+      // The unary plus stops SQLite from scanning a whole index in sort order to find these few rows.
+      return [desc(sql`+${orders.createdAt}`)];
+    default:
+      // Open orders come in working order: begun, then by visit, then waiting, then unscheduled.
+      return [
+        sql`case ${orders.status} when 'in_progress' then 0 when 'scheduled' then 1 when 'waiting_parts' then 2 else 3 end`,
+        sql`${orders.visitStart} nulls last`,
+        desc(orders.createdAt),
+      ];
+  }
+}
+
+function matchesSearchTerm(database: Database, spellings: string[]): SQL | undefined {
+  const matchingClientIds = database.orm
+    .select({ id: clients.id })
+    .from(clients)
+    .where(containsAnyOf(clients.searchText, spellings));
+  return or(
+    containsAnyOf(orders.searchText, spellings),
+    inArray(orders.clientId, matchingClientIds),
+  );
+}
+
+export function listOrders(
+  database: Database,
+  { filter, searchQuery }: OrderListCriteria,
+  page: Page,
+  now = new Date(),
+): Promise<OrderSummary[]> {
+  return database.orm
+    .select(orderSummaryColumns)
+    .from(orders)
+    .innerJoin(clients, eq(clients.id, orders.clientId))
+    .leftJoin(appliances, eq(appliances.id, orders.applianceId))
+    .where(
+      and(
+        matchesFilter(filter, now),
+        ...searchQuery.map((spellings) => matchesSearchTerm(database, spellings)),
+      ),
+    )
+    .orderBy(...getSortOrder(filter))
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+/** Counts each status, and the filters `all`, `active` and `deleted`. */
+export async function countOrdersByStatus(database: Database): Promise<OrderCounts> {
+  const groups = await database.orm
+    .select({ status: orders.status, deleted: orders.deleted, orderCount: count() })
+    .from(orders)
+    .groupBy(orders.status, orders.deleted);
+  const existingGroups = groups.filter((group) => !group.deleted);
+  return {
+    ...Object.fromEntries(existingGroups.map((group) => [group.status, group.orderCount])),
+    all: sumBy(existingGroups, (group) => group.orderCount),
+    active: sumBy(existingGroups, (group) => (isActiveStatus(group.status) ? group.orderCount : 0)),
+    deleted: sumBy(groups, (group) => (group.deleted ? group.orderCount : 0)),
+  };
+}
+
+export async function countOrdersNeedingAttention(
+  database: Database,
+  now: Date,
+): Promise<OrderCounts> {
+  const counts: OrderCounts = {};
+  for (const filter of ATTENTION_FILTERS) {
+    counts[filter] = await database.orm.$count(orders, matchesFilter(filter, now));
+  }
+  return counts;
+}

@@ -1,0 +1,38 @@
+import { getTableColumns } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+
+import type { ApplianceCategory } from '../../domain/enumerations';
+import { appliances, clients } from '../schema/clients';
+import { type OrderRow, orders } from '../schema/orders';
+
+const ORDER_KEYS = [
+  'id',
+  'number',
+  'temporaryNumber',
+  'deleted',
+  'status',
+  'statusChangedAt',
+  'address',
+  'fault',
+  'visitStart',
+  'assignedTo',
+  'totalMinor',
+  'balanceMinor',
+] as const;
+
+/** What a list row shows of an order. */
+export interface OrderSummary extends Pick<OrderRow, (typeof ORDER_KEYS)[number]> {
+  clientName: string;
+  clientPhone: string;
+  applianceCategory: ApplianceCategory | null;
+  applianceBrand: string | null;
+}
+
+/** Needs an inner join with `clients` and a left join with `appliances`. */
+export const orderSummaryColumns = {
+  ...pick(getTableColumns(orders), ORDER_KEYS),
+  clientName: clients.name,
+  clientPhone: clients.phone,
+  applianceCategory: appliances.category,
+  applianceBrand: appliances.brand,
+};
