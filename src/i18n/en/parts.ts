@@ -1,1 +1,81 @@
-export const parts = {};
+export const parts = {
+  search: 'Name or SKU',
+  new: 'New part',
+  showMore: 'Show more',
+  cost: 'cost {{amount}}',
+  filter: { all: 'All', lowStock: 'Low stock', toBuy: 'To buy' },
+  stockLevel: {
+    sufficient: '{{quantity}} in stock',
+    low: '{{quantity}} · low',
+    negative: '{{quantity}} · recount',
+  },
+  empty: {
+    import: 'Import from a spreadsheet',
+    all: {
+      title: 'No parts yet',
+      message: 'Add the parts you carry, and every repair will update the stock.',
+    },
+    lowStock: {
+      title: 'Nothing is running low',
+      message: 'A part shows up here when its stock falls to the minimum.',
+    },
+    toBuy: {
+      title: 'Nothing to buy',
+      message: 'Parts that orders are waiting for, and those running low, show up here.',
+    },
+  },
+  toBuy: {
+    share: 'Share list',
+    forOrder: 'For order {{number}}',
+    stock: '{{stock}} in stock, minimum {{minimum}}',
+  },
+  field: {
+    name: 'Name',
+    sku: 'SKU',
+    category: 'Category',
+    categoryPlaceholder: 'Pumps, heaters',
+    purchasePrice: 'Purchase price',
+    salePrice: 'Sale price',
+    openingStock: 'In stock now',
+    minStock: 'Minimum stock',
+  },
+  editor: {
+    editTitle: 'Edit part',
+    prices: 'Prices',
+    stock: 'Stock',
+    openingStockHint: 'No expense is recorded.',
+    minStockHint: 'Flagged as low at this quantity.',
+    saved: 'Part saved',
+  },
+  card: {
+    title: 'Part',
+    inStock: 'In stock',
+    negative: 'More has been used than received. Recount to correct the stock.',
+    delete: 'Delete part',
+    deletedToast: 'Part deleted',
+    deletedTitle: 'This part has been deleted',
+    deletedMessage: 'Orders that used it still show it.',
+    restore: 'Restore part',
+  },
+  log: {
+    title: 'Stock movements',
+    emptyTitle: 'No movements yet',
+    emptyMessage: 'Purchases, repairs and recounts are listed here.',
+    counted: 'Counted {{quantity}}',
+    reason: { purchase: 'Received', used: 'Used', return: 'Returned', adjust: 'Recounted' },
+  },
+  receive: {
+    title: 'Receive stock',
+    subtitle: '{{name}} · {{quantity}} in stock',
+    priceHint: 'For one',
+    recordExpense: 'Record as an expense',
+    submit: 'Receive',
+    saved: 'Stock received',
+  },
+  recount: {
+    title: 'Recount',
+    counted: 'Counted quantity',
+    hint: 'Enter what is really there. No expense is recorded.',
+    saved: 'Stock updated',
+  },
+};

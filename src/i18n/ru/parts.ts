@@ -1,1 +1,81 @@
-export const parts = {};
+export const parts = {
+  search: 'Название или артикул',
+  new: 'Новая запчасть',
+  showMore: 'Показать ещё',
+  cost: 'закупка {{amount}}',
+  filter: { all: 'Все', lowStock: 'Мало', toBuy: 'Купить' },
+  stockLevel: {
+    sufficient: 'остаток {{quantity}}',
+    low: '{{quantity}} · мало',
+    negative: '{{quantity}} · сверить',
+  },
+  empty: {
+    import: 'Загрузить из таблицы',
+    all: {
+      title: 'На складе пока пусто',
+      message: 'Добавьте свои запчасти, и каждый ремонт будет сам обновлять остатки.',
+    },
+    lowStock: {
+      title: 'Всего хватает',
+      message: 'Запчасть появится здесь, когда остаток снизится до минимума.',
+    },
+    toBuy: {
+      title: 'Покупать нечего',
+      message: 'Здесь будут запчасти, которых ждут заказы, и те, что заканчиваются.',
+    },
+  },
+  toBuy: {
+    share: 'Отправить список',
+    forOrder: 'Для заказа {{number}}',
+    stock: 'остаток {{stock}}, минимум {{minimum}}',
+  },
+  field: {
+    name: 'Название',
+    sku: 'Артикул',
+    category: 'Группа',
+    categoryPlaceholder: 'Насосы, ТЭНы',
+    purchasePrice: 'Цена закупки',
+    salePrice: 'Цена продажи',
+    openingStock: 'Сейчас на складе',
+    minStock: 'Минимум',
+  },
+  editor: {
+    editTitle: 'Изменить запчасть',
+    prices: 'Цены',
+    stock: 'Остаток',
+    openingStockHint: 'В расходы не попадёт.',
+    minStockHint: 'При таком остатке пора докупить.',
+    saved: 'Запчасть сохранена',
+  },
+  card: {
+    title: 'Запчасть',
+    inStock: 'На складе',
+    negative: 'Списано больше, чем поступило. Пересчитайте остаток.',
+    delete: 'Удалить запчасть',
+    deletedToast: 'Запчасть удалена',
+    deletedTitle: 'Эта запчасть удалена',
+    deletedMessage: 'В заказах, где её ставили, она осталась.',
+    restore: 'Восстановить запчасть',
+  },
+  log: {
+    title: 'Движение по складу',
+    emptyTitle: 'Движений пока нет',
+    emptyMessage: 'Здесь будут приходы, списания и пересчёты.',
+    counted: 'По факту {{quantity}}',
+    reason: { purchase: 'Приход', used: 'Списание', return: 'Возврат', adjust: 'Пересчёт' },
+  },
+  receive: {
+    title: 'Приход',
+    subtitle: '{{name}} · остаток {{quantity}}',
+    priceHint: 'За единицу',
+    recordExpense: 'Записать в расходы',
+    submit: 'Оприходовать',
+    saved: 'Приход записан',
+  },
+  recount: {
+    title: 'Пересчитать',
+    counted: 'Количество по факту',
+    hint: 'Укажите, сколько есть на самом деле. В расходы это не попадёт.',
+    saved: 'Остаток обновлён',
+  },
+};

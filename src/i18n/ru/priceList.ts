@@ -1,1 +1,19 @@
-export const priceList = {};
+export const priceList = {
+  title: 'Прайс',
+  search: 'Поиск по прайсу',
+  all: 'Все',
+  add: 'Добавить работу',
+  edit: 'Изменить работу',
+  name: 'Название',
+  namePlaceholder: 'Замена сливного насоса',
+  price: 'Цена',
+  category: 'Техника',
+  anyCategory: 'Любая техника',
+  saved: 'Прайс обновлён',
+  deleted: 'Удалено из прайса',
+  empty: {
+    title: 'Прайс пока пуст',
+    message: 'Запишите частые работы, чтобы не набирать их в каждом заказе.',
+    import: 'Загрузить из таблицы',
+  },
+};

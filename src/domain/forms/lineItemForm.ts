@@ -1,0 +1,78 @@
+import { boolean, object, string, type ObjectSchema } from 'yup';
+
+import { MAX_AMOUNT_MINOR, MAX_NAME_LENGTH } from '../limits';
+import { parseAmount } from '../money';
+import { calculateLineAmount } from '../orderTotals';
+import { parseQuantity } from '../quantity';
+import type { LineItem } from '../records';
+import {
+  createOptionalAmountSchema,
+  createPositiveQuantitySchema,
+  createRequiredAmountSchema,
+  createRequiredTextSchema,
+} from './fields';
+
+const LINE_ITEM_SOURCES = ['work', 'stockPart', 'freeFormPart'] as const;
+export type LineItemSource = (typeof LINE_ITEM_SOURCES)[number];
+
+export type LineItemFormOutput = Pick<
+  LineItem,
+  'name' | 'qtyMilli' | 'unitPriceMinor' | 'unitCostMinor'
+>;
+export type LineItemFormValues = Record<keyof LineItemFormOutput, string>;
+
+interface NewLineItemOptions {
+  source: LineItemSource;
+  partId: string | null;
+  shouldRecordExpense: boolean;
+  shouldAddToPriceList: boolean;
+}
+
+export type NewLineItemFormOutput = LineItemFormOutput & NewLineItemOptions;
+export type NewLineItemFormValues = LineItemFormValues & NewLineItemOptions;
+
+export const NEW_LINE_ITEM_VALUES: NewLineItemFormValues = {
+  source: 'work',
+  partId: null,
+  name: '',
+  qtyMilli: '1',
+  unitPriceMinor: '',
+  unitCostMinor: '',
+  shouldRecordExpense: true,
+  shouldAddToPriceList: false,
+};
+
+export const lineItemSchema: ObjectSchema<LineItemFormOutput> = object({
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
+  qtyMilli: createPositiveQuantitySchema(),
+  unitPriceMinor: createRequiredAmountSchema(),
+  unitCostMinor: createOptionalAmountSchema(),
+});
+
+export const newLineItemSchema: ObjectSchema<NewLineItemFormOutput> = lineItemSchema.shape({
+  source: string().oneOf(LINE_ITEM_SOURCES).required(),
+  partId: string()
+    .nullable()
+    .defined()
+    .when('source', { is: 'stockPart', then: (schema) => schema.required('part_required') }),
+  shouldRecordExpense: boolean().required(),
+  shouldAddToPriceList: boolean().required(),
+});
+
+/** Returns quantity × price as typed so far, or null while either is invalid. */
+export function previewLineAmount(quantityText: string, priceText: string): number | null {
+  const qtyMilli = parseQuantity(quantityText);
+  const unitPriceMinor = parseAmount(priceText);
+  if (qtyMilli === null || unitPriceMinor === null) return null;
+  const amountMinor = calculateLineAmount({ qtyMilli, unitPriceMinor });
+  return amountMinor > MAX_AMOUNT_MINOR ? null : amountMinor;
+}
+
+/** Returns the stock left once a line item that now uses `usedMilli` has the typed quantity. */
+export function previewRemainingStock(
+  stockMilli: number,
+  usedMilli: number,
+  quantityText: string,
+): number {
+  return stockMilli + usedMilli - (parseQuantity(quantityText) ?? usedMilli);
+}
