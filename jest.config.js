@@ -1,14 +1,14 @@
-// Packages whose React Native entry is not CommonJS. Each name is a prefix.
+// Packages whose entry point is not CommonJS. Each name is a prefix.
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
   'expo',
   '@expo',
+  '@exodus/bytes',
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
   '@reduxjs/toolkit',
-  'iconv-lite',
   'immer',
   'react-redux',
   'react-error-boundary',
@@ -25,6 +25,7 @@ function createNodeProject(displayName, directories) {
     ...commonOptions,
     displayName,
     testEnvironment: 'node',
+    transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
   };
 }
