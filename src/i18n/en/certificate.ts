@@ -1,8 +1,9 @@
 export const certificate = {
   title: 'Certificate',
   subtitle: 'Order {{number}} · version {{version}}',
-  fileName: 'Certificate {{number}}.pdf',
-  laterVersionFileName: 'Certificate {{number}} (version {{version}}).pdf',
+  orderSubtitle: 'Order {{number}} · {{client}}',
+  backToOrder: 'Back to the order',
+  fileName: { certificate: 'Certificate {{number}}.pdf', estimate: 'Estimate {{number}}.pdf' },
   save: 'Save to order history',
   saved: 'Saved to order history',
   shareHint: 'Sharing also saves it to the order’s history.',
@@ -16,14 +17,11 @@ export const certificate = {
   },
   estimate: {
     title: 'Estimate',
-    subtitle: 'Order {{number}} · {{client}}',
-    fileName: 'Estimate {{number}}.pdf',
     hint: 'An estimate is not kept in the order’s history.',
   },
   noItems: {
     title: 'No work or parts yet',
     message: 'Add at least one item to the order, and it will appear here.',
-    action: 'Back to the order',
   },
   viewer: {
     label: 'PDF preview',
@@ -33,6 +31,8 @@ export const certificate = {
     printFailed: 'Could not make the PDF',
     printFailedMessage: 'The order is safe. Please try again.',
     downloadFailed: 'Could not open the certificate',
+    downloadFailedMessage:
+      'The phone that made it may not have sent it yet. Try again in a moment.',
     offline: 'Not on this phone yet',
     offlineMessage: 'Connect to the internet to download this certificate.',
     renderFailed: 'Could not show the PDF',

@@ -1,8 +1,9 @@
 export const certificate = {
   title: 'Акт',
   subtitle: 'Заказ {{number}} · версия {{version}}',
-  fileName: 'Акт {{number}}.pdf',
-  laterVersionFileName: 'Акт {{number}} (версия {{version}}).pdf',
+  orderSubtitle: 'Заказ {{number}} · {{client}}',
+  backToOrder: 'Вернуться к заказу',
+  fileName: { certificate: 'Акт {{number}}.pdf', estimate: 'Смета {{number}}.pdf' },
   save: 'Сохранить в заказе',
   saved: 'Акт сохранён в заказе',
   shareHint: 'При отправке акт сохранится в заказе.',
@@ -16,14 +17,11 @@ export const certificate = {
   },
   estimate: {
     title: 'Смета',
-    subtitle: 'Заказ {{number}} · {{client}}',
-    fileName: 'Смета {{number}}.pdf',
     hint: 'Смета не сохраняется в заказе.',
   },
   noItems: {
     title: 'Нет работ и запчастей',
     message: 'Добавьте в заказ хотя бы одну позицию, и она появится здесь.',
-    action: 'Вернуться к заказу',
   },
   viewer: {
     label: 'Просмотр PDF',
@@ -33,6 +31,8 @@ export const certificate = {
     printFailed: 'Не удалось создать PDF',
     printFailedMessage: 'С заказом всё в порядке. Попробуйте ещё раз.',
     downloadFailed: 'Не удалось открыть акт',
+    downloadFailedMessage:
+      'Возможно, он ещё не отправлен с телефона, на котором его сделали. Попробуйте чуть позже.',
     offline: 'Акта нет на этом телефоне',
     offlineMessage: 'Подключитесь к интернету, чтобы скачать его.',
     renderFailed: 'Не удалось показать PDF',

@@ -1,3 +1,4 @@
+import { getCompletionDate } from '../../domain/orderCompletion';
 import { getOrderNumberText } from '../../domain/orderNumber';
 import type { Signature } from '../../domain/signature';
 import { createFormatter } from '../../i18n/formatter';
@@ -57,14 +58,13 @@ export function buildCertificateHtml(
 ): string {
   const context = createTemplateContext(input);
   const { t, format, details, issuedAt } = context;
-  const { status, statusChangedAt, createdAt } = details.order;
   const number = getOrderNumberText(details.order);
-  const completedAt = status === 'done' && statusChangedAt ? statusChangedAt : issuedAt;
+  const completedAt = getCompletionDate(details.order, issuedAt);
 
   return renderDocument(context, {
     title: t('certificate.document.certificateTitle'),
     dateLines: [
-      t('certificate.document.received', { date: format.formatLongDate(createdAt) }),
+      t('certificate.document.received', { date: format.formatLongDate(details.order.createdAt) }),
       t('certificate.document.completed', { date: format.formatLongDate(completedAt) }),
     ],
     footer: [
