@@ -6,8 +6,10 @@ import { migrateDatabase } from '../src/database/migrate.js';
 import { connectDatabase, runEntryPoint } from '../src/entryPoint.js';
 import { createLogger } from '../src/logger.js';
 import { createSmtpMailer } from '../src/mailer.js';
+import { createLanguageModel } from '../src/modules/ai/languageModel.js';
 import { startServer, waitForShutdownSignal } from '../src/server.js';
 import { createDatabaseIfMissing } from './databaseAdmin.js';
+import { createFakeLanguageModel } from './fakeLanguageModel.js';
 import { createConsoleMailer } from './fakeMailers.js';
 
 const DEFAULT_ENVIRONMENT = {
@@ -30,6 +32,7 @@ await runEntryPoint(async () => {
 
   const dependencies = {
     database,
+    languageModel: config.ai ? createLanguageModel(config.ai) : createFakeLanguageModel(),
     mailer: config.mail ? createSmtpMailer(config.mail) : createConsoleMailer(),
     config,
     logger,

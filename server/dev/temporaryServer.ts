@@ -33,6 +33,7 @@ import {
   dumpDatabase,
   replaceWithDump,
 } from './databaseAdmin.js';
+import { createFakeLanguageModel } from './fakeLanguageModel.js';
 import { createRecordingMailer } from './fakeMailers.js';
 import { createTestConfig, getClusterUrl } from './testConfig.js';
 
@@ -78,7 +79,13 @@ async function serveUntilStopped(
   const database = createDatabase(databaseUrl, logger, { logQuery: () => (statementCount += 1) });
   await migrateDatabase(database);
 
-  const dependencies = { database, mailer, config, logger };
+  const dependencies = {
+    database,
+    languageModel: createFakeLanguageModel(),
+    mailer,
+    config,
+    logger,
+  };
   const app = express().use(
     cors(),
     createDevRouter(dependencies, dumpPath),

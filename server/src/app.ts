@@ -9,6 +9,7 @@ import { disableCaching } from './middleware/caching.js';
 import { handleError, handleUnknownRoute } from './middleware/errorHandling.js';
 import { logRequests } from './middleware/requestLogging.js';
 import { createAccountRouter } from './modules/account/routes.js';
+import { createAiRouter } from './modules/ai/routes.js';
 import { createAuthRouter } from './modules/auth/routes.js';
 import { createFeedbackRouter } from './modules/feedback/routes.js';
 import { createFileRouter } from './modules/file/routes.js';
@@ -41,6 +42,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createSyncRouter(dependencies));
   app.use(createFileRouter(dependencies));
   app.use(createFeedbackRouter(dependencies));
+  app.use(createAiRouter(dependencies));
 
   app.use(handleUnknownRoute, handleError);
   return app;

@@ -3,6 +3,7 @@ import { loadEnvironment, parseConfig } from './config.js';
 import { connectDatabase, runEntryPoint } from './entryPoint.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mailer.js';
+import { createLanguageModel } from './modules/ai/languageModel.js';
 import { startServer, waitForShutdownSignal } from './server.js';
 
 await runEntryPoint(async () => {
@@ -10,6 +11,7 @@ await runEntryPoint(async () => {
   const logger = createLogger(config.logLevel);
   const dependencies = {
     database: await connectDatabase(config.databaseUrl, logger),
+    languageModel: config.ai && createLanguageModel(config.ai),
     mailer: config.mail && createSmtpMailer(config.mail),
     config,
     logger,

@@ -1,5 +1,6 @@
 import { createDocument } from 'zod-openapi';
 import { accountPaths } from '../modules/account/schemas.js';
+import { aiPaths } from '../modules/ai/schemas.js';
 import { authPaths } from '../modules/auth/schemas.js';
 import { feedbackPaths } from '../modules/feedback/schemas.js';
 import { filePaths } from '../modules/file/schemas.js';
@@ -21,6 +22,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
       ...syncPaths,
       ...filePaths,
       ...feedbackPaths,
+      ...aiPaths,
     },
   });
 }

@@ -13,8 +13,8 @@ import {
 import { fileKeySchema } from '../file/schemas.js';
 import { currencySchema, warrantyMonthsSchema } from '../workspace/schemas.js';
 
-const MAX_CLIENT_NAME_LENGTH = 80;
-const MAX_FAULT_LENGTH = 1000;
+export const MAX_CLIENT_NAME_LENGTH = 80;
+export const MAX_FAULT_LENGTH = 1000;
 const MAX_AMOUNT_MINOR = 99_999_999_999;
 const MAX_QUANTITY_MILLI = 99_999_999;
 const MAX_PERCENT_DISCOUNT_VALUE = 10_000;
