@@ -1,7 +1,10 @@
 /** The device's clock, corrected by its offset from the server's. */
 export interface Clock {
-  /** Returns an instant later than every earlier result, and later than `lowerBound`. */
+  /** Returns the corrected time, which increases with each call, or an instant just after `lowerBound` if that is later. */
   createTimestamp: (lowerBound?: string | null) => string;
+  /** Returns the uncorrected time. */
+  getDeviceTimeMs: () => number;
+  getOffsetMs: () => number;
   setOffsetMs: (offsetMs: number) => void;
 }
 
@@ -13,14 +16,13 @@ export function createClock(getDeviceTimeMs: () => number = () => Date.now()): C
   let lastTimestampMs = 0;
   return {
     createTimestamp(lowerBound) {
+      lastTimestampMs = Math.max(getDeviceTimeMs() + offsetMs, lastTimestampMs + 1);
+      // `lowerBound` is not remembered: one record from a wrong clock must not postdate all edits.
       const lowerBoundMs = lowerBound ? Date.parse(lowerBound) : 0;
-      lastTimestampMs = Math.max(
-        getDeviceTimeMs() + offsetMs,
-        lastTimestampMs + 1,
-        lowerBoundMs + 1,
-      );
-      return new Date(lastTimestampMs).toISOString();
+      return new Date(Math.max(lastTimestampMs, lowerBoundMs + 1)).toISOString();
     },
+    getDeviceTimeMs,
+    getOffsetMs: () => offsetMs,
     setOffsetMs(nextOffsetMs) {
       offsetMs = nextOffsetMs;
       if (lastTimestampMs > getDeviceTimeMs() + offsetMs + MAX_LEAD_MS) lastTimestampMs = 0;

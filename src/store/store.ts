@@ -1,9 +1,11 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 
+import { accountSlice } from './accountSlice';
 import { databaseApi, type StoreDependencies } from './databaseApi';
 import { preferencesSlice } from './preferencesSlice';
+import { syncSlice } from './syncSlice';
 
-const rootReducer = combineSlices(databaseApi, preferencesSlice);
+const rootReducer = combineSlices(databaseApi, accountSlice, preferencesSlice, syncSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;

@@ -1,3 +1,7 @@
+import { useAppSelector } from '../useAppSelector';
+
 export function useUserId(): string {
-  throw new Error('useUserId requires a signed-in account');
+  const userId = useAppSelector((state) => state.account.userId);
+  if (userId === null) throw new Error('useUserId requires a signed-in account');
+  return userId;
 }

@@ -1,5 +1,8 @@
-import type { components } from '../../types/api';
+import type { Workspace } from '../../services/api/types';
+import { useAppSelector } from '../useAppSelector';
 
-export function useWorkspace(): components['schemas']['Workspace'] {
-  throw new Error('useWorkspace requires a signed-in account');
+export function useWorkspace(): Workspace {
+  const workspace = useAppSelector((state) => state.account.workspace);
+  if (workspace === null) throw new Error('useWorkspace requires an account with a workspace');
+  return workspace;
 }

@@ -1,1 +1,189 @@
-export const account = {};
+export const account = {
+  signIn: {
+    tagline: 'Every repair, from the first call to the signed certificate.',
+    features: {
+      planning: 'Visits, clients and parts in one place',
+      offline: 'Works in a basement with no signal',
+      profit: 'Shows what you really earned',
+    },
+    submit: 'Sign in',
+    offline: 'Connect to the internet to sign in',
+  },
+  fields: {
+    workspaceName: 'Workspace name',
+    workspaceNameHint: 'Printed on certificates. If you work alone, your own name will do.',
+    displayName: 'Your name',
+    currency: 'Currency',
+    email: 'Recovery e-mail',
+    emailHint: 'Gets your clients and orders back if you lose this phone.',
+    emailCode: 'Code from the e-mail',
+    inviteCode: 'Invite code',
+    inviteCodeHint: 'The owner finds these 6 characters in Settings.',
+  },
+  setup: {
+    title: 'Set up your workspace',
+    subtitle: 'It holds your orders, clients, parts and money.',
+    modeLabel: 'How to start',
+    mode: { create: 'New workspace', join: 'Join with code' },
+    create: 'Create workspace',
+    join: 'Join workspace',
+    recover: 'I already have an account',
+    noEmail: {
+      title: 'Continue without an e-mail?',
+      message: 'If this phone is lost or replaced, you will not be able to get your data back.',
+      confirm: 'Continue without it',
+      cancel: 'Add e-mail',
+    },
+    mailNotConfigured: 'E-mail is not set up on this server',
+  },
+  emailCode: {
+    title: 'Check your e-mail',
+    sent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    send: 'Send code',
+    resend: 'Send a new code',
+    resent: 'New code sent',
+    confirm: 'Confirm',
+    inUse: {
+      title: 'This e-mail already has an account',
+      message: 'Open that account on this phone instead of starting a new one?',
+      confirm: 'Open my account',
+    },
+  },
+  recovery: {
+    title: 'Open your account',
+    message: 'Enter the recovery e-mail that you confirmed earlier, and we will send you a code.',
+  },
+  recoveryEmail: {
+    title: 'Recovery e-mail',
+    missingTitle: 'Only this phone can open your account',
+    missingMessage: 'Confirm an e-mail to get everything back on a new or a second phone.',
+    confirmedMessage: 'On a new phone, tap “I already have an account” and enter this address.',
+    newEmail: 'New e-mail',
+    confirmed: 'Recovery e-mail confirmed',
+  },
+  devices: {
+    title: 'My phones',
+    current: 'This phone',
+    unnamed: 'Phone',
+    lastSeen: 'Last online: {{time}}',
+    added: 'Added {{date}}',
+    hint: 'To add a phone, install Fixday on it and tap “I already have an account”. You will need your recovery e-mail.',
+    revokeLabel: 'Remove {{name}}',
+    revokeTitle: 'Remove {{name}}?',
+    revokeMessage:
+      'It will be signed out and erase its copy when it next goes online. Changes that it has not synced will be lost.',
+    revoked: 'Phone removed',
+  },
+  settings: {
+    title: 'Account',
+    emailMissing: 'Not added yet',
+    devicesHint: 'Remove a lost or an old phone',
+  },
+  unsynced: {
+    count_one: '{{count}} change has not synced',
+    count_other: '{{count}} changes have not synced',
+    warning: 'Unsynced work will be lost for good.',
+    share: 'Share as text',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'The copy on this phone will be erased. Everything that has synced stays in the workspace.',
+    sameAccount: '“Sign in” on this phone returns to the same account.',
+    revoke: 'Remove this phone from my account',
+    revokeHint: 'To come back you will need a code sent to {{email}}.',
+  },
+  leave: {
+    action: 'Leave workspace',
+    title: 'Leave {{name}}?',
+    message:
+      'The workspace will be erased from your phones. Your colleagues keep all orders and clients. To come back you will need a new invite code.',
+    confirm: 'Leave',
+    lastMemberConfirm: 'Leave and delete everything',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your account and e-mail will be deleted and all your phones signed out. Your colleagues keep all orders and clients. This cannot be undone.',
+    confirm: 'Delete for good',
+  },
+  lastMemberWarning:
+    'You are the only member, so the workspace will be deleted with all its orders, clients and certificates. This cannot be undone. Export your data first if you need it.',
+  transferFirst: {
+    title: 'Choose a new owner first',
+    message: 'The workspace has other members and cannot be left without an owner.',
+    confirm: 'Open members',
+  },
+  notices: {
+    email: {
+      title: 'Protect your clients and orders',
+      message: 'Add a recovery e-mail in case you lose this phone.',
+      dismiss: 'Remind me later',
+    },
+    review: {
+      title: 'The server was restored from a backup',
+      message: 'Check who has access to the workspace.',
+    },
+    rejoin: {
+      title: 'This phone is not syncing',
+      message: 'Your work is safe here. Reconnect to the workspace.',
+    },
+  },
+  review: {
+    title: 'Review access',
+    message:
+      'A member or a phone that you removed recently may be back. The invite code has been replaced.',
+    members: 'Members',
+    confirm: 'Everything is correct',
+  },
+  rejoin: {
+    title: 'Reconnect this phone',
+    message:
+      'The server does not recognise this phone as a member of {{name}}. That happens when the phone or the server is restored from a backup. Your changes are kept and will be sent once you reconnect.',
+    byEmail: 'Use my recovery e-mail',
+    byEmailHint: 'Returns to your own account',
+    byCode: 'Join with code',
+    byCodeHint: 'Ask the owner for a new invite code',
+    recreate: 'Restore from this phone',
+    recreateHint: 'If the server has lost the whole workspace',
+    submit: 'Reconnect',
+    done: 'This phone is connected again',
+  },
+  removed: {
+    title: 'You are no longer in this workspace',
+    message:
+      'You were removed from {{name}}, or left it on another phone. Its orders and clients will be erased from this phone.',
+    erase: 'Erase and continue',
+  },
+  revoked: {
+    title: 'This phone was removed from the account',
+    message:
+      'Its copy of the workspace has been erased. To come back, sign in and tap “I already have an account”.',
+  },
+  currencies: {
+    RUB: 'Russian rouble',
+    USD: 'US dollar',
+    EUR: 'Euro',
+    GBP: 'Pound sterling',
+    KZT: 'Kazakhstani tenge',
+    BYN: 'Belarusian rouble',
+    UAH: 'Ukrainian hryvnia',
+    UZS: 'Uzbekistani sum',
+    KGS: 'Kyrgyzstani som',
+    AMD: 'Armenian dram',
+    GEL: 'Georgian lari',
+    AZN: 'Azerbaijani manat',
+    MDL: 'Moldovan leu',
+    TJS: 'Tajikistani somoni',
+    PLN: 'Polish złoty',
+    CZK: 'Czech koruna',
+    TRY: 'Turkish lira',
+    ILS: 'Israeli shekel',
+    AED: 'UAE dirham',
+    INR: 'Indian rupee',
+    CAD: 'Canadian dollar',
+    AUD: 'Australian dollar',
+  },
+};

@@ -1,1 +1,50 @@
-export const errors = { unknown: 'Something went wrong. Try again.' };
+import type { ApiErrorCode } from '../../services/api/apiError';
+
+const apiErrors: Record<ApiErrorCode, string> = {
+  network_error: 'No connection to the server. Check the internet and try again.',
+  timeout: 'The server took too long to answer. Try again.',
+  validation_failed: 'The server did not accept these details. Check them and try again.',
+  invalid_cursor: 'Sync has to start over. Your changes are safe.',
+  invalid_email_code: 'This code is wrong or has expired. Check it or send a new one.',
+  unauthorized: 'The server does not recognise this phone.',
+  device_revoked: 'This phone has been removed from the account.',
+  member_removed: 'You are no longer a member of this workspace.',
+  workspace_required: 'This phone is not connected to the workspace. Reconnect it on Today.',
+  workspace_mismatch: 'That does not lead to the workspace whose data is on this phone.',
+  owner_required: 'Only the owner of the workspace can do this.',
+  not_found: 'This is no longer on the server.',
+  account_not_found: 'No account has this recovery e-mail.',
+  invalid_invite_code: 'This code is wrong or has expired. Ask the owner for a new one.',
+  record_not_found: 'This has not reached the server yet.',
+  parent_not_found: 'Its order, client or part has not reached the server yet.',
+  file_not_found:
+    'The file is still on the phone that made it. It will open once that phone syncs.',
+  already_in_workspace: 'This account already has a workspace.',
+  workspace_exists: 'The workspace is still on the server. Use your e-mail or an invite code.',
+  ownership_transfer_required: 'Make another member the owner first.',
+  email_in_use: 'This e-mail belongs to another account.',
+  epoch_changed: 'The server was restored from a backup. This phone will send what is missing.',
+  payload_too_large: 'This is too large for the server.',
+  file_too_large: 'The file is larger than 10 MB.',
+  file_quota_exceeded: 'The workspace has run out of space for files.',
+  unsupported_file_type: 'The file is damaged or of the wrong type.',
+  ai_refused: 'The assistant could not answer this. Reword it and try again.',
+  rate_limited: 'Too many tries. Wait a while and try again.',
+  ai_limit_reached: 'The assistant has reached its limit for today. Try again tomorrow.',
+  internal_error: 'The server has a problem. Try again in a minute.',
+  mail_failed: 'The e-mail could not be sent. Check the address and try again.',
+  ai_failed: 'The assistant did not answer. Try again.',
+  database_unavailable: 'The server is unavailable right now. Try again in a minute.',
+  mail_not_configured: 'E-mail is not set up on this server.',
+  ai_not_configured: 'The assistant is not set up on this server.',
+  ai_timeout: 'The assistant took too long to answer. Try again.',
+};
+
+export const errors = {
+  ...apiErrors,
+  unknown: 'Something went wrong. Try again.',
+  startup: {
+    title: 'Fixday could not start',
+    message: 'Nothing has been erased. Check that the phone has free space and the latest Fixday.',
+  },
+};

@@ -1,0 +1,20 @@
+import { notInArray } from 'drizzle-orm';
+
+import type { Transaction } from '../database';
+import { aiMessages, localValues, pendingChanges } from '../schema/device';
+import { SYNCED_TABLE_NAMES, SYNCED_TABLES } from '../syncedTables';
+import { PREFERENCES_KEY } from './preferences';
+import { CLOCK_OFFSET_KEY } from './syncCheckpoint';
+
+/** These values describe the device and hold nothing of a workspace. */
+const RETAINED_KEYS = [PREFERENCES_KEY, CLOCK_OFFSET_KEY];
+
+/** Deletes all records, pending changes, assistant messages and drafts. */
+export async function deleteWorkspaceData(transaction: Transaction): Promise<void> {
+  const tables = { ...SYNCED_TABLES, pendingChanges, aiMessages };
+  for (const tableName of [...SYNCED_TABLE_NAMES, 'pendingChanges', 'aiMessages'] as const) {
+    await transaction.orm.delete(tables[tableName]);
+    transaction.markChanged(tableName);
+  }
+  await transaction.orm.delete(localValues).where(notInArray(localValues.key, RETAINED_KEYS));
+}

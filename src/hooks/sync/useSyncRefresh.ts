@@ -1,0 +1,6 @@
+import { useRuntime } from '../../context/RuntimeContext';
+
+/** Returns the pull-to-refresh handler. It rejects when the sync fails. */
+export function useSyncRefresh(): () => Promise<void> {
+  return useRuntime().syncEngine.syncRecords;
+}

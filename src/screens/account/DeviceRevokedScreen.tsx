@@ -1,0 +1,3 @@
+export function DeviceRevokedScreen(): null {
+  return null;
+}

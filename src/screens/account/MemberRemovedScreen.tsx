@@ -1,0 +1,3 @@
+export function MemberRemovedScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WorkspaceSetupScreen(): null {
+  return null;
+}

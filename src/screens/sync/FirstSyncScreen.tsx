@@ -1,0 +1,3 @@
+export function FirstSyncScreen(): null {
+  return null;
+}

@@ -1,0 +1,80 @@
+import { delay, sumBy } from 'es-toolkit';
+
+import { deleteAcknowledgedChanges } from '../../database/repositories/pendingChanges';
+import { storeServerRecords } from '../../database/repositories/serverRecords';
+import { updateSyncCheckpoint } from '../../database/repositories/syncCheckpoint';
+import { SYNCED_TABLE_NAMES } from '../../database/syncedTables';
+import { setSyncStatus } from '../../store/syncSlice';
+import { updateAccountState } from '../account/accountState';
+import { ApiError } from '../api/apiError';
+import { pullPage } from '../api/syncApi';
+import type { PullResponse } from '../api/types';
+import { requestWithClockCorrection } from './clockCorrection';
+import type { SyncContext } from './syncContext';
+
+async function fetchPage(
+  { database, apiClient, workspaceId, signal }: SyncContext,
+  cursor: string | undefined,
+): Promise<PullResponse> {
+  const page = await requestWithClockCorrection(database, () =>
+    pullPage(apiClient, cursor, signal),
+  );
+  // Without a cursor the server answers for the user's workspace, whichever that is.
+  if (page.workspace && page.workspace.id !== workspaceId) {
+    throw new ApiError(
+      'workspace_mismatch',
+      `Expected workspace ${workspaceId}, received ${page.workspace.id}`,
+    );
+  }
+  return page;
+}
+
+async function storePage(context: SyncContext, page: PullResponse): Promise<void> {
+  const { database, store } = context;
+  const { records, workspace, cursor, hasMore, remainingCount } = page;
+  const recordCount = sumBy(SYNCED_TABLE_NAMES, (tableName) => records[tableName].length);
+  const status = store.getState().sync;
+  const earlierCount = status.remainingCount > 0 ? status.pulledCount : 0;
+  const progress = { pulledCount: earlierCount + recordCount, remainingCount };
+
+  if (workspace) await updateAccountState(context, { workspace });
+  await database.runTransaction(async (transaction) => {
+    for (const tableName of SYNCED_TABLE_NAMES) {
+      await storeServerRecords(transaction, tableName, records[tableName]);
+    }
+    if (!hasMore) await deleteAcknowledgedChanges(transaction);
+    const lastSyncedAt = hasMore ? status.lastSyncedAt : new Date().toISOString();
+    await updateSyncCheckpoint(transaction, { ...progress, cursor, lastSyncedAt });
+  });
+  store.dispatch(setSyncStatus(progress));
+}
+
+async function storePageAndFetchNext(
+  context: SyncContext,
+  page: PullResponse,
+): Promise<PullResponse> {
+  const nextPage = fetchPage(context, page.cursor);
+  // Yielding lets the request leave, and a frame render, before storing occupies the thread.
+  const storage = delay(0).then(() => storePage(context, page));
+  // The run must not end, even with a failure, while either of the two is in progress.
+  await Promise.allSettled([nextPage, storage]);
+  await storage;
+  return nextPage;
+}
+
+/**
+ * Pulls all pages after `cursor`, or from the start without one. If the server was restored since
+ * the cursor was issued, it stores nothing and returns the version of the backup.
+ */
+export async function pullRecords(
+  context: SyncContext,
+  cursor?: string,
+): Promise<PullResponse['restore']> {
+  let page = await fetchPage(context, cursor);
+  if (page.restore) return page.restore;
+  if (page.cursor === cursor) return undefined;
+
+  while (page.hasMore) page = await storePageAndFetchNext(context, page);
+  await storePage(context, page);
+  return undefined;
+}
