@@ -8,33 +8,37 @@ import { selectSyncedWorkspaceId } from '../../store/accountSlice';
 import { setSyncStatus } from '../../store/syncSlice';
 import { useAppSelector } from '../useAppSelector';
 
-function useIsForeground(): boolean {
-  const [appState, setAppState] = useState(AppState.currentState);
+/** Returns a new object for each activation of the app, and null while it is in the background. */
+function useActivation(): object | null {
+  const [activation, setActivation] = useState(AppState.currentState === 'background' ? null : {});
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') setActivation({});
+      if (appState === 'background') setActivation(null);
+    });
     return () => subscription.remove();
   }, []);
-  return appState !== 'background';
+  return activation;
 }
 
 /** Tracks the network state, and syncs for as long as the app is in the foreground. */
 export function useAutomaticSync(): void {
   const runtime = useRuntime();
-  const isForeground = useIsForeground();
+  const activation = useActivation();
   const workspaceId = useAppSelector(selectSyncedWorkspaceId);
   const access = useAppSelector((state) => state.account.access);
 
   useEffect(() => {
-    if (!isForeground) return undefined;
+    if (!activation) return undefined;
     void refreshIsOnline(runtime);
     return runtime.services.network.addListener((isOnline) =>
       runtime.store.dispatch(setSyncStatus({ isOnline })),
     );
-  }, [runtime, isForeground]);
+  }, [runtime, activation]);
 
   // `access` is a dependency so that a device that has rejoined does not wait out its backoff.
   useEffect(() => {
-    if (!isForeground || workspaceId === null) return undefined;
+    if (!activation || workspaceId === null) return undefined;
     return startSyncScheduler(runtime);
-  }, [runtime, isForeground, workspaceId, access]);
+  }, [runtime, activation, workspaceId, access]);
 }
