@@ -1,1 +1,28 @@
-export const messages = {};
+export const messages = {
+  call: 'Call',
+  route: 'Route',
+  message: 'Message',
+  notAvailable: 'Not available on this device',
+  title: 'Message the client',
+  text: 'Message text',
+  otherApp: 'Other app',
+  needsCountryCode: 'WhatsApp and Telegram need the number with its country code.',
+  messenger: { sms: 'SMS', whatsapp: 'WhatsApp', telegram: 'Telegram' },
+  template: {
+    visitConfirmation: 'Confirm visit',
+    onMyWay: 'On my way',
+    partArrived: 'The part has arrived',
+    paymentReminder: 'Payment reminder',
+    greeting: 'Own text',
+  },
+  body: {
+    greeting: 'Hello, {{client}}! This is {{sender}}.',
+    visitConfirmation: 'Your repair visit is booked for {{date}} at {{time}}.',
+    address: 'Address: {{address}}.',
+    onMyWay: 'I am on my way to you.',
+    partArrived: 'The part for your repair has arrived.',
+    namedPartArrived: 'The part for your repair has arrived: {{part}}.',
+    askForTime: 'When would it suit you to have it fitted?',
+    paymentReminder: 'A reminder that {{amount}} is still due for order {{number}}. Thank you!',
+  },
+};

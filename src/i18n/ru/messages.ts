@@ -1,1 +1,28 @@
-export const messages = {};
+export const messages = {
+  call: 'Звонок',
+  route: 'Маршрут',
+  message: 'Написать',
+  notAvailable: 'Недоступно на этом устройстве',
+  title: 'Сообщение клиенту',
+  text: 'Текст сообщения',
+  otherApp: 'Другое',
+  needsCountryCode: 'Для WhatsApp и Telegram нужен номер с кодом страны.',
+  messenger: { sms: 'СМС', whatsapp: 'WhatsApp', telegram: 'Telegram' },
+  template: {
+    visitConfirmation: 'Время выезда',
+    onMyWay: 'Уже еду',
+    partArrived: 'Запчасть пришла',
+    paymentReminder: 'Об оплате',
+    greeting: 'Свой текст',
+  },
+  body: {
+    greeting: 'Здравствуйте, {{client}}! Это {{sender}}.',
+    visitConfirmation: 'Подтверждаю выезд. {{date}}, в {{time}}.',
+    address: 'Адрес: {{address}}.',
+    onMyWay: 'Уже еду к вам.',
+    partArrived: 'Запчасть для вашего ремонта пришла.',
+    namedPartArrived: 'Пришла запчасть для вашего ремонта: {{part}}.',
+    askForTime: 'Когда к вам удобно приехать?',
+    paymentReminder: 'Напоминаю, что по заказу {{number}} осталось оплатить {{amount}}. Спасибо!',
+  },
+};
