@@ -2,18 +2,19 @@ import { and, desc, eq, lt, not, type SQL } from 'drizzle-orm';
 
 import type { Appliance, EarlierVisit, Expense, Order } from '../../domain/records';
 import type { Database } from '../database';
-import { findRecord, getRecord } from '../recordStorage';
+import { findRecord } from '../recordStorage';
 import { appliances } from '../schema/clients';
 import { expenses } from '../schema/finances';
 import { earlierVisits, orders, type OrderRow } from '../schema/orders';
+import { findOrderDetails, type OrderDetails } from './orderDetails';
 
 export interface PreviousOrder {
   order: OrderRow;
   appliance: Appliance | null;
 }
 
-/** The records that the order card shows beside the order's own. */
-export interface OrderRelations {
+/** Everything that the order card shows. */
+export interface OrderWithRelations extends OrderDetails {
   earlierVisits: EarlierVisit[];
   expenses: Expense[];
   /** The order that this one is a warranty callback of. */
@@ -40,7 +41,7 @@ async function listEarlierVisits(database: Database, orderId: string): Promise<E
     .select()
     .from(earlierVisits)
     .where(and(eq(earlierVisits.orderId, orderId), not(earlierVisits.deleted)))
-    .orderBy(desc(earlierVisits.visitStart));
+    .orderBy(earlierVisits.visitStart);
 }
 
 async function listExpenses(database: Database, orderId: string): Promise<Expense[]> {
@@ -81,12 +82,16 @@ async function countPreviousRepairs(database: Database, order: Order): Promise<n
   );
 }
 
-export async function getOrderRelations(
+export async function findOrderWithRelations(
   database: Database,
   orderId: string,
-): Promise<OrderRelations> {
-  const order = await getRecord(database, 'orders', orderId);
+): Promise<OrderWithRelations | null> {
+  const details = await findOrderDetails(database, orderId);
+  if (!details) return null;
+
+  const { order } = details;
   return {
+    ...details,
     earlierVisits: await listEarlierVisits(database, orderId),
     expenses: await listExpenses(database, orderId),
     originalOrder:

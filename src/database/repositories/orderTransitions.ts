@@ -1,11 +1,11 @@
 import type { PaymentMethod } from '../../domain/enumerations';
 import { NO_DISCOUNT } from '../../domain/forms/discountForm';
 import { MILLI_PER_UNIT } from '../../domain/quantity';
-import { calculateWarranty } from '../../domain/warranty';
 import type { Database } from '../database';
 import { getRecord } from '../recordStorage';
 import { restoreRecord } from '../recordWrites';
 import { addLineItem, listLineItems, removeLineItem, restoreLineItem } from './lineItems';
+import { markOrderDone } from './orderCompletion';
 import type { OrderDetails } from './orderDetails';
 import { changeOrderStatus, restoreOrder, setOrderDiscount, updateOrder } from './orders';
 import { addPayment } from './payments';
@@ -15,30 +15,6 @@ export interface DiagnosticFee {
   feeMinor: number;
   /** Pays what is left of the fee after any prepayment. Null leaves that owed. */
   payment: { method: PaymentMethod; receivedBy: string } | null;
-}
-
-/** Sets the warranty of a done order. It runs from the time of completion. */
-export function setOrderWarranty(
-  database: Database,
-  orderId: string,
-  warrantyMonths: number,
-): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const order = await getRecord(transaction, 'orders', orderId);
-    const completedAt = new Date(order.statusChangedAt ?? order.updatedAt);
-    await updateOrder(transaction, orderId, calculateWarranty(completedAt, warrantyMonths));
-  });
-}
-
-export function markOrderDone(
-  database: Database,
-  orderId: string,
-  warrantyMonths: number,
-): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    await changeOrderStatus(transaction, orderId, 'done');
-    await setOrderWarranty(transaction, orderId, warrantyMonths);
-  });
 }
 
 export function markOrderWaitingForParts(

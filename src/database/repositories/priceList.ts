@@ -59,8 +59,7 @@ export async function countPriceListItemsByCategory(
     .select({ category: priceListItems.category, itemCount: count() })
     .from(priceListItems)
     .where(not(priceListItems.deleted))
-    .groupBy(priceListItems.category)
-    .orderBy(categoryIndex);
+    .groupBy(priceListItems.category);
 }
 
 /** Returns the work for an appliance of `category`, followed by the work for any appliance. */

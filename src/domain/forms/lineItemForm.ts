@@ -1,5 +1,6 @@
 import { boolean, object, string, type ObjectSchema } from 'yup';
 
+import type { LineItemKind } from '../enumerations';
 import { MAX_AMOUNT_MINOR, MAX_NAME_LENGTH } from '../limits';
 import { parseAmount } from '../money';
 import { calculateLineAmount } from '../orderTotals';
@@ -58,6 +59,10 @@ export const newLineItemSchema: ObjectSchema<NewLineItemFormOutput> = lineItemSc
   shouldRecordExpense: boolean().required(),
   shouldAddToPriceList: boolean().required(),
 });
+
+export function getLineItemKind(source: LineItemSource): LineItemKind {
+  return source === 'work' ? 'work' : 'part';
+}
 
 /** Returns quantity × price as typed so far, or null while either is invalid. */
 export function previewLineAmount(quantityText: string, priceText: string): number | null {

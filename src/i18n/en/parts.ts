@@ -1,7 +1,9 @@
 export const parts = {
   search: 'Name or SKU',
   new: 'New part',
-  showMore: 'Show more',
+  notInStock: 'No such part in stock',
+  nameWithStock: '{{name}} · {{quantity}} in stock',
+  recordExpense: 'Record {{amount}} as an expense',
   cost: 'cost {{amount}}',
   filter: { all: 'All', lowStock: 'Low stock', toBuy: 'To buy' },
   stockLevel: {
@@ -10,6 +12,7 @@ export const parts = {
     negative: '{{quantity}} · recount',
   },
   empty: {
+    add: 'Add a part',
     import: 'Import from a spreadsheet',
     all: {
       title: 'No parts yet',
@@ -25,9 +28,9 @@ export const parts = {
     },
   },
   toBuy: {
-    share: 'Share list',
-    forOrder: 'For order {{number}}',
-    stock: '{{stock}} in stock, minimum {{minimum}}',
+    title: 'Shopping list',
+    neededPart: '• {{name}}: for order {{number}}',
+    lowStockPart: '• {{name}}: {{stock}} in stock, minimum {{minimum}}',
   },
   field: {
     name: 'Name',
@@ -51,6 +54,7 @@ export const parts = {
     title: 'Part',
     inStock: 'In stock',
     negative: 'More has been used than received. Recount to correct the stock.',
+    low: 'Running low. It is on the “To buy” list.',
     delete: 'Delete part',
     deletedToast: 'Part deleted',
     deletedTitle: 'This part has been deleted',
@@ -66,9 +70,7 @@ export const parts = {
   },
   receive: {
     title: 'Receive stock',
-    subtitle: '{{name}} · {{quantity}} in stock',
-    priceHint: 'For one',
-    recordExpense: 'Record as an expense',
+    unitPrice: 'Price for one',
     submit: 'Receive',
     saved: 'Stock received',
   },

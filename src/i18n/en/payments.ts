@@ -10,6 +10,7 @@ export const payments = {
   amountHint: 'Order total {{total}} · paid {{paid}}',
   method: 'Method',
   date: 'Date',
+  paid: 'Paid',
   balance: {
     due: 'Balance due',
     prepaid: 'Prepaid',

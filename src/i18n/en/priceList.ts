@@ -2,7 +2,7 @@ export const priceList = {
   title: 'Price list',
   search: 'Search the price list',
   all: 'All',
-  add: 'Add work',
+  new: 'New work',
   edit: 'Edit work',
   name: 'Name',
   namePlaceholder: 'Drain pump replacement',
@@ -12,8 +12,9 @@ export const priceList = {
   saved: 'Price list updated',
   deleted: 'Deleted from the price list',
   empty: {
-    title: 'Your price list is empty',
+    title: 'No prices yet',
     message: 'List the work you do most, and add it to an order without typing.',
+    add: 'Add work',
     import: 'Import from a spreadsheet',
   },
 };

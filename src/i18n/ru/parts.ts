@@ -1,7 +1,9 @@
 export const parts = {
   search: 'Название или артикул',
   new: 'Новая запчасть',
-  showMore: 'Показать ещё',
+  notInStock: 'На складе такой запчасти нет',
+  nameWithStock: '{{name}} · остаток {{quantity}}',
+  recordExpense: 'Записать {{amount}} в расходы',
   cost: 'закупка {{amount}}',
   filter: { all: 'Все', lowStock: 'Мало', toBuy: 'Купить' },
   stockLevel: {
@@ -10,6 +12,7 @@ export const parts = {
     negative: '{{quantity}} · сверить',
   },
   empty: {
+    add: 'Добавить запчасть',
     import: 'Загрузить из таблицы',
     all: {
       title: 'На складе пока пусто',
@@ -25,9 +28,9 @@ export const parts = {
     },
   },
   toBuy: {
-    share: 'Отправить список',
-    forOrder: 'Для заказа {{number}}',
-    stock: 'остаток {{stock}}, минимум {{minimum}}',
+    title: 'Список покупок',
+    neededPart: '• {{name}}: для заказа {{number}}',
+    lowStockPart: '• {{name}}: остаток {{stock}}, минимум {{minimum}}',
   },
   field: {
     name: 'Название',
@@ -51,6 +54,7 @@ export const parts = {
     title: 'Запчасть',
     inStock: 'На складе',
     negative: 'Списано больше, чем поступило. Пересчитайте остаток.',
+    low: 'Заканчивается. Уже в списке «Купить».',
     delete: 'Удалить запчасть',
     deletedToast: 'Запчасть удалена',
     deletedTitle: 'Эта запчасть удалена',
@@ -66,9 +70,7 @@ export const parts = {
   },
   receive: {
     title: 'Приход',
-    subtitle: '{{name}} · остаток {{quantity}}',
-    priceHint: 'За единицу',
-    recordExpense: 'Записать в расходы',
+    unitPrice: 'Цена за единицу',
     submit: 'Оприходовать',
     saved: 'Приход записан',
   },

@@ -10,6 +10,7 @@ export const payments = {
   amountHint: 'Заказ на {{total}} · оплачено {{paid}}',
   method: 'Способ',
   date: 'Дата',
+  paid: 'Оплачено',
   balance: {
     due: 'К оплате',
     prepaid: 'Предоплата',

@@ -1,3 +1,24 @@
-export function PartEditorScreen(): null {
-  return null;
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PartForm } from '../../components/part/PartForm';
+import { Screen } from '../../components/ui/layout/Screen';
+import { StackHeader } from '../../components/ui/layout/StackHeader';
+import { QueryView } from '../../components/ui/state/QueryView';
+import type { StackScreenProps } from '../../navigation/routes';
+import { usePartQuery } from '../../store/queries/partQueries';
+
+export function PartEditorScreen({ route }: StackScreenProps<'PartEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const partId = route.params?.partId;
+  const partQuery = usePartQuery(partId ?? skipToken);
+
+  if (partId === undefined) return <PartForm part={null} />;
+  if (partQuery.data) return <PartForm part={partQuery.data} />;
+  return (
+    <Screen header={<StackHeader backKind="close" title={t('parts.editor.editTitle')} />}>
+      <QueryView query={partQuery}>{() => null}</QueryView>
+    </Screen>
+  );
 }

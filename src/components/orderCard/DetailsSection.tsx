@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OrderWithRelations } from '../../database/repositories/orderRelations';
+import { useFormat } from '../../hooks/useFormat';
+import { useMemberName } from '../../hooks/useMemberName';
+import { Card } from '../ui/Card';
+import { SectionHeader } from '../ui/SectionHeader';
+import { SummaryRow } from './SummaryRow';
+
+interface DetailsSectionProps {
+  details: OrderWithRelations;
+}
+
+export function DetailsSection({
+  details: { order, earlierVisits },
+}: DetailsSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatDateTime, formatVisit } = useFormat();
+  const getMemberName = useMemberName();
+  const { assignedTo, createdAt, visitStart, visitEnd, statusChangedAt, warrantyUntil } = order;
+  const isDone = order.status === 'done';
+  const warrantyText =
+    warrantyUntil === null
+      ? t('orderCard.warranty.none')
+      : t('orderCard.warranty.term', {
+          count: order.warrantyMonths,
+          date: formatDate(warrantyUntil),
+        });
+
+  return (
+    <>
+      <SectionHeader title={t('orderCard.details.title')} />
+      <Card>
+        <SummaryRow
+          label={t('orderCard.details.assignee')}
+          value={
+            assignedTo === null ? t('orderCard.details.unassigned') : getMemberName(assignedTo)
+          }
+        />
+        <SummaryRow label={t('orderCard.details.received')} value={formatDateTime(createdAt)} />
+        {earlierVisits.map((visit) => (
+          <SummaryRow
+            key={visit.id}
+            label={t('orderCard.details.earlierVisit')}
+            value={formatVisit(visit.visitStart, visit.visitEnd)}
+          />
+        ))}
+        {visitStart !== null && (
+          <SummaryRow
+            label={t('orderCard.details.visit')}
+            value={formatVisit(visitStart, visitEnd)}
+          />
+        )}
+        {isDone && statusChangedAt !== null && (
+          <SummaryRow
+            label={t('orderCard.details.completed')}
+            value={formatDateTime(statusChangedAt)}
+          />
+        )}
+        {isDone && <SummaryRow label={t('orderCard.warranty.title')} value={warrantyText} />}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { OrderStatus } from '../../domain/enumerations';
+import type { ColorName } from '../../theme/colors';
+import { radius, size, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+
+interface StatusStepperProps {
+  status: Exclude<OrderStatus, 'cancelled'>;
+  onPress: () => void;
+}
+
+const STEPS = ['new', 'scheduled', 'in_progress', 'done'] as const;
+
+const PROGRESS_COLORS: Partial<Record<OrderStatus, ColorName>> = {
+  waiting_parts: 'waiting',
+  done: 'success',
+};
+
+export function StatusStepper({ status, onPress }: StatusStepperProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const currentIndex = STEPS.indexOf(status === 'waiting_parts' ? 'in_progress' : status);
+  const progressColor = PROGRESS_COLORS[status] ?? 'primary';
+
+  return (
+    <Touchable
+      aria-label={t('orderCard.status.stepper', { status: t(`labels.orderStatus.${status}`) })}
+      onPress={onPress}
+      style={styles.stepper}
+    >
+      {STEPS.map((step, index) => (
+        <View key={step} style={styles.step}>
+          <View
+            style={[
+              styles.bar,
+              { backgroundColor: index <= currentIndex ? colors[progressColor] : colors.border },
+            ]}
+          />
+          <AppText
+            variant={index === currentIndex ? 'captionStrong' : 'caption'}
+            color={index === currentIndex ? progressColor : 'textSecondary'}
+          >
+            {t(`labels.orderStatus.${step}`)}
+          </AppText>
+        </View>
+      ))}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    minHeight: size.touchTarget,
+    // The touch target extends into the header's padding.
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    gap: spacing.xs,
+  },
+  step: { flexGrow: 1, minWidth: '23%', gap: 6 },
+  bar: { height: 5, borderRadius: radius.full },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Row';
+
+interface SummaryRowProps {
+  label: string;
+  value: string;
+  isTotal?: boolean;
+}
+
+/** A label and its value on one line. A value that does not fit wraps under the label. */
+export function SummaryRow({ label, value, isTotal = false }: SummaryRowProps): ReactElement {
+  const variant = isTotal ? 'heading' : 'secondary';
+  return (
+    <Row accessible role="group" aria-label={`${label}: ${value}`} gap="xxs" wrap>
+      <AppText variant={variant} color={isTotal ? 'text' : 'textSecondary'}>
+        {label}
+      </AppText>
+      <AppText variant={variant} align="right" style={styles.value}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexGrow: 1 },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDatabase } from '../../context/RuntimeContext';
+import { useToast } from '../../context/ToastContext';
+import { deleteRecord, restoreRecord, updateRecord } from '../../database/recordWrites';
+import { upsertPriceListItem } from '../../database/repositories/priceList';
+import { getChangedFields } from '../../domain/changedFields';
+import { APPLIANCE_CATEGORIES, type ApplianceCategory } from '../../domain/enumerations';
+import { priceListItemSchema } from '../../domain/forms/priceListItemForm';
+import type { PriceListItem } from '../../domain/records';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { useUndoableRemoval } from '../../hooks/useUndoableRemoval';
+import { AmountField } from '../ui/form/AmountField';
+import { FormSheet } from '../ui/form/FormSheet';
+import { SelectField } from '../ui/form/SelectField';
+import { TextField } from '../ui/form/TextField';
+
+interface PriceListItemSheetProps {
+  /** The item to edit. Without it the sheet adds one. */
+  item?: PriceListItem;
+  initialCategory: ApplianceCategory | null;
+  onClose: () => void;
+}
+
+export function PriceListItemSheet({
+  item,
+  initialCategory,
+  onClose,
+}: PriceListItemSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const { formatAmountInput } = useFormat();
+  const { showToast } = useToast();
+  const removeWithUndo = useUndoableRemoval();
+
+  const form = useForm({
+    initialValues: {
+      name: item?.name ?? '',
+      category: initialCategory,
+      priceMinor: item ? formatAmountInput(item.priceMinor) : '',
+    },
+    schema: priceListItemSchema,
+    onSubmit: async (fields) => {
+      if (item) {
+        await updateRecord(database, 'priceListItems', item.id, getChangedFields(item, fields));
+      } else {
+        await upsertPriceListItem(database, fields);
+      }
+      onClose();
+      showToast(t('priceList.saved'));
+    },
+  });
+
+  function handleDelete({ id }: PriceListItem): Promise<void> {
+    return removeWithUndo({
+      remove: () => deleteRecord(database, 'priceListItems', id),
+      restore: () => restoreRecord(database, 'priceListItems', id),
+      message: t('priceList.deleted'),
+      onRemoved: onClose,
+    });
+  }
+
+  const categoryOptions = [null, ...APPLIANCE_CATEGORIES].map((value) => ({
+    value,
+    label: value ? t(`labels.applianceCategory.${value}`) : t('priceList.anyCategory'),
+  }));
+
+  return (
+    <FormSheet
+      form={form}
+      title={item ? t('priceList.edit') : t('priceList.new')}
+      destructiveAction={item && { label: t('common.delete'), onPress: () => handleDelete(item) }}
+      onClose={onClose}
+    >
+      <TextField
+        name="name"
+        label={t('priceList.name')}
+        placeholder={t('priceList.namePlaceholder')}
+      />
+      <SelectField name="category" label={t('priceList.category')} options={categoryOptions} />
+      <AmountField name="priceMinor" label={t('priceList.price')} />
+    </FormSheet>
+  );
+}
