@@ -1,9 +1,61 @@
+import { uniqBy, without } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useChoose, useConfirm } from '../../context/DialogContext';
+import { useServices } from '../../context/RuntimeContext';
+import { normalizePhoneNumber } from '../../domain/phone';
+import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { DeviceContact } from '../../services/device/types';
+import { LinkButton } from '../ui/LinkButton';
 
 interface PickContactButtonProps {
+  /** The number that the user chose is the first of `contact.phones`. */
   onPick: (contact: DeviceContact) => void;
 }
 
-export function PickContactButton(_props: PickContactButtonProps): null {
-  return null;
+export function PickContactButton({ onPick }: PickContactButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { contacts, links } = useServices();
+  const { country } = useWorkspace();
+  const choose = useChoose();
+  const confirm = useConfirm();
+
+  async function choosePhone(contact: DeviceContact): Promise<void> {
+    // Messengers add their own copy of a number to the contact.
+    const phones = uniqBy(contact.phones, (phone) => normalizePhoneNumber(phone, country) ?? phone);
+    if (phones.length <= 1) return onPick({ ...contact, phones });
+
+    const chosenPhone = await choose({
+      title: t('clients.contacts.choosePhone'),
+      message: contact.name,
+      choices: phones.map((phone) => ({ label: phone, value: phone, variant: 'tonal' })),
+    });
+    if (chosenPhone !== null)
+      onPick({ ...contact, phones: [chosenPhone, ...without(phones, chosenPhone)] });
+  }
+
+  async function explainDenial(): Promise<void> {
+    const shouldOpenSettings = await confirm({
+      title: t('clients.contacts.denied'),
+      message: t('clients.contacts.deniedHint'),
+      confirmLabel: t('clients.contacts.openSettings'),
+    });
+    if (shouldOpenSettings) await links.openAppSettings();
+  }
+
+  const pickContact = useAsyncAction(async () => {
+    const result = await contacts.pickContact();
+    if (result.status === 'picked') await choosePhone(result.value);
+    if (result.status === 'permission_denied') await explainDenial();
+  });
+
+  return (
+    <LinkButton
+      icon="contacts-outline"
+      label={t('clients.contacts.pick')}
+      onPress={pickContact.run}
+    />
+  );
 }

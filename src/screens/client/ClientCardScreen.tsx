@@ -1,3 +1,82 @@
-export function ClientCardScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApplianceSheet } from '../../components/appliance/ApplianceSheet';
+import { AppliancesSection } from '../../components/appliance/AppliancesSection';
+import { ClientDetails } from '../../components/client/ClientDetails';
+import { ClientHeader } from '../../components/client/ClientHeader';
+import { ClientHistory } from '../../components/client/ClientHistory';
+import { ClientMenu } from '../../components/client/ClientMenu';
+import { Button } from '../../components/ui/Button';
+import { ActionBar } from '../../components/ui/layout/ActionBar';
+import { GradientHeader } from '../../components/ui/layout/GradientHeader';
+import { Screen } from '../../components/ui/layout/Screen';
+import { QueryView } from '../../components/ui/state/QueryView';
+import type { Appliance } from '../../domain/records';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useClientSummaryQuery } from '../../store/queries/clientQueries';
+
+type Overlay = { kind: 'menu' } | { kind: 'appliance'; appliance: Appliance | null };
+
+export function ClientCardScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ClientCard'>): ReactElement {
+  const { t } = useTranslation();
+  const { clientId } = route.params;
+  const query = useClientSummaryQuery(clientId);
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const client = query.data;
+
+  const closeOverlay = (): void => setOverlay(null);
+  const openApplianceSheet = (appliance: Appliance | null): void =>
+    setOverlay({ kind: 'appliance', appliance });
+
+  if (!client) {
+    return (
+      <Screen header={<GradientHeader hasBackButton />}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+
+  const header = (
+    <ClientHeader
+      client={client}
+      onEdit={() => navigation.navigate('ClientEditor', { clientId })}
+      onOpenMenu={() => setOverlay({ kind: 'menu' })}
+    />
+  );
+  const footer = (
+    <ActionBar>
+      <Button
+        icon="plus"
+        label={t('clients.card.newOrder')}
+        onPress={() => navigation.navigate('OrderEditor', { clientId })}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ClientHistory client={client}>
+        <ClientDetails client={client} />
+        <AppliancesSection
+          clientId={clientId}
+          onAdd={() => openApplianceSheet(null)}
+          onEdit={openApplianceSheet}
+        />
+      </ClientHistory>
+      {overlay?.kind === 'menu' && (
+        <ClientMenu
+          client={client}
+          onAddAppliance={() => openApplianceSheet(null)}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay?.kind === 'appliance' && (
+        <ApplianceSheet clientId={clientId} appliance={overlay.appliance} onClose={closeOverlay} />
+      )}
+    </Screen>
+  );
 }
