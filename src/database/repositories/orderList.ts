@@ -1,5 +1,5 @@
 import { startOfDay } from 'date-fns';
-import { and, count, desc, eq, gt, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import { ORDER_STATUSES } from '../../domain/enumerations';
@@ -10,6 +10,7 @@ import type { Page } from '../paging';
 import { appliances, clients } from '../schema/clients';
 import { orders } from '../schema/orders';
 import { containsAnyOf } from '../sqlExpressions';
+import { isOrderUnpaid } from './debts';
 import { type OrderSummary, orderSummaryColumns } from './orderSummary';
 
 export interface OrderListCriteria {
@@ -40,7 +41,7 @@ function matchesFilter(filter: OrderFilter, now: Date): SQL | undefined {
     case 'unscheduled':
       return and(needsVisit, isNull(orders.visitEnd));
     case 'unpaid':
-      return and(eq(orders.status, 'done'), isNotDeleted, gt(orders.balanceMinor, 0));
+      return isOrderUnpaid();
     case 'deleted':
       // Listing every status lets SQLite use the (status, deleted) indexes.
       return and(inArray(orders.status, ORDER_STATUSES), eq(orders.deleted, true));

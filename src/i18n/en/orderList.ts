@@ -1,1 +1,33 @@
-export const orderList = {};
+export const orderList = {
+  search: 'Name, phone or address',
+  create: 'Create order',
+  filter: {
+    active: 'Active',
+    new: 'New',
+    scheduled: 'Scheduled',
+    in_progress: 'In progress',
+    waiting_parts: 'Waiting for parts',
+    overdue: 'Overdue',
+    unscheduled: 'Unscheduled',
+    unpaid: 'Unpaid',
+    done: 'Done',
+    cancelled: 'Cancelled',
+    all: 'All',
+    deleted: 'Deleted',
+  },
+  deleted: 'Deleted',
+  owes: 'Owes {{amount}}',
+  noVisit: 'No visit yet',
+  sinceToday: 'Since today',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  empty: {
+    title: 'No orders yet',
+    message: 'Each call from a client becomes an order. Start with the next one.',
+  },
+  emptyFilter: {
+    title: 'No orders here',
+    message: 'You are looking at “{{filter}}” only.',
+    showAll: 'Show all orders',
+  },
+};

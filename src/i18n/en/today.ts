@@ -1,1 +1,29 @@
-export const today = {};
+export const today = {
+  assistant: 'Assistant',
+  settings: 'Settings',
+  pickDateHint: 'Opens the calendar',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  backToToday: 'Back to today',
+  visitCount_one: '{{count}} visit',
+  visitCount_other: '{{count}} visits',
+  received: '{{amount}} taken',
+  earlierVisit: 'Earlier visit',
+  view: { label: 'Calendar view', day: 'Day', week: 'Week' },
+  scope: { label: 'Whose visits', mine: 'Mine', everyone: 'Everyone' },
+  empty: {
+    title: 'No visits planned',
+    message: 'When a client calls, create an order and the visit will appear here.',
+  },
+  unfinishedOrder: 'You have an unfinished order',
+  attention: {
+    title: 'Needs attention',
+    overdue_one: '{{count}} overdue',
+    overdue_other: '{{count}} overdue',
+    unscheduled: '{{count}} unscheduled',
+    unpaid_one: '{{count}} unpaid',
+    unpaid_other: '{{count}} unpaid',
+    waiting_parts_one: '{{count}} waiting for parts',
+    waiting_parts_other: '{{count}} waiting for parts',
+  },
+};

@@ -1,1 +1,35 @@
-export const orderList = {};
+export const orderList = {
+  search: 'Имя, телефон или адрес',
+  create: 'Создать заказ',
+  filter: {
+    active: 'Активные',
+    new: 'Новые',
+    scheduled: 'Назначены',
+    in_progress: 'В работе',
+    waiting_parts: 'Ждут запчастей',
+    overdue: 'Просрочены',
+    unscheduled: 'Без даты',
+    unpaid: 'Не оплачены',
+    done: 'Выполнены',
+    cancelled: 'Отменены',
+    all: 'Все',
+    deleted: 'Удалённые',
+  },
+  deleted: 'Удалён',
+  owes: 'Долг {{amount}}',
+  noVisit: 'Без даты',
+  sinceToday: 'Первый день',
+  dayCount_one: '{{count}} день',
+  dayCount_few: '{{count}} дня',
+  dayCount_many: '{{count}} дней',
+  dayCount_other: '{{count}} дня',
+  empty: {
+    title: 'Заказов пока нет',
+    message: 'Каждый звонок клиента — это заказ. Начните со следующего.',
+  },
+  emptyFilter: {
+    title: 'Таких заказов нет',
+    message: 'Сейчас выбран фильтр «{{filter}}».',
+    showAll: 'Показать все заказы',
+  },
+};

@@ -1,3 +1,45 @@
-export function OrderEditorScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OrderForm } from '../../components/orderEditor/OrderForm';
+import { Screen } from '../../components/ui/layout/Screen';
+import { StackHeader } from '../../components/ui/layout/StackHeader';
+import { QueryView } from '../../components/ui/state/QueryView';
+import { useToast } from '../../context/ToastContext';
+import { useUserId } from '../../hooks/account/useUserId';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useInitialOrderFormQuery } from '../../store/queries/orderFormQueries';
+
+export function OrderEditorScreen({
+  navigation,
+  route,
+}: StackScreenProps<'OrderEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const userId = useUserId();
+  const query = useInitialOrderFormQuery({ ...route.params, userId });
+  const editedOrderId = route.params?.orderId;
+  const title = editedOrderId ? t('orderEditor.editTitle') : t('orderEditor.newTitle');
+
+  function handleSaved(orderId: string): void {
+    showToast(t('orderEditor.saved'));
+    if (editedOrderId) navigation.goBack();
+    else navigation.replace('OrderCard', { orderId });
+  }
+
+  if (query.data)
+    return (
+      <OrderForm
+        title={title}
+        orderId={editedOrderId}
+        reservedOrderId={route.params?.draft?.orderId}
+        initialForm={query.data}
+        onSaved={handleSaved}
+      />
+    );
+  return (
+    <Screen header={<StackHeader backKind="close" title={title} />}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
 }

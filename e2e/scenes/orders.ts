@@ -1,0 +1,31 @@
+import type { Scene, SceneContext } from '../support/scene';
+
+function openOrders({ t, tap }: SceneContext) {
+  return tap(t('labels.tab.Orders'), 'tab');
+}
+
+export const scenes: Scene[] = [
+  { name: 'active', open: openOrders },
+  {
+    name: 'unpaid',
+    open: ({ device }) =>
+      device.openRoute('Tabs', { screen: 'Orders', params: { filter: 'unpaid' } }),
+  },
+  {
+    name: 'no-results',
+    start: 'emptyWorkspace',
+    open: async (context) => {
+      await openOrders(context);
+      await context.page.getByRole('searchbox').fill('Zanussi');
+    },
+  },
+  { name: 'empty', start: 'emptyWorkspace', open: openOrders },
+  {
+    name: 'failed',
+    start: 'emptyWorkspace',
+    open: async (context) => {
+      await context.device.setFailingServices(['database']);
+      await openOrders(context);
+    },
+  },
+];

@@ -1,0 +1,102 @@
+import { useFormikContext } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { OrderFormValues } from '../../domain/forms/orderForm';
+import { startNewClient } from '../../domain/forms/orderFormEdits';
+import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { usePickClient } from '../../hooks/orderEditor/usePickClient';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
+import type { DeviceContact } from '../../services/device/types';
+import { useClientListInfiniteQuery } from '../../store/queries/clientQueries';
+import { spacing } from '../../theme/tokens';
+import { ClientRow } from '../client/ClientRow';
+import { PickContactButton } from '../client/PickContactButton';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Field, useFieldError } from '../ui/form/Field';
+import { LinkButton } from '../ui/LinkButton';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+import { SearchField } from '../ui/SearchField';
+
+const MAX_MATCH_COUNT = 5;
+
+export function ClientSearchCard(): ReactElement {
+  const { t } = useTranslation();
+  const { country } = useWorkspace();
+  const { values, setValues, setFieldValue } = useFormikContext<OrderFormValues>();
+  const error = useFieldError('clientId');
+
+  function handleContact({ name, phones: [phone = ''], address }: DeviceContact): void {
+    void setValues({
+      ...values,
+      newClient: { name, phone },
+      address: values.address || (address ?? ''),
+    });
+  }
+
+  return (
+    <Card title={t('orderEditor.client.title')}>
+      <Field name="clientId">
+        <SearchField
+          autoFocus
+          placeholder={t('orderEditor.client.search')}
+          value={values.clientSearch}
+          isInvalid={error !== undefined}
+          autoCapitalize="words"
+          onChangeText={(text) => setFieldValue('clientSearch', text)}
+        />
+      </Field>
+      <ClientMatches />
+      <Row justify="space-between" wrap style={styles.links}>
+        <LinkButton
+          icon="plus"
+          label={t('orderEditor.client.new')}
+          onPress={() => setValues(startNewClient(values, country))}
+        />
+        <PickContactButton onPick={handleContact} />
+      </Row>
+    </Card>
+  );
+}
+
+function ClientMatches(): ReactElement | null {
+  const { t } = useTranslation();
+  const { values } = useFormikContext<OrderFormValues>();
+  const pickClient = usePickClient();
+  const searchQuery = useSearchQuery(values.clientSearch);
+  const isSearching = searchQuery.length > 0;
+  const { data } = useClientListInfiniteQuery(searchQuery, { skip: !isSearching });
+  const clients = data?.pages[0];
+
+  if (!isSearching || !clients) return null;
+  if (clients.length === 0)
+    return (
+      <AppText variant="secondary" color="textSecondary">
+        {t('orderEditor.client.noMatches')}
+      </AppText>
+    );
+  return (
+    <>
+      <View style={styles.matches}>
+        <RowGroup isPlain>
+          {clients.slice(0, MAX_MATCH_COUNT).map((client) => (
+            <ClientRow key={client.id} client={client} onPress={() => pickClient(client)} />
+          ))}
+        </RowGroup>
+      </View>
+      {clients.length > MAX_MATCH_COUNT && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('orderEditor.client.moreMatches')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  matches: { marginVertical: -spacing.sm },
+  links: { rowGap: spacing.xxl },
+});

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { CalendarVisit } from '../../database/repositories/calendar';
+import { useUserId } from '../../hooks/account/useUserId';
+import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { useOrderDescription } from '../../hooks/order/useOrderDescription';
+import { useFormat } from '../../hooks/useFormat';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/tokens';
+import { ContactActions } from '../client/ContactActions';
+import { getApplianceIcon } from '../ui/applianceIcon';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconText } from '../ui/IconText';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { StatusPill } from '../ui/StatusPill';
+import { Touchable } from '../ui/Touchable';
+
+interface VisitCardProps {
+  visit: CalendarVisit;
+  isCurrent: boolean;
+}
+
+interface AssigneeLineProps {
+  assignedTo: string | null;
+}
+
+export function VisitCard({ visit, isCurrent }: VisitCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime } = useFormat();
+  const styles = useStyles();
+  const { order } = visit;
+  const description = useOrderDescription(order);
+
+  return (
+    <Card style={[styles.card, isCurrent && styles.current]}>
+      <Touchable
+        onPress={() => navigation.navigate('OrderCard', { orderId: order.id })}
+        style={styles.summary}
+      >
+        <View style={styles.times}>
+          <AppText variant="bodyStrong">{formatTime(visit.visitStart)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatTime(visit.visitEnd)}
+          </AppText>
+        </View>
+        <View style={styles.details}>
+          <Row gap="xs" justify="space-between" wrap>
+            <AppText variant="bodyStrong">{order.clientName}</AppText>
+            {visit.isEarlierVisit ? (
+              <Pill icon="history" label={t('today.earlierVisit')} />
+            ) : (
+              <StatusPill status={order.status} />
+            )}
+          </Row>
+          <IconText
+            icon={getApplianceIcon(order.applianceCategory)}
+            iconColor="primary"
+            text={description}
+            numberOfLines={2}
+          />
+          {order.address !== '' && (
+            <IconText
+              icon="map-marker-outline"
+              color="textSecondary"
+              text={order.address}
+              numberOfLines={2}
+            />
+          )}
+          <AssigneeLine assignedTo={order.assignedTo} />
+        </View>
+      </Touchable>
+      {isCurrent && (
+        <View style={styles.actions}>
+          <ContactActions
+            key={order.id}
+            client={{ name: order.clientName, phone: order.clientPhone }}
+            address={order.address}
+            orderId={order.id}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function AssigneeLine({ assignedTo }: AssigneeLineProps): ReactElement | null {
+  const { t } = useTranslation();
+  const userId = useUserId();
+  const { members } = useWorkspace();
+  if (members.length === 1 || assignedTo === userId) return null;
+
+  const assignee = members.find((member) => member.userId === assignedTo);
+  return (
+    <IconText
+      icon="account-wrench-outline"
+      color="textSecondary"
+      text={assignee?.displayName ?? t('visit.unassigned')}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: 0, padding: 0, borderWidth: 2, borderColor: colors.surface },
+  current: { borderColor: colors.primary },
+  summary: { flexDirection: 'row', gap: 10, paddingHorizontal: 14, paddingVertical: spacing.md },
+  times: { minWidth: 48, paddingTop: 1 },
+  details: { flex: 1, gap: spacing.xxs },
+  actions: { paddingHorizontal: 14, paddingBottom: 14 },
+}));

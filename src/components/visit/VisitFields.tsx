@@ -1,0 +1,98 @@
+import { useFormikContext } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toCalendarDate } from '../../domain/dates';
+import {
+  changeVisitDate,
+  changeVisitEnd,
+  changeVisitStart,
+  findOverlappingVisit,
+  type VisitSelection,
+} from '../../domain/visit';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { useBusyVisits } from '../../hooks/visit/useBusyVisits';
+import { DateTimeButton } from '../ui/form/DateTimeButton';
+import { Field } from '../ui/form/Field';
+import { FieldRow } from '../ui/form/FieldRow';
+import { Notice } from '../ui/Notice';
+import { VisitDayChips } from './VisitDayChips';
+import { VisitTimeChips } from './VisitTimeChips';
+
+interface VisitFieldsProps {
+  assignedTo: string | null;
+  /** The order whose own visit does not count as busy. */
+  orderId?: string;
+}
+
+/** Edits the `VisitSelection` values of the enclosing form. */
+export function VisitFields({ assignedTo, orderId }: VisitFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const { values, setValues } = useFormikContext<VisitSelection>();
+  const now = useNow();
+  const today = toCalendarDate(now);
+  const { visitDate, visitStart, visitEnd } = values;
+  const busyVisits = useBusyVisits(visitDate ?? today, assignedTo, orderId);
+  const overlappingVisit = findOverlappingVisit(values, busyVisits);
+
+  function setVisit(selection: VisitSelection): void {
+    void setValues({ ...values, ...selection });
+  }
+
+  function setStartTime(time: Date): void {
+    setVisit(changeVisitStart(values, time));
+  }
+
+  return (
+    <>
+      <VisitDayChips
+        today={today}
+        value={visitDate}
+        onChange={(date) => setVisit(changeVisitDate(values, date))}
+      />
+      <Field name="visitStart">
+        <VisitTimeChips
+          now={now}
+          visitDate={visitDate ?? today}
+          visitStart={visitStart}
+          busyVisits={busyVisits}
+          onChange={setStartTime}
+        />
+      </Field>
+      {visitStart !== null && visitEnd !== null && (
+        <FieldRow>
+          <Field name="visitStart" label={t('visit.start')}>
+            <DateTimeButton
+              label={t('visit.start')}
+              mode="time"
+              value={new Date(visitStart)}
+              onChange={setStartTime}
+            />
+          </Field>
+          <Field name="visitEnd" label={t('visit.end')}>
+            <DateTimeButton
+              label={t('visit.end')}
+              mode="time"
+              value={new Date(visitEnd)}
+              onChange={(time) => setVisit(changeVisitEnd(values, time))}
+            />
+          </Field>
+        </FieldRow>
+      )}
+      {overlappingVisit && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          title={t('visit.overlap.title')}
+          message={t('visit.overlap.message', {
+            name: overlappingVisit.order.clientName,
+            start: formatTime(overlappingVisit.visitStart),
+            end: formatTime(overlappingVisit.visitEnd),
+          })}
+        />
+      )}
+    </>
+  );
+}

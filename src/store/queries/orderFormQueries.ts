@@ -1,0 +1,29 @@
+import { findRecord } from '../../database/recordStorage';
+import {
+  type InitialOrderForm,
+  loadOrderForm,
+  type OrderFormSource,
+  unfinishedOrderForm,
+} from '../../database/repositories/orderFormValues';
+import type { Client } from '../../domain/records';
+import { databaseApi } from '../databaseApi';
+
+export const { useInitialOrderFormQuery, useHasUnfinishedOrderQuery, useOrderFormClientQuery } =
+  databaseApi.injectEndpoints({
+    endpoints: (build) => ({
+      // No tags and no caching: a form starts from one fresh snapshot.
+      initialOrderForm: build.query<InitialOrderForm | null, OrderFormSource>({
+        query: (source) => (database) => loadOrderForm(database, source),
+        keepUnusedDataFor: 0,
+      }),
+      // An old order's client may be deleted, and is still shown.
+      orderFormClient: build.query<Client | null, string>({
+        query: (clientId) => (database) => findRecord(database, 'clients', clientId),
+        providesTags: ['clients'],
+      }),
+      hasUnfinishedOrder: build.query<boolean, void>({
+        query: () => async (database) => (await unfinishedOrderForm.read(database)) !== null,
+        keepUnusedDataFor: 0,
+      }),
+    }),
+  });

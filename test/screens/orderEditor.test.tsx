@@ -1,0 +1,120 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { orders } from '../../src/database/schema/orders';
+import { createTestClient, createTestOrder } from '../support/factories';
+import {
+  answerDatePicker,
+  createTestDevice,
+  renderApp,
+  type TestDevice,
+} from '../support/renderApp';
+import { buildTestVisit, getTomorrowAt } from '../support/visits';
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+});
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+describe('Order editor', () => {
+  it('names the missing client under the search field', async () => {
+    await renderApp(device, 'OrderEditor');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Pick a client or add a new one')).toBeOnTheScreen();
+  });
+
+  it('saves once on a double tap', async () => {
+    const { id: clientId } = await createTestClient(device.database);
+    await renderApp(device, 'OrderEditor', { clientId });
+    await typeText('Fault', 'Leaks');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await screen.findByText('Order saved');
+
+    expect(await device.database.orm.$count(orders)).toBe(1);
+  });
+
+  it('switches to the existing client that has the typed phone', async () => {
+    await createTestClient(device.database, { address: 'Lesnaya St 14' });
+    await renderApp(device, 'OrderEditor');
+    await pressButton('New client');
+    await typeText('Phone', '8 (900) 123-45-67');
+
+    await pressButton('Use this client');
+
+    expect(await screen.findByDisplayValue('Lesnaya St 14')).toBeOnTheScreen();
+  });
+
+  it('warns of an overlap with another visit', async () => {
+    await createTestOrder(device.database, buildTestVisit(getTomorrowAt(10)));
+    await renderApp(device, 'OrderEditor');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Tomorrow' }));
+    fireEvent.press(await screen.findByRole('radio', { name: '10:00 busy' }));
+
+    expect(
+      await screen.findByText('Anna Ivanova, 10:00–11:00. You can still save.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the visit when the time picker is cancelled', async () => {
+    const { id: orderId } = await createTestOrder(
+      device.database,
+      buildTestVisit(getTomorrowAt(10)),
+    );
+    await renderApp(device, 'OrderEditor', { orderId });
+
+    await pressButton('Starts: 10:00');
+    await answerDatePicker(device, null);
+
+    expect(screen.getByRole('button', { name: 'Starts: 10:00' })).toBeOnTheScreen();
+  });
+
+  it('restores an unfinished order after a restart', async () => {
+    await renderApp(device, 'OrderEditor');
+    await typeText('Fault', 'Hums on spin');
+    screen.unmount();
+
+    await renderApp(device);
+    await pressButton(/You have an unfinished order/);
+
+    expect(await screen.findByDisplayValue('Hums on spin')).toBeOnTheScreen();
+  });
+
+  it('does not restore a discarded order', async () => {
+    await renderApp(device, 'OrderEditor');
+    await typeText('Fault', 'Hums on spin');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+    await pressButton('New order');
+
+    expect(await screen.findByLabelText('Fault')).toHaveDisplayValue('');
+  });
+});
+
+describe('Schedule visit sheet', () => {
+  it('schedules a new order', async () => {
+    const { id: orderId } = await createTestOrder(device.database);
+    await renderApp(device, 'OrderCard', { orderId });
+
+    await pressButton('Schedule visit');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Tomorrow' }));
+    fireEvent.press(await screen.findByRole('radio', { name: '11:00' }));
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Start work' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,89 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addWeeks } from 'date-fns';
+
+import { changeOrderStatus } from '../../src/database/repositories/orders';
+import { addTestPayment, createTestClient, createTestOrder } from '../support/factories';
+import {
+  answerDatePicker,
+  createTestDevice,
+  renderApp,
+  type TestDevice,
+} from '../support/renderApp';
+import { buildTestVisit, getTodayAt } from '../support/visits';
+
+const TODAY_VISIT = buildTestVisit(getTodayAt(10));
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+});
+
+describe('Today', () => {
+  it('offers to create an order when no visit is planned', async () => {
+    await renderApp(device);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Create order' }));
+
+    expect(await screen.findByRole('heading', { name: 'New order' })).toBeOnTheScreen();
+  });
+
+  it("calls the current visit's client", async () => {
+    await createTestOrder(device.database, TODAY_VISIT);
+    await renderApp(device);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
+
+    await waitFor(() =>
+      expect(device.services.links.openUrl).toHaveBeenCalledWith('tel:+79001234567'),
+    );
+  });
+
+  it('shows the money taken today', async () => {
+    await addTestPayment(device.database, { amountMinor: 240_000 });
+    await renderApp(device);
+
+    expect(await screen.findByText('2,400 ₽ taken')).toBeOnTheScreen();
+  });
+
+  it('shows the visits of a date picked from the calendar', async () => {
+    const start = addWeeks(getTodayAt(10), 5);
+    await createTestOrder(device.database, buildTestVisit(start));
+    await renderApp(device);
+
+    fireEvent.press(await screen.findByRole('heading', { name: 'Today' }));
+    await answerDatePicker(device, start);
+
+    expect(await screen.findByText('Anna Ivanova')).toBeOnTheScreen();
+  });
+
+  it('opens the list of orders that need attention', async () => {
+    await createTestOrder(device.database);
+    await renderApp(device);
+
+    fireEvent.press(await screen.findByRole('button', { name: '1 unscheduled' }));
+
+    expect(await screen.findByRole('radio', { name: 'Unscheduled 1' })).toBeChecked();
+  });
+});
+
+describe('Orders', () => {
+  beforeEach(async () => {
+    const client = await createTestClient(device.database, { name: 'Oleg Smirnov' });
+    const order = await createTestOrder(device.database, { clientId: client.id });
+    await changeOrderStatus(device.database, order.id, 'cancelled');
+    await renderApp(device, 'Tabs', { screen: 'Orders' });
+  });
+
+  it('searches past orders too', async () => {
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'smirnov');
+
+    expect(await screen.findByText('Oleg Smirnov')).toBeOnTheScreen();
+  });
+
+  it('leads from an empty filter to all orders', async () => {
+    fireEvent.press(await screen.findByRole('button', { name: 'Show all orders' }));
+
+    expect(await screen.findByText('Oleg Smirnov')).toBeOnTheScreen();
+  });
+});
