@@ -388,28 +388,28 @@ CREATE INDEX "feedback_next_attempt_at_index" ON "feedback" USING btree ("next_a
 CREATE INDEX "sessions_device_id_index" ON "sessions" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "appliances_workspace_id_version_index" ON "appliances" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
-CREATE INDEX "appliances_client_index" ON "appliances" USING btree ("client_id") WHERE "appliances"."client_id" is not null;--> statement-breakpoint
+CREATE INDEX "appliances_client_index" ON "appliances" USING btree ("client_id","workspace_id") WHERE "appliances"."client_id" is not null;--> statement-breakpoint
 CREATE INDEX "certificates_workspace_id_version_index" ON "certificates" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
-CREATE INDEX "certificates_order_index" ON "certificates" USING btree ("order_id") WHERE "certificates"."order_id" is not null;--> statement-breakpoint
+CREATE INDEX "certificates_order_index" ON "certificates" USING btree ("order_id","workspace_id") WHERE "certificates"."order_id" is not null;--> statement-breakpoint
 CREATE INDEX "clients_workspace_id_version_index" ON "clients" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
 CREATE INDEX "earlier_visits_workspace_id_version_index" ON "earlier_visits" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
-CREATE INDEX "earlier_visits_order_index" ON "earlier_visits" USING btree ("order_id") WHERE "earlier_visits"."order_id" is not null;--> statement-breakpoint
+CREATE INDEX "earlier_visits_order_index" ON "earlier_visits" USING btree ("order_id","workspace_id") WHERE "earlier_visits"."order_id" is not null;--> statement-breakpoint
 CREATE INDEX "expenses_workspace_id_version_index" ON "expenses" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
-CREATE INDEX "expenses_order_index" ON "expenses" USING btree ("order_id") WHERE "expenses"."order_id" is not null;--> statement-breakpoint
+CREATE INDEX "expenses_order_index" ON "expenses" USING btree ("order_id","workspace_id") WHERE "expenses"."order_id" is not null;--> statement-breakpoint
 CREATE INDEX "line_items_workspace_id_version_index" ON "line_items" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
-CREATE INDEX "line_items_order_index" ON "line_items" USING btree ("order_id") WHERE "line_items"."order_id" is not null;--> statement-breakpoint
-CREATE INDEX "line_items_part_index" ON "line_items" USING btree ("part_id") WHERE "line_items"."part_id" is not null;--> statement-breakpoint
+CREATE INDEX "line_items_order_index" ON "line_items" USING btree ("order_id","workspace_id") WHERE "line_items"."order_id" is not null;--> statement-breakpoint
+CREATE INDEX "line_items_part_index" ON "line_items" USING btree ("part_id","workspace_id") WHERE "line_items"."part_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_workspace_id_version_index" ON "orders" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
-CREATE INDEX "orders_client_index" ON "orders" USING btree ("client_id") WHERE "orders"."client_id" is not null;--> statement-breakpoint
-CREATE INDEX "orders_appliance_index" ON "orders" USING btree ("appliance_id") WHERE "orders"."appliance_id" is not null;--> statement-breakpoint
-CREATE INDEX "orders_callback_index" ON "orders" USING btree ("callback_of_order_id") WHERE "orders"."callback_of_order_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_client_index" ON "orders" USING btree ("client_id","workspace_id") WHERE "orders"."client_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_appliance_index" ON "orders" USING btree ("appliance_id","workspace_id") WHERE "orders"."appliance_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_callback_index" ON "orders" USING btree ("callback_of_order_id","workspace_id") WHERE "orders"."callback_of_order_id" is not null;--> statement-breakpoint
 CREATE INDEX "parts_workspace_id_version_index" ON "parts" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
 CREATE INDEX "payments_workspace_id_version_index" ON "payments" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
-CREATE INDEX "payments_order_index" ON "payments" USING btree ("order_id") WHERE "payments"."order_id" is not null;--> statement-breakpoint
+CREATE INDEX "payments_order_index" ON "payments" USING btree ("order_id","workspace_id") WHERE "payments"."order_id" is not null;--> statement-breakpoint
 CREATE INDEX "photos_workspace_id_version_index" ON "photos" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
-CREATE INDEX "photos_order_index" ON "photos" USING btree ("order_id") WHERE "photos"."order_id" is not null;--> statement-breakpoint
+CREATE INDEX "photos_order_index" ON "photos" USING btree ("order_id","workspace_id") WHERE "photos"."order_id" is not null;--> statement-breakpoint
 CREATE INDEX "price_list_items_workspace_id_version_index" ON "price_list_items" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
 CREATE INDEX "stock_moves_workspace_id_version_index" ON "stock_moves" USING btree ("workspace_id","version") WHERE version > 0;--> statement-breakpoint
-CREATE INDEX "stock_moves_part_index" ON "stock_moves" USING btree ("part_id") WHERE "stock_moves"."part_id" is not null;--> statement-breakpoint
+CREATE INDEX "stock_moves_part_index" ON "stock_moves" USING btree ("part_id","workspace_id") WHERE "stock_moves"."part_id" is not null;--> statement-breakpoint
 CREATE INDEX "members_workspace_id_index" ON "members" USING btree ("workspace_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_single_owner" ON "members" USING btree ("workspace_id") WHERE role = 'owner';

@@ -8,8 +8,8 @@ const CONNECTION_TIMEOUT_MS = 5000;
 // Releases the workspace lock of an instance that stopped responding inside a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
-// Socket errors, and the SQLSTATE classes for connection, resource and shutdown failures.
-const UNAVAILABLE_CODE_PATTERN = /^(E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|\w+UNREACH)$|08|53|57P)/;
+// The SQLSTATE classes for connection, resource and shutdown failures.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57P)/;
 // pg reports a lost connection and a pool timeout without a code.
 const UNAVAILABLE_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded|Client has encountered)/;
@@ -59,8 +59,15 @@ export async function pingDatabase(database: Database): Promise<void> {
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
-  if ('code' in error && UNAVAILABLE_CODE_PATTERN.test(String(error.code))) return true;
-  return UNAVAILABLE_MESSAGE_PATTERN.test(error.message) || isDatabaseUnavailable(error.cause);
+  if (error instanceof AggregateError) return error.errors.some(isDatabaseUnavailable);
+  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
+
+  const isSocketError = 'syscall' in error;
+  return (
+    isSocketError ||
+    UNAVAILABLE_MESSAGE_PATTERN.test(error.message) ||
+    isDatabaseUnavailable(error.cause)
+  );
 }
 
 /** For statements that return a row by construction, such as a plain `insert … returning`. */

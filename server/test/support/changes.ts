@@ -44,6 +44,27 @@ export function buildPhoto(order, fileKey) {
   return buildInsert('photos', { orderId: order.recordId, fileKey, kind: 'before' });
 }
 
+export function buildRecordOfEveryTable() {
+  const client = buildClient();
+  const order = buildOrder(client);
+  const part = buildInsert('parts', { name: 'Drain pump' });
+  const visit = { visitStart: createInstant('10:00'), visitEnd: createInstant('11:00') };
+  return [
+    client,
+    order,
+    part,
+    buildInsert('appliances', { clientId: client.recordId, category: 'washer' }),
+    buildInsert('priceListItems', { name: 'Diagnostics', priceMinor: 50_000 }),
+    buildInsert('earlierVisits', { orderId: order.recordId, ...visit }),
+    buildInsert('stockMoves', { partId: part.recordId, reason: 'adjust', deltaMilli: -2500 }),
+    buildInsert('expenses', { amountMinor: 50_000, category: 'fuel', spentAt: '2024-03-31' }),
+    buildLineItem(order),
+    buildPayment(order),
+    buildCertificate(order, 'a.pdf'),
+    buildPhoto(order, 'a.jpg'),
+  ];
+}
+
 export function buildList(length, buildElement) {
   return Array.from({ length }, () => buildElement());
 }

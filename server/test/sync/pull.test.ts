@@ -3,16 +3,12 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { pullResponseSchema } from '../../src/modules/sync/schemas.js';
 import {
   applyChanges,
-  buildCertificate,
   buildClient,
   buildDelete,
   buildEdit,
-  buildInsert,
-  buildLineItem,
   buildList,
   buildOrder,
-  buildPayment,
-  buildPhoto,
+  buildRecordOfEveryTable,
   createInstant,
   createOrder,
   pullOrderNumbers,
@@ -29,27 +25,6 @@ let device;
 beforeEach(async () => {
   device = await createOwner(server);
 });
-
-function buildRecordOfEveryTable() {
-  const client = buildClient();
-  const order = buildOrder(client);
-  const part = buildInsert('parts', { name: 'Drain pump' });
-  const visit = { visitStart: createInstant('10:00'), visitEnd: createInstant('11:00') };
-  return [
-    client,
-    order,
-    part,
-    buildInsert('appliances', { clientId: client.recordId, category: 'washer' }),
-    buildInsert('priceListItems', { name: 'Diagnostics', priceMinor: 50_000 }),
-    buildInsert('earlierVisits', { orderId: order.recordId, ...visit }),
-    buildInsert('stockMoves', { partId: part.recordId, reason: 'adjust', deltaMilli: -2500 }),
-    buildInsert('expenses', { amountMinor: 50_000, category: 'fuel', spentAt: '2024-03-31' }),
-    buildLineItem(order),
-    buildPayment(order),
-    buildCertificate(order, 'a.pdf'),
-    buildPhoto(order, 'a.jpg'),
-  ];
-}
 
 describe('pull', () => {
   it('returns the records of every table as they were pushed', async () => {

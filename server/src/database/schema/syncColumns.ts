@@ -57,11 +57,11 @@ export function defineParentKey(
   columns: [workspaceId: ExtraConfigColumn, parentId: ExtraConfigColumn],
   parent: KeyColumns<AnyPgColumn>,
 ): PgTableExtraConfigValue[] {
-  const [, parentId] = columns;
+  const [workspaceId, parentId] = columns;
   return [
     foreignKey({ name: `${name}_fk`, columns, foreignColumns: [parent.workspaceId, parent.id] }),
     index(`${name}_index`)
-      .on(parentId)
+      .on(parentId, workspaceId)
       .where(sql`${parentId} is not null`),
   ];
 }
