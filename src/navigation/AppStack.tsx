@@ -9,8 +9,6 @@ import { EstimateScreen } from '../screens/certificate/EstimateScreen';
 import { ClientCardScreen } from '../screens/client/ClientCardScreen';
 import { ClientEditorScreen } from '../screens/client/ClientEditorScreen';
 import { ContactImportScreen } from '../screens/client/ContactImportScreen';
-import { ExportScreen } from '../screens/dataTransfer/ExportScreen';
-import { ImportScreen } from '../screens/dataTransfer/ImportScreen';
 import { ErrorCodeScreen } from '../screens/errorCode/ErrorCodeScreen';
 import { DebtsScreen } from '../screens/finance/DebtsScreen';
 import { ExpenseEditorScreen } from '../screens/finance/ExpenseEditorScreen';
@@ -28,6 +26,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { WorkspaceSettingsScreen } from '../screens/settings/WorkspaceSettingsScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { AppTabs } from './AppTabs';
+import { loadExportScreen, loadImportScreen } from './lazyScreens';
 import type { StackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -55,8 +54,8 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="RecoveryEmail" component={RecoveryEmailScreen} />
       <Stack.Screen name="PriceList" component={PriceListScreen} />
-      <Stack.Screen name="Import" component={ImportScreen} />
-      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Import" getComponent={loadImportScreen} />
+      <Stack.Screen name="Export" getComponent={loadExportScreen} />
       <Stack.Screen name="Help" component={HelpScreen} />
       {/* Not `presentation: 'modal'`: on iOS it would cover the toasts and dialogs at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>

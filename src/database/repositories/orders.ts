@@ -14,7 +14,7 @@ import { orders } from '../schema/orders';
 import { listLineItems, returnOrderPartsToStock } from './lineItems';
 import { listPayments } from './payments';
 
-export type NewOrder = Pick<
+type EditorFields = Pick<
   Order,
   | 'clientId'
   | 'applianceId'
@@ -27,8 +27,9 @@ export type NewOrder = Pick<
   | 'assignedTo'
   | 'callbackOfOrderId'
 >;
+export type NewOrder = EditorFields & { id?: string };
 export type OrderChanges = Partial<
-  NewOrder & Pick<Order, 'neededPart' | 'warrantyMonths' | 'warrantyUntil'>
+  EditorFields & Pick<Order, 'neededPart' | 'warrantyMonths' | 'warrantyUntil'>
 >;
 
 /** What happens to the parts and payments of an order that is cancelled or deleted. */

@@ -55,6 +55,9 @@ export function updatePayment(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const payment = await getRecord(transaction, 'payments', paymentId);
+    if (payment.deleted && changes.deleted === undefined) {
+      throw new RuleError('record_deleted', `Payment ${paymentId} is deleted`);
+    }
     const order = await getRecord(transaction, 'orders', payment.orderId);
     const amountMinor = changes.amountMinor ?? payment.amountMinor;
     const isRefundResized = payment.kind === 'refund' && amountMinor !== payment.amountMinor;

@@ -15,6 +15,7 @@ export const validation = {
   discount_exceeds_subtotal: 'The discount cannot be more than the subtotal',
   refund_exceeds_paid: 'A refund cannot be more than the client has paid',
   client_required: 'Pick a client or add a new one',
+  part_required: 'Pick a part from the list',
   visit_time_required: 'Pick the time of the visit',
   visit_end_before_start: 'The visit must end after it starts',
 };

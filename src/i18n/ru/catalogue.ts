@@ -25,6 +25,7 @@ import { settings } from './settings';
 import { sync } from './sync';
 import { today } from './today';
 import { validation } from './validation';
+import { visit } from './visit';
 
 export const ru = {
   account,
@@ -54,4 +55,5 @@ export const ru = {
   sync,
   today,
   validation,
+  visit,
 };

@@ -15,6 +15,7 @@ export const validation = {
   discount_exceeds_subtotal: 'Скидка не может быть больше суммы заказа',
   refund_exceeds_paid: 'Возврат не может быть больше, чем заплатил клиент',
   client_required: 'Выберите клиента или добавьте нового',
+  part_required: 'Выберите запчасть из списка',
   visit_time_required: 'Выберите время выезда',
   visit_end_before_start: 'Конец выезда должен быть позже начала',
 };
