@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { buildCallUrl } from '../../domain/contactLinks';
 import { formatPhoneNumber } from '../../domain/phone';
 import type { Client } from '../../domain/records';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 import { IconText } from '../ui/IconText';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -14,11 +17,23 @@ interface ClientDetailsProps {
 
 export function ClientDetails({ client: { altPhone, notes } }: ClientDetailsProps): ReactElement {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   return (
     <>
       {altPhone ? (
         <RowGroup>
-          <ListRow title={formatPhoneNumber(altPhone)} subtitle={t('clients.editor.altPhone')} />
+          <ListRow
+            title={formatPhoneNumber(altPhone)}
+            subtitle={t('clients.editor.altPhone')}
+            trailing={
+              <IconButton
+                variant="tonal"
+                icon="phone"
+                label={t('clients.card.callSecondPhone')}
+                onPress={() => openUrl(buildCallUrl(altPhone))}
+              />
+            }
+          />
         </RowGroup>
       ) : null}
       {notes ? (

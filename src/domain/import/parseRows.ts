@@ -19,8 +19,6 @@ export interface ParsedRows<Kind extends ImportKind> {
   errors: RowError[];
 }
 
-const TOTALS_LABEL = /^(?:(?:grand |sub)?totals?|(?:итого|всего)(?: по .*)?|(?:общий )?итог) ?:?$/i;
-
 function hasSameTexts(row: TableRow, otherRow: TableRow): boolean {
   return otherRow.cells.every((cell, index) => cell.text === row.cells[index]?.text);
 }
@@ -38,13 +36,10 @@ export function listDataRows({ rows }: Table, headerRow: TableRow | null): Table
   return rows.filter((row) => row.rowNumber > headerRow.rowNumber && !hasSameTexts(row, headerRow));
 }
 
-function findLayoutError({ rowNumber, cells }: TableRow, maxCellCount: number): RowError | null {
-  const firstText = cells.find(hasContent)?.text ?? '';
-  if (TOTALS_LABEL.test(firstText))
-    return { rowNumber, code: 'totals_row', field: null, value: firstText };
+function findExtraCellError({ rowNumber, cells }: TableRow, maxCellCount: number): RowError | null {
   const extraCell = cells.slice(maxCellCount).find(hasContent);
-  if (extraCell) return { rowNumber, code: 'too_many_cells', field: null, value: extraCell.text };
-  return null;
+  if (!extraCell) return null;
+  return { rowNumber, code: 'too_many_cells', field: null, value: extraCell.text };
 }
 
 export function parseRows<Kind extends ImportKind>(
@@ -56,7 +51,7 @@ export function parseRows<Kind extends ImportKind>(
   for (const row of rows) {
     const reader = createRowReader(row, mapping);
     const record = RECORD_PARSERS[kind](reader, country);
-    const error = findLayoutError(row, maxCellCount) ?? reader.errors[0];
+    const error = findExtraCellError(row, maxCellCount) ?? reader.errors[0];
     if (error) result.errors.push(error);
     else result.records.push(record);
   }

@@ -21,6 +21,8 @@ type RecordParser<Kind extends ImportKind> = (
 // Google Contacts joins the values of one cell with `:::`.
 const PHONE_SEPARATOR = /:::|[,;\n]| \/ /;
 
+const TOTALS_LABEL = /^(?:(?:grand |sub)?totals?|(?:итого|всего)(?: по .*)?|(?:общий )?итог) ?:?$/i;
+
 // `dishwasher` precedes `washer`, whose pattern it contains.
 const CATEGORY_PATTERNS: [ApplianceCategory, RegExp][] = [
   ['dishwasher', /dishwash|посудомо|^пмм$/],
@@ -36,9 +38,15 @@ const CATEGORY_PATTERNS: [ApplianceCategory, RegExp][] = [
   ['other', /^other$|^другое$/],
 ];
 
+function readItemName(row: RowReader): string {
+  const name = row.readLine('name');
+  if (TOTALS_LABEL.test(name) && row.readText('sku') === '') row.addError('name', 'totals_row');
+  return row.validateRequiredText('name', name, MAX_NAME_LENGTH);
+}
+
 function parsePart(row: RowReader): ImportedRecord<'parts'> {
   return {
-    name: row.validateRequiredText('name', row.readLine('name'), MAX_NAME_LENGTH),
+    name: readItemName(row),
     sku: row.validateOptionalText('sku', row.readLine('sku'), MAX_NAME_LENGTH),
     category: row.validateOptionalText('category', row.readLine('category'), MAX_NAME_LENGTH),
     stockMilli: row.readNumber('stock', parseStockCell) ?? 0,
@@ -79,7 +87,7 @@ function parseClient(row: RowReader, country: string): ImportedRecord<'clients'>
 }
 
 function parsePriceListItem(row: RowReader): ImportedRecord<'priceList'> {
-  const name = row.validateRequiredText('name', row.readLine('name'), MAX_NAME_LENGTH);
+  const name = readItemName(row);
   const categoryText = foldText(row.readText('category'));
   const [category = null] =
     CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(categoryText)) ?? [];
