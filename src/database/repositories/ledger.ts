@@ -7,7 +7,7 @@ import type { OrderNumbers } from '../../domain/orderNumber';
 import type { Expense, Payment } from '../../domain/records';
 import type { Database } from '../database';
 import type { Page } from '../paging';
-import { findRecords } from '../recordStorage';
+import { findRecord, findRecords } from '../recordStorage';
 import { clients } from '../schema/clients';
 import { expenses, payments } from '../schema/finances';
 import { orders } from '../schema/orders';
@@ -90,4 +90,10 @@ export async function listLedgerEntries(
   ];
   const entryById = keyBy(entries, (entry) => entry.id);
   return compact(entryIds.map((id) => entryById[id]));
+}
+
+/** Returns null for a deleted expense. */
+export async function findExpense(database: Database, expenseId: string): Promise<Expense | null> {
+  const expense = await findRecord(database, 'expenses', expenseId);
+  return expense?.deleted ? null : expense;
 }

@@ -1,5 +1,4 @@
 import type { Page } from '../../database/paging';
-import { findRecord } from '../../database/recordStorage';
 import {
   getDebtSummary,
   listDebts,
@@ -7,7 +6,11 @@ import {
   type DebtSummary,
 } from '../../database/repositories/debts';
 import { getFinanceReport, type FinanceReport } from '../../database/repositories/financeReport';
-import { listLedgerEntries, type LedgerEntry } from '../../database/repositories/ledger';
+import {
+  findExpense,
+  listLedgerEntries,
+  type LedgerEntry,
+} from '../../database/repositories/ledger';
 import type { Period } from '../../domain/dates';
 import type { Expense } from '../../domain/records';
 import { databaseApi, PAGING_OPTIONS } from '../databaseApi';
@@ -45,7 +48,7 @@ export const {
       providesTags: ['orders', 'clients'],
     }),
     expense: build.query<Expense | null, string>({
-      query: (expenseId) => (database) => findRecord(database, 'expenses', expenseId),
+      query: (expenseId) => (database) => findExpense(database, expenseId),
       providesTags: ['expenses'],
     }),
   }),
