@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RuntimeContext } from '../context/RuntimeContext';
 import { RuleError } from '../domain/ruleError';
+import { translateErrorCode } from '../i18n/errorFormatter';
 import { ApiError } from '../services/api/apiError';
 
 /**
@@ -15,8 +16,7 @@ export function useErrorMessage(): (error: unknown) => string {
 
   return (error) => {
     if (error instanceof RuleError) return t(`rules.${error.code}`);
-    // A newer server may send a code that this version of the app lacks.
-    if (error instanceof ApiError) return t([`errors.${error.code}`, 'errors.unknown']);
+    if (error instanceof ApiError) return translateErrorCode(t, error.code);
     logger?.logError('An action failed unexpectedly', error);
     return t('errors.unknown');
   };

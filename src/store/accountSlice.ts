@@ -16,6 +16,7 @@ export interface AccountState {
   workspace: Workspace | null;
   access: WorkspaceAccess;
   isFirstSyncComplete: boolean;
+  emailOfferDismissedAt: string | null;
 }
 
 export const SIGNED_OUT_STATE: AccountState = {
@@ -24,6 +25,7 @@ export const SIGNED_OUT_STATE: AccountState = {
   workspace: null,
   access: 'granted',
   isFirstSyncComplete: false,
+  emailOfferDismissedAt: null,
 };
 
 export type AccountStage =

@@ -36,6 +36,12 @@ export interface QueueSummary {
   failedCount: number;
 }
 
+export const EMPTY_QUEUE_SUMMARY: QueueSummary = {
+  unsyncedCount: 0,
+  rejectedCount: 0,
+  failedCount: 0,
+};
+
 export interface ChangeOutcome {
   sequence: number;
   /** Null for an applied change. */
@@ -61,7 +67,7 @@ export async function getQueueSummary(database: Database): Promise<QueueSummary>
     })
     .from(pendingChanges)
     .where(await buildUnsyncedCondition(database));
-  return summary ?? { unsyncedCount: 0, rejectedCount: 0, failedCount: 0 };
+  return summary ?? EMPTY_QUEUE_SUMMARY;
 }
 
 /** Rejected changes come first. */

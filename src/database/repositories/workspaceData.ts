@@ -1,13 +1,19 @@
 import { notInArray } from 'drizzle-orm';
 
-import type { Transaction } from '../database';
+import type { Database, Transaction } from '../database';
 import { aiMessages, localValues, pendingChanges } from '../schema/device';
+import { orders } from '../schema/orders';
 import { SYNCED_TABLE_NAMES, SYNCED_TABLES } from '../syncedTables';
 import { PREFERENCES_KEY } from './preferences';
 import { CLOCK_OFFSET_KEY } from './syncCheckpoint';
 
 /** These values describe the device and hold nothing of a workspace. */
 const RETAINED_KEYS = [PREFERENCES_KEY, CLOCK_OFFSET_KEY];
+
+export async function hasOrders(database: Database): Promise<boolean> {
+  const rows = await database.orm.select({ id: orders.id }).from(orders).limit(1);
+  return rows.length > 0;
+}
 
 /** Deletes all records, pending changes, assistant messages and drafts. */
 export async function deleteWorkspaceData(transaction: Transaction): Promise<void> {

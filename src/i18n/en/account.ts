@@ -9,6 +9,7 @@ export const account = {
     submit: 'Sign in',
     offline: 'Connect to the internet to sign in',
   },
+  needsInternet: 'Connect to the internet to continue.',
   fields: {
     workspaceName: 'Workspace name',
     workspaceNameHint: 'Printed on certificates. If you work alone, your own name will do.',
@@ -22,7 +23,6 @@ export const account = {
   },
   setup: {
     title: 'Set up your workspace',
-    subtitle: 'It holds your orders, clients, parts and money.',
     modeLabel: 'How to start',
     mode: { create: 'New workspace', join: 'Join with code' },
     create: 'Create workspace',
@@ -58,13 +58,13 @@ export const account = {
     missingTitle: 'Only this phone can open your account',
     missingMessage: 'Confirm an e-mail to get everything back on a new or a second phone.',
     confirmedMessage: 'On a new phone, tap “I already have an account” and enter this address.',
+    hint: 'Used only to get back into your account.',
     newEmail: 'New e-mail',
     confirmed: 'Recovery e-mail confirmed',
   },
   devices: {
     title: 'My phones',
     current: 'This phone',
-    unnamed: 'Phone',
     lastSeen: 'Last online: {{time}}',
     added: 'Added {{date}}',
     hint: 'To add a phone, install Fixday on it and tap “I already have an account”. You will need your recovery e-mail.',
@@ -72,6 +72,7 @@ export const account = {
     revokeTitle: 'Remove {{name}}?',
     revokeMessage:
       'It will be signed out and erase its copy when it next goes online. Changes that it has not synced will be lost.',
+    revokeConfirm: 'Remove phone',
     revoked: 'Phone removed',
   },
   settings: {
@@ -90,6 +91,9 @@ export const account = {
     title: 'Sign out?',
     message:
       'The copy on this phone will be erased. Everything that has synced stays in the workspace.',
+    confirm: 'Sign out and erase',
+    unrecognized:
+      'This phone is not connected to the workspace, so you may not be able to get back in. Its copy will be erased. Export your data first.',
     sameAccount: '“Sign in” on this phone returns to the same account.',
     revoke: 'Remove this phone from my account',
     revokeHint: 'To come back you will need a code sent to {{email}}.',
@@ -100,7 +104,6 @@ export const account = {
     message:
       'The workspace will be erased from your phones. Your colleagues keep all orders and clients. To come back you will need a new invite code.',
     confirm: 'Leave',
-    lastMemberConfirm: 'Leave and delete everything',
   },
   deletion: {
     action: 'Delete account',
@@ -109,8 +112,11 @@ export const account = {
       'Your account and e-mail will be deleted and all your phones signed out. Your colleagues keep all orders and clients. This cannot be undone.',
     confirm: 'Delete for good',
   },
-  lastMemberWarning:
-    'You are the only member, so the workspace will be deleted with all its orders, clients and certificates. This cannot be undone. Export your data first if you need it.',
+  lastMember: {
+    message:
+      'You are the only member, so the workspace will be deleted with all its orders, clients and certificates. This cannot be undone. Export your data first if you need it.',
+    confirm: 'Delete everything',
+  },
   transferFirst: {
     title: 'Choose a new owner first',
     message: 'The workspace has other members and cannot be left without an owner.',
@@ -118,8 +124,8 @@ export const account = {
   },
   notices: {
     email: {
-      title: 'Protect your clients and orders',
-      message: 'Add a recovery e-mail in case you lose this phone.',
+      message: 'If this phone is lost, only an e-mail can get your orders back.',
+      action: 'Add recovery e-mail',
       dismiss: 'Remind me later',
     },
     review: {
@@ -135,7 +141,8 @@ export const account = {
     title: 'Review access',
     message:
       'A member or a phone that you removed recently may be back. The invite code has been replaced.',
-    members: 'Members',
+    members: 'Check members',
+    devices: 'Check my phones',
     confirm: 'Everything is correct',
   },
   rejoin: {
@@ -154,7 +161,7 @@ export const account = {
   removed: {
     title: 'You are no longer in this workspace',
     message:
-      'You were removed from {{name}}, or left it on another phone. Its orders and clients will be erased from this phone.',
+      'The owner removed you, or you left on another phone. Its orders and clients will be erased from this phone.',
     erase: 'Erase and continue',
   },
   revoked: {

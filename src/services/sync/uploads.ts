@@ -20,7 +20,7 @@ const REJECTION_CODES: ApiErrorCode[] = [
 ];
 
 async function sendFile(
-  { services, apiClient, signal }: SyncContext,
+  { services, apiClient, workspaceId, signal }: SyncContext,
   change: PendingChange,
 ): Promise<void> {
   const table = change.table === 'photos' ? 'photos' : 'certificates';
@@ -31,6 +31,7 @@ async function sendFile(
   }
 
   const form = new FormData();
+  form.append('workspaceId', workspaceId);
   form.append('fileKey', fileKey);
   await services.files.appendFileToForm(form, path, FILE_FORMATS[table].mimeType);
   await uploadFile(apiClient, table, form, signal);
