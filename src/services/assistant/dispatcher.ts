@@ -1,4 +1,4 @@
-import { addHours, lightFormat, parseISO } from 'date-fns';
+import { lightFormat, parseISO } from 'date-fns';
 import { pick } from 'es-toolkit';
 
 import { findDraftClient } from '../../database/repositories/draftClient';
@@ -18,12 +18,13 @@ export class EmptyDraftError extends Error {}
 function resolveVisit({ visitDate, visitStartTime, visitEndTime }: Draft): DraftVisit {
   if (visitStartTime === null) return { visitDate, visitStart: null, visitEnd: null };
   const date = visitDate ?? toCalendarDate(new Date());
-  const start = parseISO(`${date}T${visitStartTime}`);
-  const end =
-    visitEndTime !== null && visitEndTime > visitStartTime
-      ? parseISO(`${date}T${visitEndTime}`)
-      : addHours(start, 1);
-  return { visitDate: date, visitStart: start.toISOString(), visitEnd: end.toISOString() };
+  const toInstant = (time: string): string => parseISO(`${date}T${time}`).toISOString();
+  const hasValidEnd = visitEndTime !== null && visitEndTime > visitStartTime;
+  return {
+    visitDate: date,
+    visitStart: toInstant(visitStartTime),
+    visitEnd: hasValidEnd ? toInstant(visitEndTime) : null,
+  };
 }
 
 async function resolveDraft(
