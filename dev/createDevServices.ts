@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
+import { DEVICE_KEY_STORAGE_KEY, TOKEN_STORAGE_KEY } from '../src/services/account/credentials';
 import { createExpoServices } from '../src/services/device/createExpoServices';
 import { openExpoSqliteConnection } from '../src/services/device/sqliteConnection';
 import type { SecureStorage, Services } from '../src/services/device/types';
@@ -31,9 +32,9 @@ async function applyTestLogin(
     // Deleting a database that does not exist throws on a device, so it is created first.
     await (await openDatabaseAsync(databaseName)).closeAsync();
     await deleteDatabaseAsync(databaseName);
-    await secureStorage.setItem('deviceKey', getTestDeviceKey(login, demoId));
+    await secureStorage.setItem(DEVICE_KEY_STORAGE_KEY, getTestDeviceKey(login, demoId));
     // The app replaces an invalid token by signing in with the device key.
-    await secureStorage.setItem('sessionToken', 'expired');
+    await secureStorage.setItem(TOKEN_STORAGE_KEY, 'expired');
     await secureStorage.setItem('demoId', demoId);
   }
 

@@ -5,6 +5,27 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Chromium reads only the last --disable-features switch, so this list replaces Playwright's.
+const DISABLED_FEATURES = [
+  // The browser's own interface costs more than a second of CPU per window, even when headless.
+  ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'PreloadTopChromeWebUI', 'InitialWebUI'],
+  // Background requests.
+  [
+    'AimEnabled',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PreconnectToSearch',
+  ],
+  // Behaviour that interferes with automation.
+  [
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'PaintHolding',
+    'SpareRendererForSitePerProcess',
+  ],
+].flat();
+
 function findChromium(): string {
   const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
@@ -18,5 +39,8 @@ function findChromium(): string {
 }
 
 export function getChromiumOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+  };
 }
