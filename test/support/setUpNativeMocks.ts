@@ -22,5 +22,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// A DOM component runs in a WebView. Tests get a host element that has the component's props.
+jest.mock('expo/dom/internal', () => ({ WebView: 'WebView' }));
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,3 +1,68 @@
-export function HelpScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { QuestionList } from '../../components/help/QuestionList';
+import { OfflineNotice } from '../../components/settings/OfflineNotice';
+import { Card } from '../../components/ui/Card';
+import { FormScreen } from '../../components/ui/form/FormScreen';
+import { TextField } from '../../components/ui/form/TextField';
+import { Screen } from '../../components/ui/layout/Screen';
+import { StackHeader } from '../../components/ui/layout/StackHeader';
+import { ErrorState } from '../../components/ui/state/ErrorState';
+import { Skeleton } from '../../components/ui/state/Skeleton';
+import { useFeedbackForm } from '../../hooks/help/useFeedbackForm';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
+import { useFeedbackDraftQuery } from '../../store/queries/feedbackQueries';
+
+interface HelpFormProps {
+  draftText: string;
 }
+
+export function HelpScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data: draftText, isError, refetch } = useFeedbackDraftQuery();
+
+  if (draftText !== undefined) return <HelpForm draftText={draftText} />;
+  return (
+    <Screen header={<StackHeader title={t('help.title')} />}>
+      {isError ? <ErrorState onRetry={refetch} /> : <Skeleton />}
+    </Screen>
+  );
+}
+
+function HelpForm({ draftText }: HelpFormProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const form = useFeedbackForm(draftText);
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('help.title')}
+      backKind="back"
+      submitLabel={t('help.feedback.send')}
+      submitIcon="send"
+      isSubmitDisabled={!isOnline}
+      hasUnsavedChanges={false}
+    >
+      <QuestionList />
+      <Card title={t('help.feedback.title')}>
+        <TextField
+          multiline
+          name="text"
+          label={t('help.feedback.label')}
+          placeholder={t('help.feedback.placeholder')}
+          hint={t('help.feedback.hint')}
+          readOnly={form.isSubmitting}
+          style={styles.input}
+        />
+        <OfflineNotice message={t('help.feedback.offline')} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 112 },
+});

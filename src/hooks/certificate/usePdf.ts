@@ -1,0 +1,51 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../../context/RuntimeContext';
+
+type PdfLoader = () => Promise<Uint8Array>;
+
+interface LoadResult {
+  loadPdf: PdfLoader;
+  /** Null when loading failed. */
+  bytes: Uint8Array | null;
+}
+
+export interface PdfState {
+  /** The result of the current loader; null while it runs and after it fails. */
+  bytes: Uint8Array | null;
+  /** The previous PDF stays here while the next one loads, so the preview does not blink. */
+  displayedBytes: Uint8Array | null;
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/** Runs `loadPdf` whenever its identity changes, so it must be memoized. */
+export function usePdf(loadPdf: PdfLoader): PdfState {
+  const { logger } = useServices();
+  const [result, setResult] = useState<LoadResult | null>(null);
+  const isSettled = result?.loadPdf === loadPdf;
+
+  useEffect(() => {
+    if (isSettled) return undefined;
+    let isCurrent = true;
+    loadPdf().then(
+      (bytes) => {
+        if (isCurrent) setResult({ loadPdf, bytes });
+      },
+      (error: unknown) => {
+        logger.logError('Loading the PDF failed', error);
+        if (isCurrent) setResult({ loadPdf, bytes: null });
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [isSettled, loadPdf, logger]);
+
+  return {
+    bytes: isSettled ? result.bytes : null,
+    displayedBytes: result?.bytes ?? null,
+    hasFailed: isSettled && result.bytes === null,
+    retry: () => setResult(null),
+  };
+}

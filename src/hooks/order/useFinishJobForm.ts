@@ -1,0 +1,76 @@
+import type { FormikContextType } from 'formik';
+import { useEffect } from 'react';
+
+import { useRuntime } from '../../context/RuntimeContext';
+import { finishOrder } from '../../database/repositories/orderCompletion';
+import type { OrderDetails } from '../../database/repositories/orderDetails';
+import type { OrderRow } from '../../database/schema/orders';
+import {
+  type FinishJobOutput,
+  finishJobSchema,
+  type FinishJobValues,
+} from '../../domain/forms/finishJobForm';
+import { parseAmount } from '../../domain/money';
+import { useUserId } from '../account/useUserId';
+import { useWorkspace } from '../account/useWorkspace';
+import { useForm } from '../useForm';
+import { useFormat } from '../useFormat';
+import { usePreferences, useUpdatePreferences } from '../usePreferences';
+import { useConfirmUnpaid } from './useConfirmUnpaid';
+
+interface FinishJobForm {
+  form: FormikContextType<FinishJobValues>;
+  /** The amount as typed so far; 0 while it is blank or invalid. */
+  paymentMinor: number;
+  /** The balance after that payment; negative for an overpayment. */
+  remainingMinor: number;
+}
+
+export function useFinishJobForm(
+  order: OrderRow,
+  onFinished: (details: OrderDetails) => void,
+): FinishJobForm {
+  const { database, services } = useRuntime();
+  const userId = useUserId();
+  const { defaultWarrantyMonths } = useWorkspace();
+  const { lastPaymentMethod } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
+  const { formatAmountInput } = useFormat();
+  const confirmUnpaid = useConfirmUnpaid();
+  const balanceText = order.balanceMinor > 0 ? formatAmountInput(order.balanceMinor) : '';
+
+  async function handleSubmit({
+    method,
+    warrantyMonths,
+    ...output
+  }: FinishJobOutput): Promise<void> {
+    const amountMinor = output.amountMinor ?? 0;
+    if (!(await confirmUnpaid(order.balanceMinor - amountMinor))) return;
+
+    // The order is written last, so that a retry after a failure cannot record the payment twice.
+    await updatePreferences({ lastPaymentMethod: method });
+    const payment = { amountMinor, method, paidAt: new Date().toISOString(), receivedBy: userId };
+    onFinished(await finishOrder(database, order.id, { warrantyMonths, payment }));
+    await services.haptics.playSuccess();
+  }
+
+  const form = useForm<FinishJobValues, FinishJobOutput>({
+    initialValues: {
+      amountMinor: balanceText,
+      isPayingLater: false,
+      method: lastPaymentMethod,
+      warrantyMonths: order.status === 'done' ? order.warrantyMonths : defaultWarrantyMonths,
+    },
+    schema: finishJobSchema,
+    onSubmit: handleSubmit,
+  });
+  const { values, setFieldValue } = form;
+
+  // The amount follows the balance, so a colleague's payment that syncs now is not taken again.
+  useEffect(() => {
+    void setFieldValue('amountMinor', values.isPayingLater ? '' : balanceText);
+  }, [balanceText, values.isPayingLater, setFieldValue]);
+
+  const paymentMinor = parseAmount(values.amountMinor) ?? 0;
+  return { form, paymentMinor, remainingMinor: order.balanceMinor - paymentMinor };
+}
