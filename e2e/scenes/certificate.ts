@@ -1,0 +1,66 @@
+import type { Scene, SceneContext } from '../support/scene';
+import { drawSignature } from '../support/signature';
+
+function waitForPdf({ page, t }: SceneContext) {
+  return page.getByRole('button', { name: t('certificate.viewer.zoomIn') }).waitFor();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'finish-job',
+    open: async ({ device, demo, page, t }) => {
+      await device.openRoute('FinishJob', { orderId: demo.orders.inProgress.id });
+      await drawSignature(page.getByRole('img', { name: t('finishJob.signature.pad') }));
+    },
+  },
+  {
+    name: 'finish-job-pay-later',
+    open: async ({ device, demo, t, tap }) => {
+      await device.openRoute('FinishJob', { orderId: demo.orders.inProgress.id });
+      await tap(t('finishJob.payLater'));
+    },
+  },
+  {
+    name: 'finish-job-no-items',
+    open: ({ device, demo }) => device.openRoute('FinishJob', { orderId: demo.orders.new.id }),
+  },
+  {
+    name: 'finish-job-print-failed',
+    open: async ({ device, demo, page, t, tap }) => {
+      await device.setFailingServices(['printer']);
+      await device.openRoute('FinishJob', { orderId: demo.orders.inProgress.id });
+      await tap(t('finishJob.submit'));
+      await page.getByText(t('finishJob.issue.failedTitle')).waitFor();
+    },
+  },
+  {
+    name: 'preview',
+    open: async (context) => {
+      await context.device.openRoute('Certificate', { orderId: context.demo.orders.done.id });
+      await waitForPdf(context);
+    },
+  },
+  {
+    name: 'saved-zoomed',
+    open: async (context) => {
+      const { device, demo, t, tap } = context;
+      await device.openRoute('Certificate', { orderId: demo.orders.done.id });
+      await tap(t('certificate.viewer.zoomIn'));
+      await tap(t('certificate.save'));
+    },
+  },
+  {
+    name: 'print-failed',
+    open: async ({ device, demo }) => {
+      await device.setFailingServices(['printer']);
+      await device.openRoute('Certificate', { orderId: demo.orders.done.id });
+    },
+  },
+  {
+    name: 'estimate',
+    open: async (context) => {
+      await context.device.openRoute('Estimate', { orderId: context.demo.orders.inProgress.id });
+      await waitForPdf(context);
+    },
+  },
+];

@@ -1,0 +1,76 @@
+import type { Scene } from '../support/scene';
+
+export const scenes: Scene[] = [
+  { name: 'main', open: ({ device }) => device.openRoute('Settings') },
+  {
+    name: 'profile-offline',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.setOffline(true);
+      await device.openRoute('Settings');
+      await tap(new RegExp(t('settings.profile.title')));
+    },
+  },
+  {
+    name: 'import-menu',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.openRoute('Settings');
+      await tap(new RegExp(t('settings.data.importDescription')));
+    },
+  },
+  {
+    name: 'workspace',
+    start: 'emptyWorkspace',
+    open: ({ device }) => device.openRoute('WorkspaceSettings'),
+  },
+  {
+    name: 'currency-confirmation',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.openRoute('WorkspaceSettings');
+      await tap(/RUB|₽/);
+      await tap(/USD/, 'radio');
+      await tap(t('common.save'));
+    },
+  },
+  {
+    name: 'workspace-read-only',
+    start: 'member',
+    open: ({ device }) => device.openRoute('WorkspaceSettings'),
+  },
+  { name: 'certificate-header', open: ({ device }) => device.openRoute('CertificateHeader') },
+  { name: 'members', open: ({ device }) => device.openRoute('Members') },
+  {
+    name: 'members-review-expired-code',
+    start: 'emptyWorkspace',
+    open: async ({ device, page, t, tap }) => {
+      // Neither a restore nor the passage of 72 hours can be caused from the app.
+      await page.route('**/workspaces/current/invite-code', async (route) => {
+        const response = await route.fetch();
+        const changes = { needsReview: true, inviteCodeExpiresAt: new Date(0).toISOString() };
+        await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
+      });
+      await device.openRoute('Members');
+      await tap(t('settings.invite.renew'));
+      await tap(t('settings.invite.renewal.confirm'));
+      await page.getByText(t('settings.invite.expired')).waitFor();
+    },
+  },
+  {
+    name: 'remove-member',
+    open: async ({ device, t, tap }) => {
+      await device.openRoute('Members');
+      await tap(new RegExp(`${t('settings.members.role.member')}$`));
+      await tap(t('settings.members.removeMember.action'));
+    },
+  },
+  {
+    name: 'help',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.openRoute('Help');
+      await tap(t('help.topics.orderNumber.question'));
+    },
+  },
+];

@@ -1,0 +1,218 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createFakeServer } from '../../dev/fakeServer/fakeServer';
+import { getRecord } from '../../src/database/recordStorage';
+import { listCertificateVersions } from '../../src/database/repositories/certificates';
+import { changeOrderStatus } from '../../src/database/repositories/orders';
+import { listPayments } from '../../src/database/repositories/payments';
+import { updatePreferences } from '../../src/database/repositories/preferences';
+import { addTestLineItem, addTestPayment, createTestOrder } from '../support/factories';
+import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
+import { waitForSharedHtml } from '../support/sharedHtml';
+
+const FINISH_LABEL = 'Finish and share certificate';
+
+let device: TestDevice;
+let orderId: string;
+
+beforeEach(async () => {
+  device = await createTestDevice({ server: createFakeServer({ defaultWarrantyMonths: 6 }) });
+  device.services.network.setOnline(false);
+  ({ orderId } = await addTestLineItem(device.database, { unitPriceMinor: 315_000 }));
+});
+
+async function openFinishJob() {
+  await renderApp(device, 'FinishJob', { orderId });
+  await screen.findByText(FINISH_LABEL);
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function finishJob() {
+  await pressButton(FINISH_LABEL);
+  return waitForSharedHtml(device);
+}
+
+function drawSignature() {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId('signature'), [
+      { state: State.BEGAN, x: 20, y: 90 },
+      { state: State.ACTIVE, x: 20, y: 90 },
+      { x: 60, y: 30 },
+      { x: 120, y: 80 },
+    ]),
+  );
+}
+
+function getOrder() {
+  return getRecord(device.database, 'orders', orderId);
+}
+
+describe('one press', () => {
+  it('marks the order done with the default warranty', async () => {
+    await openFinishJob();
+
+    await finishJob();
+
+    expect(await getOrder()).toMatchObject({ status: 'done', warrantyMonths: 6 });
+  });
+
+  it('records the balance, paid by the last method', async () => {
+    await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
+    await updatePreferences(device.database, { lastPaymentMethod: 'card' });
+    await openFinishJob();
+
+    await finishJob();
+
+    expect(await listPayments(device.database, orderId)).toMatchObject([
+      { amountMinor: 100_000 },
+      { amountMinor: 215_000, method: 'card', receivedBy: device.server.userId },
+    ]);
+  });
+
+  it('prints the chosen payment method and warranty', async () => {
+    await openFinishJob();
+    fireEvent.press(screen.getByRole('radio', { name: 'Transfer' }));
+    fireEvent.press(screen.getByRole('radio', { name: '1 yr' }));
+
+    expect(await finishJob()).toMatch(/Paid by transfer.*Warranty: 12 months/s);
+  });
+});
+
+describe('payment', () => {
+  it('is recorded once after a double tap', async () => {
+    await openFinishJob();
+    const button = screen.getByRole('button', { name: FINISH_LABEL });
+
+    await act(async () => [button, button].forEach((target) => fireEvent.press(target)));
+
+    await waitForSharedHtml(device);
+    expect(await listPayments(device.database, orderId)).toHaveLength(1);
+  });
+
+  it('is not taken again after a colleague has recorded it', async () => {
+    await openFinishJob();
+    await addTestPayment(device.database, { orderId, amountMinor: 315_000 });
+    await screen.findByText('The order will be marked done and the certificate saved.');
+
+    await finishJob();
+
+    expect((await getOrder()).paidMinor).toBe(315_000);
+  });
+
+  it('warns about the unpaid remainder before anything is saved', async () => {
+    await openFinishJob();
+    fireEvent.changeText(screen.getByLabelText('Amount'), '1 000');
+
+    await pressButton(FINISH_LABEL);
+
+    expect(await screen.findByText('2,150 ₽ is still unpaid')).toBeOnTheScreen();
+    expect(await getOrder()).toMatchObject({ status: 'new', paidMinor: 0 });
+  });
+
+  it('becomes a debt with Pay later', async () => {
+    await openFinishJob();
+    await pressButton('Pay later');
+    await pressButton(FINISH_LABEL);
+
+    await pressButton('Mark done anyway');
+
+    await waitForSharedHtml(device);
+    expect(await getOrder()).toMatchObject({ status: 'done', balanceMinor: 315_000 });
+  });
+
+  it('gets a message for an ambiguous amount', async () => {
+    await openFinishJob();
+    fireEvent.changeText(screen.getByLabelText('Amount'), '3,150');
+
+    await pressButton(FINISH_LABEL);
+
+    expect(await screen.findByText(/^Thousands or a fraction/)).toBeOnTheScreen();
+  });
+});
+
+describe('signature', () => {
+  it('is printed on a version that is marked as signed', async () => {
+    await openFinishJob();
+    await drawSignature();
+
+    expect(await finishJob()).toContain('<path d="M20 90');
+    expect(await listCertificateVersions(device.database, orderId)).toMatchObject([
+      { signed: true },
+    ]);
+  });
+
+  it('is removed by Clear', async () => {
+    await openFinishJob();
+    await drawSignature();
+
+    await pressButton('Clear');
+
+    expect(await finishJob()).not.toContain('<path');
+  });
+
+  it('is discarded when the order changes after it was signed', async () => {
+    await openFinishJob();
+    await drawSignature();
+
+    await addTestLineItem(device.database, { orderId, unitPriceMinor: 50_000 });
+    await screen.findByText(/Ask the client to sign again/);
+    await screen.findByDisplayValue('3650');
+
+    expect(await finishJob()).not.toContain('<path');
+  });
+
+  it('is not lost to the Close button without a question', async () => {
+    await openFinishJob();
+    await drawSignature();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('after the PDF fails', () => {
+  beforeEach(async () => {
+    device.services.printer.printPdf.mockRejectedValueOnce(new Error('Out of memory'));
+    await openFinishJob();
+    await drawSignature();
+    await pressButton(FINISH_LABEL);
+    await screen.findByText('Could not make the certificate');
+  });
+
+  it('keeps the payment and the status', async () => {
+    expect(await getOrder()).toMatchObject({ status: 'done', paidMinor: 315_000 });
+  });
+
+  it('retries with the version that was signed', async () => {
+    await addTestLineItem(device.database, { orderId, unitPriceMinor: 50_000 });
+
+    await pressButton('Retry');
+
+    await waitForSharedHtml(device);
+    expect(await listCertificateVersions(device.database, orderId)).toMatchObject([
+      { signed: true, totalMinor: 315_000 },
+    ]);
+  });
+});
+
+it('blocks an order with no line items', async () => {
+  const order = await createTestOrder(device.database);
+
+  await renderApp(device, 'FinishJob', { orderId: order.id });
+
+  expect(await screen.findByText(/has no work or parts/)).toBeOnTheScreen();
+});
+
+it('blocks an order that a colleague has just cancelled', async () => {
+  await openFinishJob();
+
+  await changeOrderStatus(device.database, orderId, 'cancelled');
+
+  expect(await screen.findByText('This order is cancelled')).toBeOnTheScreen();
+});
