@@ -32,6 +32,8 @@ export const browserFiles: FileStorage = {
     await cache.put(`/${path}`, new Response(bytes.slice()));
   },
 
+  getFileUri: async (path) => URL.createObjectURL(new Blob([await readFile(path)])),
+
   async deleteDirectory(path) {
     const cache = await openFileCache();
     for (const request of await cache.keys()) {

@@ -39,6 +39,7 @@ function createFakeFiles() {
     writeFile: jest.fn(
       async (path: string, bytes: Uint8Array) => void bytesByPath.set(path, bytes),
     ),
+    getFileUri: jest.fn(async (path: string) => `file:///documents/${path}`),
     deleteDirectory: jest.fn(async (directory: string) => {
       const paths = [...bytesByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
       paths.forEach((path) => bytesByPath.delete(path));

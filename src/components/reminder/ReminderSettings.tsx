@@ -1,3 +1,47 @@
-export function ReminderSettings(): null {
-  return null;
+import { hoursToMinutes } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../context/RuntimeContext';
+import { useNotificationPermission } from '../../hooks/reminder/useNotificationPermission';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { usePreferences, useUpdatePreferences } from '../../hooks/usePreferences';
+import { spacing } from '../../theme/tokens';
+import { OptionRow } from '../settings/OptionRow';
+import { Notice } from '../ui/Notice';
+
+const LEAD_MINUTES = [15, 30];
+const LEAD_HOURS = [1, 2];
+
+export function ReminderSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const { reminderLeadMinutes } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
+  const { isGranted, requestPermission } = useNotificationPermission();
+
+  // Once the system no longer shows its prompt, only its settings can grant the permission.
+  const allowNotifications = useAsyncAction(async () => {
+    if (!(await requestPermission())) await links.openAppSettings();
+  });
+
+  const options = [
+    ...LEAD_MINUTES.map((count) => ({ value: count, label: t('reminders.minutesBefore', { count }) })),
+    ...LEAD_HOURS.map((count) => ({ value: hoursToMinutes(count), label: t('reminders.hoursBefore', { count }) })),
+    { value: null, label: t('reminders.off') },
+  ];
+
+  return (
+    <>
+      <OptionRow icon="bell-outline" title={t('reminders.title')} options={options} value={reminderLeadMinutes} onChange={(value) => updatePreferences({ reminderLeadMinutes: value })} />
+      {isGranted === false && reminderLeadMinutes !== null && (
+        <View style={styles.notice}>
+          <Notice tone="warning" icon="bell-off-outline" message={t('reminders.blocked')} action={{ label: t('reminders.allow'), onPress: allowNotifications.run }} />
+        </View>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ notice: { paddingBottom: spacing.md } });

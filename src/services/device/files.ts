@@ -22,6 +22,8 @@ export const expoFiles: FileStorage = {
     temporaryFile.moveSync(new File(Paths.document, path), { overwrite: true });
   },
 
+  getFileUri: async (path) => new File(Paths.document, path).uri,
+
   async deleteDirectory(path) {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) {

@@ -29,6 +29,8 @@ export interface FileStorage {
   hasFile: (path: string) => Promise<boolean>;
   readFile: (path: string) => Promise<Uint8Array>;
   writeFile: (path: string, bytes: Uint8Array) => Promise<void>;
+  /** Returns a URI that an `Image` can show. It is valid for this run of the app only. */
+  getFileUri: (path: string) => Promise<string>;
   deleteDirectory: (path: string) => Promise<void>;
   /** Appends the file to a multipart body as the part named `file`. */
   appendFileToForm: (form: FormData, path: string, mimeType: string) => Promise<void>;
@@ -79,9 +81,11 @@ export interface DatePickerProps {
 export type PickResult<Value> =
   { status: 'picked'; value: Value } | { status: 'cancelled' } | { status: 'permission_denied' };
 
+export type PhotoSource = 'camera' | 'gallery';
+
 export interface PhotoPicker {
   /** Returns a JPEG of about 300 KB. */
-  pickPhoto: (source: 'camera' | 'gallery') => Promise<PickResult<Uint8Array>>;
+  pickPhoto: (source: PhotoSource) => Promise<PickResult<Uint8Array>>;
 }
 
 export interface DeviceContact {
