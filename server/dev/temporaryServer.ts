@@ -40,6 +40,8 @@ import { createTestConfig, getClusterUrl } from './testConfig.js';
 const BYTES_PER_KILOBYTE = 1024;
 
 const mailer = createRecordingMailer();
+// Listening from the start ensures that an early stop still drops the database.
+const stopRequest = Promise.race([waitForShutdownSignal(), once(process.stdin.resume(), 'end')]);
 let statementCount = 0;
 
 function createDevRouter({ database, config }: Dependencies, dumpPath: string): Router {
@@ -94,7 +96,7 @@ async function serveUntilStopped(
   const server = await startServer(app, dependencies);
   console.log(JSON.stringify({ url: `http://${config.host}:${server.port}`, databaseUrl }));
 
-  await Promise.race([waitForShutdownSignal(), once(process.stdin.resume(), 'end')]);
+  await stopRequest;
   process.stdin.destroy();
   await server.close();
 }

@@ -2,8 +2,10 @@ import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import type { Logger } from 'pino';
 import { BYTES_PER_MEGABYTE } from './config.js';
 import type { Dependencies } from './dependencies.js';
+import { createLogger } from './logger.js';
 import { requireSession } from './middleware/authentication.js';
 import { disableCaching } from './middleware/caching.js';
 import { handleError, handleUnknownRoute } from './middleware/errorHandling.js';
@@ -25,8 +27,13 @@ const COMPRESSION_OPTIONS = {
   brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
-export function createApp(dependencies: Dependencies): Express {
-  const { database, config, logger } = dependencies;
+export interface AppOptions extends Omit<Dependencies, 'logger'> {
+  logger?: Logger;
+}
+
+export function createApp(options: AppOptions): Express {
+  const { database, config, logger = createLogger(config.logLevel) } = options;
+  const dependencies = { ...options, logger };
   const app = express();
   app.set('trust proxy', config.trustProxy);
   app.set('etag', false);

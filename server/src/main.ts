@@ -1,5 +1,6 @@
 import { createApp } from './app.js';
 import { loadEnvironment, parseConfig } from './config.js';
+import { assertDatabaseMigrated } from './database/migrate.js';
 import { connectDatabase, runEntryPoint } from './entryPoint.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mailer.js';
@@ -16,6 +17,7 @@ await runEntryPoint(async () => {
     config,
     logger,
   };
+  await assertDatabaseMigrated(dependencies.database);
   if (!config.mail) logger.warn('SMTP_URL is not set: account recovery and feedback are disabled');
   if (!config.feedbackTo) logger.warn('FEEDBACK_TO is not set: feedback is disabled');
   if (!config.ai) logger.warn('AI_BASE_URL is not set: the assistant is disabled');

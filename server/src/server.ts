@@ -52,6 +52,7 @@ export async function startServer(
   };
 }
 
-export async function waitForShutdownSignal(): Promise<void> {
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+/** The listeners remain, because npm forwards a signal that the terminal has already delivered. */
+export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }

@@ -1,5 +1,6 @@
 import supertest from 'supertest';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { createFakeLanguageModel } from '../dev/fakeLanguageModel.js';
 import {
   applyChanges,
   buildCertificate,
@@ -57,10 +58,11 @@ const EXPECTED_OUTCOMES = {
   'POST /photos/upload': [204, 'member_removed', 204],
   'GET /photos/{id}/file': [200, 'member_removed', 'file_not_found'],
   'POST /feedback': [204, 204, 204],
+  'POST /ai/chat': [200, 'member_removed', 200],
 };
 const PUBLIC_ROUTES = ['GET /health', 'POST /auth/session'];
 
-const server = useTestServer();
+const server = useTestServer({ languageModel: createFakeLanguageModel() });
 let fixture;
 
 beforeAll(async () => {

@@ -66,6 +66,14 @@ it('never replaces stored bytes', async () => {
   expect((await downloadFile(owner, certificate)).body).toEqual(PDF_BYTES);
 });
 
+it('refuses an upload that is meant for another workspace', async () => {
+  const upload = uploadFile(await createOwner(server), 'certificates', 'a.pdf', PDF_BYTES);
+
+  expect(getOutcome(await upload.field('workspaceId', owner.workspace.id))).toBe(
+    'workspace_mismatch',
+  );
+});
+
 it('reports a file that has not been uploaded yet', async () => {
   expect(getOutcome(await downloadFile(owner, certificate))).toBe('file_not_found');
 });

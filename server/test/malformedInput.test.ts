@@ -1,6 +1,8 @@
 import { isPlainObject } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { createFakeLanguageModel } from '../dev/fakeLanguageModel.js';
+import { pullResponseSchema } from '../src/modules/sync/schemas.js';
 import { SYNCED_TABLES } from '../src/modules/sync/tables.js';
 import {
   applyChanges,
@@ -10,7 +12,6 @@ import {
   requestPull,
   requestPush,
 } from './support/changes.js';
-import { pullResponseSchema } from '../src/modules/sync/schemas.js';
 import { getOutcome, PDF_BYTES } from './support/devices.js';
 import { createFixture, getValidInput, OPERATIONS, sendOperation } from './support/operations.js';
 import { runSql, useTestServer } from './support/testServer.js';
@@ -54,7 +55,7 @@ function listMutations(value, replacement) {
   );
 }
 
-const server = useTestServer();
+const server = useTestServer({ languageModel: createFakeLanguageModel() });
 let fixture;
 let api;
 

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createTemporaryDatabase, dropDatabase } from '../../dev/databaseAdmin.js';
 import {
   applyChanges,
   buildClient,
@@ -21,6 +22,18 @@ describe('start-up', () => {
     const result = await runCommand(getDatabaseUrl(), 'src/main.ts');
 
     expect(result).toEqual({ exitCode: 1, stderr: expect.stringMatching(/^.*DATABASE_URL.*\n$/) });
+  });
+
+  it('fails with one line when the database has not been migrated', async () => {
+    const databaseUrl = await createTemporaryDatabase(server.config.databaseUrl);
+    onTestFinished(() => dropDatabase(databaseUrl));
+
+    const result = await runCommand(databaseUrl, 'src/main.ts');
+
+    expect(result).toEqual({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^Run npm run db:migrate.*\n$/),
+    });
   });
 });
 

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { buildDiagnoseRequest } from '../ai/support.js';
 import {
   applyChanges,
   buildCertificate,
@@ -78,6 +79,7 @@ export function getValidInput({ operationId }, fixture) {
     downloadCertificate: { parameters: { id: certificate.recordId } },
     uploadPhoto: { file: { fileKey: 'missing.jpg', bytes: JPEG_BYTES } },
     downloadPhoto: { parameters: { id: photo.recordId } },
+    sendChatRequest: { body: buildDiagnoseRequest() },
     sendFeedback: { body: { text: 'Hello', appVersion: '1.0.0' } },
   };
   return inputs[operationId] ?? {};

@@ -5,6 +5,7 @@ import {
   applyChanges,
   buildClient,
   buildEdit,
+  buildInsert,
   createInstant,
   createOrder,
   getRecord,
@@ -128,6 +129,15 @@ describe('in a new epoch', () => {
     await applyChanges(device, [buildEdit(lostOrder, { notes: 'Queued' }, createInstant('10:00'))]);
 
     expect(await getRecord(device, lostOrder)).toMatchObject({ notes: 'Queued', status: 'done' });
+  });
+
+  it('does not let a replayed insert undo the edits in a restored copy', async () => {
+    const insert = buildInsert('orders', order.payload);
+    await restoreOrders({ id: insert.recordId, number: 2, notes: 'Edited by a colleague' });
+
+    await applyChanges(device, [insert]);
+
+    expect((await getRecord(device, insert)).notes).toBe('Edited by a colleague');
   });
 
   it('renumbers only the restored order whose number has been taken', async () => {

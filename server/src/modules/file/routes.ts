@@ -12,9 +12,9 @@ export function createFileRouter({ database, config }: Dependencies): Router {
 
   for (const tableName of fileTableNameSchema.options) {
     router.post(`/${tableName}/upload`, async (request, response) => {
-      const membership = await requireMembership(database, response.locals.caller);
       const content = await readUploadedFile(request, response);
-      const { fileKey } = parseInput(uploadFieldsSchema, request.body);
+      const { fileKey, workspaceId } = parseInput(uploadFieldsSchema, request.body);
+      const membership = await requireMembership(database, response.locals.caller, workspaceId);
       await storeFile(database, membership, { tableName, fileKey, content }, quotaBytes);
       response.sendStatus(204);
     });

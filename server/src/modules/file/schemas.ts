@@ -6,7 +6,12 @@ import { idSchema } from '../../validation.js';
 // Devices use the key as a file name, so it can hold no path separator and no leading dot.
 export const fileKeySchema = z.string().regex(/^\w[\w.-]{0,199}$/);
 
-export const uploadFieldsSchema = z.object({ fileKey: fileKeySchema });
+export const uploadFieldsSchema = z.object({
+  fileKey: fileKeySchema,
+  workspaceId: idSchema
+    .optional()
+    .describe("The upload is refused if this is not the user's workspace"),
+});
 export const fileParamsSchema = z.object({ id: idSchema });
 
 export const fileTableNameSchema = z.enum(['certificates', 'photos']);

@@ -107,7 +107,10 @@ export function mergeChange(row: Row | undefined, change: RecordWrite, version: 
  */
 export function mergeCopy(row: Row | undefined, copy: RecordCopy, version: number): Row {
   if (!row) {
-    return { ...createRow(copy, version), initialTimestampMs: 0, restoredVersion: copy.version };
+    const newRow = createRow(copy, version);
+    // Any edit is later than this, and a replay of the change that created the record is not.
+    const initialTimestampMs = Date.parse(String(newRow.createdAt)) + 1;
+    return { ...newRow, initialTimestampMs, restoredVersion: copy.version };
   }
   if (copy.version <= row.restoredVersion) return row;
 

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, is, sql, type Column, type SQL } from 'drizzle-orm';
 import { PgTimestamp } from 'drizzle-orm/pg-core';
-import { mapValues, omit, snakeCase } from 'es-toolkit';
+import { mapValues, memoize, omit, snakeCase } from 'es-toolkit';
 import type { Executor } from '../../database/connection.js';
 import type { appliedChanges } from '../../database/schema/workspaces.js';
 import type { Row } from './merge.js';
@@ -18,22 +18,25 @@ const INTERNAL_COLUMNS = [
 
 type KeyedTable = RecordTable | typeof appliedChanges;
 
-function buildJsonValue(column: Column): SQL {
-  if (!is(column, PgTimestamp)) return sql`${column}`;
-  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+function buildJsonValue(field: string, column: Column): string {
+  const name = `"${snakeCase(field)}"`;
+  if (!is(column, PgTimestamp)) return name;
+  return `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
+/** Raw SQL is safe here, as every name comes from the schema, and Drizzle renders it at no cost. */
 function buildJsonObject(columns: Record<string, Column>): SQL {
   const values = Object.entries(columns).map(
-    ([field, column]) => sql`${buildJsonValue(column)} as ${sql.identifier(field)}`,
+    ([field, column]) => `${buildJsonValue(field, column)} as "${field}"`,
   );
-  return sql`(select row_to_json(fields) from (select ${sql.join(values, sql`, `)}) as fields)`;
+  return sql.raw(`(select row_to_json(fields) from (select ${values.join(', ')}) as fields)`);
 }
 
 /** Builds the expression for the JSON text of a row as devices receive it. */
-export function buildRecordJson(table: RecordTable): SQL<string> {
-  return sql`${buildJsonObject(omit(getTableColumns(table), INTERNAL_COLUMNS))}::text`;
-}
+export const buildRecordJson = memoize(
+  (table: RecordTable): SQL<string> =>
+    sql`${buildJsonObject(omit(getTableColumns(table), INTERNAL_COLUMNS))}::text`,
+);
 
 /** Unlike `inArray`, binds one parameter for all ids. */
 function buildIdCondition(table: KeyedTable, workspaceId: string, ids: string[]): SQL | undefined {
