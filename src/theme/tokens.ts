@@ -7,7 +7,7 @@ export const size = {
   touchTarget: 48,
   chip: 36,
   floatingButton: 56,
-  tabBar: 62,
+  tabBar: 58,
 } as const;
 
 export const ANIMATION_DURATION_MS = 200;

@@ -20,7 +20,7 @@ export function KnownApplianceChips({ appliances }: KnownApplianceChipsProps): R
   const { values, setValues } = useFormikContext<OrderFormValues>();
 
   return (
-    <ChipRow wrap>
+    <ChipRow>
       {appliances.map((appliance) => (
         <Chip
           key={appliance.id}

@@ -44,7 +44,9 @@ export function CalendarToolbar({ calendar }: CalendarToolbarProps): ReactElemen
         <ScopeControl />
         {viewControl}
       </Row>
-      <CalendarSummary calendar={calendar} />
+      {(calendar.visits.length > 0 || calendar.receivedMinor !== 0) && (
+        <CalendarSummary calendar={calendar} />
+      )}
     </>
   );
 }

@@ -52,6 +52,7 @@ export function VisitList({ calendar, header, footer, onRefresh }: VisitListProp
       ListHeaderComponent={<View style={styles.section}>{header}</View>}
       ListFooterComponent={<View style={styles.section}>{footer}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,

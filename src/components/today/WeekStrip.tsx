@@ -19,10 +19,15 @@ const SWIPE_DISTANCE = 24;
 
 export function WeekStrip({ calendar }: WeekStripProps): ReactElement {
   const { t } = useTranslation();
-  const { week, today, selectedDate, selectDate, visitsByDate } = calendar;
+  const { week, today, selectedDate, selectDate, selectView, visitsByDate } = calendar;
 
   function addWeeks(weekCount: number): void {
     selectDate(addCalendarDays(selectedDate, weekCount * daysInWeek));
+  }
+
+  function openDay(date: string): void {
+    selectDate(date);
+    selectView('day');
   }
 
   const swipeGesture = Gesture.Pan()
@@ -47,7 +52,7 @@ export function WeekStrip({ calendar }: WeekStripProps): ReactElement {
             visitCount={visitsByDate[date]?.length ?? 0}
             isToday={date === today}
             isSelected={date === selectedDate}
-            onPress={() => selectDate(date)}
+            onPress={() => openDay(date)}
           />
         ))}
         <Touchable

@@ -34,7 +34,7 @@ export function ChipRow({ wrap = false, children }: ChipRowProps): ReactElement 
     ({ x, width }: LayoutRectangle) => {
       if (rowWidth === 0) return;
       scrollRef.current?.scrollTo({
-        x: Math.max(0, x - (rowWidth - width) / 2),
+        x: Math.max(0, x - Math.max(spacing.lg, (rowWidth - width) / 2)),
         animated: !isMotionReduced,
       });
     },

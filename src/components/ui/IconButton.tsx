@@ -43,7 +43,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      hitSlop={spacing.xxs}
+      hitSlop={spacing.xs}
       onPress={handlePress}
       style={[styles.button, styles[variant]]}
     >
@@ -67,9 +67,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primaryTint,
   },
   onGradient: {
-    minWidth: 44,
-    height: 44,
-    paddingHorizontal: 11,
+    minWidth: 40,
+    height: 40,
+    paddingHorizontal: 9,
     borderRadius: radius.full,
     backgroundColor: colors.gradientTint,
   },

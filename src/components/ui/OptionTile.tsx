@@ -37,10 +37,11 @@ export function OptionTile({ icon, label, isSelected, onPress }: OptionTileProps
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
-    minWidth: 74,
+    minWidth: 70,
     alignItems: 'center',
     gap: spacing.xxs,
-    padding: spacing.sm,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.sm,
     borderWidth: 2,
     borderColor: colors.field,
     borderRadius: radius.control,

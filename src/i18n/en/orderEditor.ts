@@ -21,7 +21,7 @@ export const orderEditor = {
   otherAppliance: 'Another one',
   warranty: {
     badge: 'under warranty',
-    until: 'Repair {{number}} is under warranty until {{date}}',
+    until: 'Repair {{number}}, covered until {{date}}',
     callback: 'Warranty callback',
   },
   fault: { label: 'Fault', placeholder: 'What is wrong?' },

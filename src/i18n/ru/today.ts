@@ -4,7 +4,7 @@ export const today = {
   pickDateHint: 'Открывает календарь',
   previousWeek: 'Предыдущая неделя',
   nextWeek: 'Следующая неделя',
-  backToToday: 'Сегодня',
+  backToToday: 'На сегодня',
   visitCount_one: '{{count}} выезд',
   visitCount_few: '{{count}} выезда',
   visitCount_many: '{{count}} выездов',

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackToTodayButton } from '../../components/today/BackToTodayButton';
 import { TodayContent } from '../../components/today/TodayContent';
 import { TodayHeader } from '../../components/today/TodayHeader';
 import { Screen } from '../../components/ui/layout/Screen';
@@ -39,7 +38,6 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
           />
         )}
       </QueryView>
-      {selectedDate !== today && <BackToTodayButton onPress={() => calendar.selectDate(today)} />}
     </Screen>
   );
 }

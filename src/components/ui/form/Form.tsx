@@ -25,6 +25,9 @@ interface FormProps<Values> {
   children: ReactNode;
 }
 
+/** Keeps the title of the invalid field's card in view. */
+const ERROR_SCROLL_MARGIN = 56;
+
 /** Binds the fields inside it to `form`, moves focus on Next, and scrolls to the first error. */
 export function Form<Values>({ form, scrollRef, children }: FormProps<Values>): ReactElement {
   const viewRef = useRef<View>(null);
@@ -52,7 +55,7 @@ export function Form<Values>({ form, scrollRef, children }: FormProps<Values>): 
     const fields = await measureFields(fieldsRef.current, viewRef.current);
     const invalidField = fields.find((field) => getIn(form.errors, field.name) !== undefined);
     if (invalidField)
-      scrollRef?.current?.scrollTo({ y: Math.max(0, invalidField.y - spacing.xxxl) });
+      scrollRef?.current?.scrollTo({ y: Math.max(0, invalidField.y - ERROR_SCROLL_MARGIN) });
   });
 
   useEffect(() => {
