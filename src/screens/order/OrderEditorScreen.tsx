@@ -38,7 +38,11 @@ export function OrderEditorScreen({
       />
     );
   return (
-    <Screen header={<StackHeader backKind="close" title={title} />}>
+    <Screen
+      header={
+        <StackHeader backKind="close" title={query.isLoading ? t('common.loading') : title} />
+      }
+    >
       <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
