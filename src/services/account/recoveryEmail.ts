@@ -3,6 +3,7 @@ import { ApiError } from '../api/apiError';
 import type { EmailCodeRequest, EmailConfirmation } from '../api/types';
 import type { ServiceContext } from '../serviceContext';
 import { updateAccountState } from './accountState';
+import { deleteCredentials } from './credentials';
 import { applySession, signIn } from './session';
 
 export async function sendEmailCode(
@@ -30,6 +31,8 @@ export async function recoverAccount(
   const session = await accountApi.recoverAccount(context.apiClient, confirmation);
   await applySession(context, session);
   if (context.store.getState().account.access === 'unrecognized') {
+    // A key that stays attached to this account would block every other way to rejoin.
+    if (session.workspace) await deleteCredentials(context.services);
     throw new ApiError(
       'workspace_mismatch',
       `User ${session.userId} is not a member of the device's workspace`,

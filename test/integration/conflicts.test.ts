@@ -1,0 +1,196 @@
+import { delay } from 'es-toolkit';
+
+import { getRecord } from '../../src/database/recordStorage';
+import { deleteRecord, updateRecord } from '../../src/database/recordWrites';
+import { removeLineItem, updateLineItem } from '../../src/database/repositories/lineItems';
+import { changeOrderStatus, updateOrder } from '../../src/database/repositories/orders';
+import { getStockMilli, recountStock } from '../../src/database/repositories/stock';
+import { updateWorkspace } from '../../src/services/api/workspaceApi';
+import {
+  addTestLineItem,
+  createTestClient,
+  createTestOrder,
+  createTestPart,
+} from '../support/factories';
+import {
+  createMemberDevice,
+  createThreeDevices,
+  dropResponse,
+  expectSyncFailure,
+  getAccountState,
+  setUpServer,
+  syncDevices,
+  YEAR_MS,
+  type SyncDevice,
+} from '../support/syncDevice';
+
+// Separates two edits by more than the few milliseconds by which a timestamp may lead the clock.
+const EDIT_INTERVAL_MS = 20;
+
+let first: SyncDevice;
+let second: SyncDevice;
+let third: SyncDevice;
+
+setUpServer();
+beforeEach(async () => {
+  [first, second, third] = await createThreeDevices();
+});
+
+async function syncAndRead<Value>(read: (device: SyncDevice) => Promise<Value>) {
+  await syncDevices(first, second, third);
+  return Promise.all([first, second, third].map(read));
+}
+
+describe('edits of one order', () => {
+  let orderId: string;
+  const readOrder = ({ database }: SyncDevice) => getRecord(database, 'orders', orderId);
+  const readNotes = async (device: SyncDevice) => (await readOrder(device)).notes;
+
+  beforeEach(async () => {
+    const visit = { visitStart: '2027-01-26T08:00:00.000Z', visitEnd: '2027-01-26T09:00:00.000Z' };
+    orderId = (await createTestOrder(first.database, visit)).id;
+    await syncDevices(first, second, third);
+  });
+
+  it('keeps the notes, the visit and the status that three devices changed offline', async () => {
+    const visit = { visitStart: '2027-01-27T10:00:00.000Z', visitEnd: '2027-01-27T11:00:00.000Z' };
+    await updateOrder(first.database, orderId, { notes: 'Call first' });
+    await updateOrder(second.database, orderId, visit);
+    await changeOrderStatus(third.database, orderId, 'in_progress');
+
+    const expected = { ...visit, notes: 'Call first', status: 'in_progress' };
+    expect(await syncAndRead(readOrder)).toMatchObject([expected, expected, expected]);
+  });
+
+  it('keeps the later edit of a field although it is pushed first', async () => {
+    await updateOrder(second.database, orderId, { notes: 'Earlier' });
+    await delay(EDIT_INTERVAL_MS);
+    await updateOrder(first.database, orderId, { notes: 'Later' });
+
+    expect(await syncAndRead(readNotes)).toEqual(['Later', 'Later', 'Later']);
+  });
+
+  it('lets a colleague overwrite the edit of a device whose clock is a year ahead', async () => {
+    first.setClockSkewMs(YEAR_MS);
+    await updateOrder(first.database, orderId, { notes: 'Ahead' });
+    await syncDevices(first);
+    await delay(EDIT_INTERVAL_MS);
+    await updateOrder(second.database, orderId, { notes: 'Colleague' });
+
+    expect(await syncAndRead(readNotes)).toEqual(['Colleague', 'Colleague', 'Colleague']);
+  });
+
+  it('applies the edit of a device whose clock is a year behind', async () => {
+    second.setClockSkewMs(-YEAR_MS);
+    await updateOrder(second.database, orderId, { notes: 'Behind' });
+
+    expect(await syncAndRead(readNotes)).toEqual(['Behind', 'Behind', 'Behind']);
+  });
+
+  it("ends with a colleague's later value after a push response is lost", async () => {
+    await updateOrder(first.database, orderId, { notes: 'Unacknowledged' });
+    first.interceptNext('/sync/push', dropResponse);
+    await expectSyncFailure(first);
+    await syncDevices(second);
+    await updateOrder(second.database, orderId, { notes: 'Colleague' });
+    await syncDevices(second);
+
+    expect(await syncAndRead(readNotes)).toEqual(['Colleague', 'Colleague', 'Colleague']);
+  });
+
+  it.each(['/sync/push', '/sync/pull'])(
+    'syncs an edit made while %s is in flight',
+    async (path) => {
+      await updateOrder(first.database, orderId, { notes: 'Before' });
+      first.interceptNext(path, (send) =>
+        send().finally(() => updateOrder(first.database, orderId, { notes: 'During' })),
+      );
+      await syncDevices(first);
+
+      expect(await readNotes(first)).toBe('During');
+      expect(await syncAndRead(readNotes)).toEqual(['During', 'During', 'During']);
+    },
+  );
+
+  it('syncs notes without the NUL and the lone surrogate that were pasted into them', async () => {
+    await updateOrder(first.database, orderId, { notes: 'a\0b\ud83dc' });
+
+    expect(await syncAndRead(readNotes)).toEqual(['abc', 'abc', 'abc']);
+  });
+});
+
+describe('a stock of 3', () => {
+  let partId: string;
+  const readStock = ({ database }: SyncDevice) => getStockMilli(database, partId);
+
+  beforeEach(async () => {
+    partId = (await createTestPart(first.database, { stockMilli: 3000 })).id;
+    await syncDevices(first, second, third);
+  });
+
+  it('is 0 after three devices each use 1 offline', async () => {
+    for (const { database } of [first, second, third]) await addTestLineItem(database, { partId });
+
+    expect(await syncAndRead(readStock)).toEqual([0, 0, 0]);
+  });
+
+  it('is 3 after two devices remove the same line of 2', async () => {
+    const lineItem = await addTestLineItem(first.database, { partId, qtyMilli: 2000 });
+    await syncDevices(first, second);
+    await removeLineItem(first.database, lineItem.id);
+    await removeLineItem(second.database, lineItem.id);
+
+    expect(await syncAndRead(readStock)).toEqual([3000, 3000, 3000]);
+  });
+
+  it('is 3 after one device edits a line that another removes', async () => {
+    const lineItem = await addTestLineItem(first.database, { partId });
+    await syncDevices(first, second);
+    await removeLineItem(second.database, lineItem.id);
+    await updateLineItem(first.database, lineItem.id, { qtyMilli: 2000 });
+
+    expect(await syncAndRead(readStock)).toEqual([3000, 3000, 3000]);
+  });
+
+  it('is 2 after two devices each recount to 2', async () => {
+    await recountStock(first.database, partId, 2000);
+    await recountStock(second.database, partId, 2000);
+
+    expect(await syncAndRead(readStock)).toEqual([2000, 2000, 2000]);
+  });
+
+  it('is 2 when a use syncs after a later recount to 2', async () => {
+    await addTestLineItem(second.database, { partId });
+    await delay(EDIT_INTERVAL_MS);
+    await recountStock(first.database, partId, 2000);
+
+    expect(await syncAndRead(readStock)).toEqual([2000, 2000, 2000]);
+  });
+});
+
+it('keeps a client deleted that another device edits afterwards', async () => {
+  const client = await createTestClient(first.database);
+  await syncDevices(first, second);
+  await deleteRecord(first.database, 'clients', client.id);
+  await updateRecord(second.database, 'clients', client.id, { notes: 'Has a dog' });
+  await syncDevices(first, second);
+
+  expect((await getRecord(second.database, 'clients', client.id)).deleted).toBe(true);
+});
+
+it('marks a deleted client as deleted in the first sync of a new device', async () => {
+  const client = await createTestClient(first.database);
+  await deleteRecord(first.database, 'clients', client.id);
+  await syncDevices(first);
+
+  const { database } = await createMemberDevice(first);
+
+  expect((await getRecord(database, 'clients', client.id)).deleted).toBe(true);
+});
+
+it("delivers the owner's certificate header to a member", async () => {
+  await updateWorkspace(first.apiClient, { certificateHeader: 'Tax number 7701' });
+  await syncDevices(second);
+
+  expect(getAccountState(second).workspace?.certificateHeader).toBe('Tax number 7701');
+});
