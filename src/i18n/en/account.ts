@@ -137,14 +137,6 @@ export const account = {
       message: 'Your work is safe here. Reconnect to the workspace.',
     },
   },
-  review: {
-    title: 'Review access',
-    message:
-      'A member or a phone that you removed recently may be back. The invite code has been replaced.',
-    members: 'Check members',
-    devices: 'Check my phones',
-    confirm: 'Everything is correct',
-  },
   rejoin: {
     title: 'Reconnect this phone',
     message:
