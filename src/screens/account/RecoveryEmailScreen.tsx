@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailCodeSheet } from '../../components/account/EmailCodeSheet';
 import { EmailField } from '../../components/account/EmailField';
+import { OfflineNotice } from '../../components/settings/OfflineNotice';
 import { Card } from '../../components/ui/Card';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { Notice } from '../../components/ui/Notice';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
 import { useEmailForm } from '../../hooks/account/useEmailForm';
-import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { confirmEmail } from '../../services/account/recoveryEmail';
 import type { EmailConfirmation } from '../../services/api/types';
@@ -17,7 +17,6 @@ import type { EmailConfirmation } from '../../services/api/types';
 export function RecoveryEmailScreen(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const isOnline = useIsOnline();
   const { showToast } = useToast();
   const confirmedEmail = useAppSelector((state) => state.account.email);
   const { form, pendingEmail, clearPendingEmail } = useEmailForm();
@@ -57,9 +56,7 @@ export function RecoveryEmailScreen(): ReactElement {
           hint={t('account.recoveryEmail.hint')}
         />
       </Card>
-      {!isOnline && (
-        <Notice tone="neutral" icon="cloud-off-outline" message={t('account.needsInternet')} />
-      )}
+      <OfflineNotice message={t('account.needsInternet')} />
       {pendingEmail !== null && (
         <EmailCodeSheet
           email={pendingEmail}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailCodeSheet } from '../../components/account/EmailCodeSheet';
 import { RecoverAccountSheet } from '../../components/account/RecoverAccountSheet';
+import { OfflineNotice } from '../../components/settings/OfflineNotice';
 import { Card } from '../../components/ui/Card';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { Notice } from '../../components/ui/Notice';
@@ -20,7 +21,6 @@ import {
 import { useAccountForm } from '../../hooks/account/useAccountForm';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useWorkspaceCreation } from '../../hooks/account/useWorkspaceCreation';
-import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { joinWorkspace } from '../../services/account/workspaceSetup';
 
@@ -36,7 +36,6 @@ const INITIAL_VALUES = {
 export function WorkspaceSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const isOnline = useIsOnline();
   const signOut = useSignOut();
   const confirmDiscard = useConfirmDiscard();
   const { startCreation, codePrompt } = useWorkspaceCreation();
@@ -63,9 +62,7 @@ export function WorkspaceSetupScreen(): ReactElement {
       backKind="back"
       onBack={handleBack}
     >
-      {!isOnline && (
-        <Notice tone="warning" icon="cloud-off-outline" message={t('account.needsInternet')} />
-      )}
+      <OfflineNotice message={t('account.needsInternet')} />
       <Notice
         icon="account-key-outline"
         title={t('account.setup.recover')}
