@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import axios from 'axios';
+import { memoize } from 'es-toolkit';
+
 import type { components } from '../../src/types/api';
+import { addCertificate } from './addCertificate';
 import { buildDemoRecords, type NamedRecords } from './buildDemoRecords';
 import type { DataSet } from './dataSets';
 import { createEmptyRecords, type DemoContext, type DemoRecords } from './demoContext';
@@ -26,6 +30,18 @@ export interface Demo extends NamedRecords {
   workspace: Workspace;
   records: DemoRecords;
 }
+
+// Tests seed the same data set many times in one process.
+const printPdf = memoize(
+  async ({ printerUrl, html }: { printerUrl: string; html: string }) => {
+    const response = await axios.post<ArrayBuffer>(printerUrl, html, {
+      responseType: 'arraybuffer',
+      proxy: false,
+    });
+    return new Uint8Array(response.data);
+  },
+  { getCacheKey: ({ html }) => html },
+);
 
 async function pushRecords(
   { api }: TestAccount,
@@ -65,7 +81,12 @@ async function uploadFile(
 }
 
 /** Creates the demo workspace of `demoId` through the same API that the app uses. */
-export async function seedDemo({ apiUrl, demoId, dataSet }: SeedOptions): Promise<Demo> {
+export async function seedDemo({
+  apiUrl,
+  printerUrl,
+  demoId,
+  dataSet,
+}: SeedOptions): Promise<Demo> {
   const owner = await signInTestAccount(apiUrl, 'owner', demoId);
   const member = await signInTestAccount(apiUrl, 'member', demoId);
   await joinWorkspace(member, await createWorkspace(owner, dataSet), dataSet);
@@ -75,8 +96,11 @@ export async function seedDemo({ apiUrl, demoId, dataSet }: SeedOptions): Promis
   const userIds = { owner: owner.session.userId, member: member.session.userId };
   const context: DemoContext = { dataSet, userIds, records };
   const namedRecords = buildDemoRecords(context);
+  const certificate = addCertificate(context, workspace, namedRecords);
 
   await pushRecords(owner, workspace.id, records);
+  const pdf = await printPdf({ printerUrl, html: certificate.html });
+  await uploadFile(owner, 'certificates', certificate.fileKey, pdf);
   for (const { fileKey, kind } of records.photos) {
     const jpeg = await readFile(path.join(__dirname, 'photos', `${kind}.jpg`));
     await uploadFile(owner, 'photos', fileKey, jpeg);

@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { DataSet } from '../../dev/demo/dataSets';
+import { type DataSet, getLanguage } from '../../dev/demo/dataSets';
 import { type Demo, seedDemo } from '../../dev/demo/seedDemo';
 import type { TestLogin } from '../../dev/testLogins';
 import { createI18n } from '../../src/i18n/i18n';
@@ -44,7 +44,7 @@ function createContext(device: Device, dataSet: DataSet): SceneContext {
     device,
     page,
     dataSet,
-    t: createI18n(dataSet === 'en' ? 'en' : 'ru').t,
+    t: createI18n(getLanguage(dataSet)).t,
     // A sheet is later in the document than the screen under it.
     tap: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click(),
   };

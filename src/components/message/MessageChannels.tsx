@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
 import { waitForModalDismissal } from '../../context/modalDismissal';
-import { useServices } from '../../context/RuntimeContext';
 import { buildMessageUrl, canReachPhone, type Messenger } from '../../domain/contactLinks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useShare } from '../../hooks/useShare';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
@@ -26,7 +25,7 @@ const MESSENGERS: { messenger: Messenger; icon: IconName }[] = [
 
 export function MessageChannels({ phone, text, onSent }: MessageChannelsProps): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useServices();
+  const { shareText } = useShare();
   const openUrl = useOpenUrl();
   const isEmpty = text.trim() === '';
 
@@ -35,11 +34,11 @@ export function MessageChannels({ phone, text, onSent }: MessageChannelsProps): 
     if (await openUrl(url)) onSent();
   }
 
-  const shareMessage = useAsyncAction(async () => {
+  async function shareMessage(): Promise<void> {
     onSent();
     await waitForModalDismissal();
-    await sharing.shareText(text);
-  });
+    shareText(text);
+  }
 
   return (
     <>
@@ -67,7 +66,7 @@ export function MessageChannels({ phone, text, onSent }: MessageChannelsProps): 
           icon="share-variant"
           label={t('messages.otherApp')}
           disabled={isEmpty}
-          onPress={shareMessage.run}
+          onPress={shareMessage}
           style={styles.button}
         />
       </Row>

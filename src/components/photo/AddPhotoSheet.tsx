@@ -14,7 +14,11 @@ interface AddPhotoSheetProps {
   onClose: () => void;
 }
 
-export function AddPhotoSheet({ initialKind, onChoose, onClose }: AddPhotoSheetProps): ReactElement {
+export function AddPhotoSheet({
+  initialKind,
+  onChoose,
+  onClose,
+}: AddPhotoSheetProps): ReactElement {
   const { t } = useTranslation();
   const [kind, setKind] = useState(initialKind);
   const options = PHOTO_KINDS.map((value) => ({ value, label: t(`photos.kind.${value}`) }));
@@ -27,9 +31,23 @@ export function AddPhotoSheet({ initialKind, onChoose, onClose }: AddPhotoSheetP
 
   return (
     <Sheet title={t('photos.add')} onClose={onClose}>
-      <SegmentedControl label={t('photos.subject')} options={options} value={kind} onChange={setKind} />
-      <Button icon="camera-outline" label={t('photos.camera')} onPress={() => chooseSource('camera')} />
-      <Button variant="tonal" icon="image-outline" label={t('photos.gallery')} onPress={() => chooseSource('gallery')} />
+      <SegmentedControl
+        label={t('photos.subject')}
+        options={options}
+        value={kind}
+        onChange={setKind}
+      />
+      <Button
+        icon="camera-outline"
+        label={t('photos.camera')}
+        onPress={() => chooseSource('camera')}
+      />
+      <Button
+        variant="tonal"
+        icon="image-outline"
+        label={t('photos.gallery')}
+        onPress={() => chooseSource('gallery')}
+      />
     </Sheet>
   );
 }

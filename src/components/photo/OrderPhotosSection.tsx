@@ -24,7 +24,10 @@ export function OrderPhotosSection({ orderId }: OrderPhotosSectionProps): ReactE
 
   return (
     <>
-      <SectionHeader title={t('photos.title')} action={{ label: t('photos.add'), icon: 'plus', onPress: () => setIsSheetOpen(true) }} />
+      <SectionHeader
+        title={t('photos.title')}
+        action={{ label: t('photos.add'), icon: 'plus', onPress: () => setIsSheetOpen(true) }}
+      />
       <QueryView isInline query={photosQuery}>
         {(photos) => (
           <PhotoGrid
@@ -34,7 +37,13 @@ export function OrderPhotosSection({ orderId }: OrderPhotosSectionProps): ReactE
           />
         )}
       </QueryView>
-      {isSheetOpen && <AddPhotoSheet initialKind={nextKind} onChoose={addPhoto.run} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <AddPhotoSheet
+          initialKind={nextKind}
+          onChoose={addPhoto.run}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

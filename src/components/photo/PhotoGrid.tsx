@@ -34,7 +34,9 @@ function PhotoTile({ kind, labelKey, onPress, children }: PhotoTileProps): React
   return (
     <Touchable aria-label={t(labelKey, { kind: caption })} onPress={onPress} style={styles.tile}>
       {children}
-      <AppText variant="caption" color="textSecondary" align="center">{caption}</AppText>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {caption}
+      </AppText>
     </Touchable>
   );
 }
@@ -46,12 +48,22 @@ export function PhotoGrid({ photos, onOpenPhoto, onTakePhoto }: PhotoGridProps):
   return (
     <Card style={styles.grid}>
       {photos.map((photo) => (
-        <PhotoTile key={photo.id} kind={photo.kind} labelKey="photos.openKind" onPress={() => onOpenPhoto(photo.id)}>
+        <PhotoTile
+          key={photo.id}
+          kind={photo.kind}
+          labelKey="photos.openKind"
+          onPress={() => onOpenPhoto(photo.id)}
+        >
           <PhotoThumbnail photo={photo} />
         </PhotoTile>
       ))}
       {listMissingPhotoKinds(photos).map((kind) => (
-        <PhotoTile key={kind} kind={kind} labelKey="photos.takeKind" onPress={() => onTakePhoto(kind)}>
+        <PhotoTile
+          key={kind}
+          kind={kind}
+          labelKey="photos.takeKind"
+          onPress={() => onTakePhoto(kind)}
+        >
           <View style={styles.shortcut}>
             <Icon name="camera-plus-outline" size={26} color="primary" />
           </View>
@@ -64,5 +76,13 @@ export function PhotoGrid({ photos, onOpenPhoto, onTakePhoto }: PhotoGridProps):
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.md },
   tile: { width: '33.3%', gap: spacing.xs, padding: spacing.xs },
-  shortcut: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderStyle: 'dashed', borderColor: colors.border, borderRadius: radius.control },
+  shortcut: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    borderRadius: radius.control,
+  },
 }));

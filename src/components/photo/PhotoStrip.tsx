@@ -19,7 +19,13 @@ export function PhotoStrip({ photos, selectedPhotoId, onSelect }: PhotoStripProp
   const styles = useStyles();
 
   return (
-    <ScrollView horizontal role="radiogroup" aria-label={t('photos.title')} style={styles.strip} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('photos.title')}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
       {photos.map((photo) => (
         <Touchable
           key={photo.id}
@@ -39,6 +45,12 @@ export function PhotoStrip({ photos, selectedPhotoId, onSelect }: PhotoStripProp
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.md },
-  item: { width: 64, padding: spacing.xxs, borderWidth: 2, borderColor: colors.photoBackground, borderRadius: radius.card },
+  item: {
+    width: 64,
+    padding: spacing.xxs,
+    borderWidth: 2,
+    borderColor: colors.photoBackground,
+    borderRadius: radius.card,
+  },
   selectedItem: { borderColor: colors.onGradient },
 }));

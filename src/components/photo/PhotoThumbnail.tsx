@@ -18,7 +18,9 @@ export function PhotoThumbnail({ photo }: PhotoThumbnailProps): ReactElement {
 
   return (
     <View aria-hidden style={styles.frame}>
-      {uri !== null && <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
+      {uri !== null && (
+        <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      )}
       {uri === null && !hasFailed && <ActivityIndicator />}
       {hasFailed && <Icon name="cloud-off-outline" size={24} color="textSecondary" />}
     </View>
@@ -26,5 +28,12 @@ export function PhotoThumbnail({ photo }: PhotoThumbnailProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.field },
+  frame: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.field,
+  },
 }));

@@ -19,7 +19,12 @@ interface PhotoViewerHeaderProps {
   onDeleted: () => void;
 }
 
-export function PhotoViewerHeader({ photo, position, total, onDeleted }: PhotoViewerHeaderProps): ReactElement {
+export function PhotoViewerHeader({
+  photo,
+  position,
+  total,
+  onDeleted,
+}: PhotoViewerHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
   const { sharePhoto, deletePhoto } = usePhotoActions(photo, onDeleted);
@@ -28,13 +33,25 @@ export function PhotoViewerHeader({ photo, position, total, onDeleted }: PhotoVi
     <Row gap="xs" style={styles.header}>
       <BackButton color="onGradient" />
       <View style={styles.titles}>
-        <AppText role="heading" variant="heading" color="onGradient">{t(`photos.kind.${photo.kind}`)}</AppText>
+        <AppText role="heading" variant="heading" color="onGradient">
+          {t(`photos.kind.${photo.kind}`)}
+        </AppText>
         <AppText variant="secondary" color="onGradient">
           {`${t('photos.position', { position, total })} · ${formatShortDate(photo.createdAt)}`}
         </AppText>
       </View>
-      <IconButton icon="share-variant" color="onGradient" label={t('photos.share')} onPress={sharePhoto} />
-      <IconButton icon="delete-outline" color="onGradient" label={t('photos.delete')} onPress={deletePhoto} />
+      <IconButton
+        icon="share-variant"
+        color="onGradient"
+        label={t('photos.share')}
+        onPress={sharePhoto}
+      />
+      <IconButton
+        icon="delete-outline"
+        color="onGradient"
+        label={t('photos.delete')}
+        onPress={deletePhoto}
+      />
     </Row>
   );
 }

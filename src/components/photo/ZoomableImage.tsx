@@ -1,7 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 interface ZoomableImageProps {
@@ -53,14 +58,32 @@ export function ZoomableImage({ uri, label, onSwipe }: ZoomableImageProps): Reac
     });
 
   const zoomStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
+    transform: [
+      { translateX: offsetX.get() },
+      { translateY: offsetY.get() },
+      { scale: scale.get() },
+    ],
   }));
 
   return (
-    <GestureDetector gesture={Gesture.Race(doubleTapGesture, Gesture.Simultaneous(pinchGesture, panGesture))}>
-      <View collapsable={false} onLayout={(event) => setLayout(event.nativeEvent.layout)} style={styles.viewport}>
+    <GestureDetector
+      gesture={Gesture.Race(doubleTapGesture, Gesture.Simultaneous(pinchGesture, panGesture))}
+    >
+      <View
+        collapsable={false}
+        onLayout={(event) => setLayout(event.nativeEvent.layout)}
+        style={styles.viewport}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <Image accessible role="img" aria-label={label} source={{ uri }} resizeMode="contain" resizeMethod="none" style={StyleSheet.absoluteFill} />
+          <Image
+            accessible
+            role="img"
+            aria-label={label}
+            source={{ uri }}
+            resizeMode="contain"
+            resizeMethod="none"
+            style={StyleSheet.absoluteFill}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

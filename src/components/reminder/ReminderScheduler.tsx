@@ -33,7 +33,9 @@ export function ReminderScheduler(): null {
   // stops showing it.
   useEffect(() => {
     if (!needsPermission) return;
-    requestPermission().catch((error: unknown) => services.logger.logError('Requesting the notification permission failed', error));
+    requestPermission().catch((error: unknown) =>
+      services.logger.logError('Requesting the notification permission failed', error),
+    );
   }, [services, needsPermission, requestPermission]);
 
   useEffect(() => {

@@ -27,17 +27,34 @@ export function ReminderSettings(): ReactElement {
   });
 
   const options = [
-    ...LEAD_MINUTES.map((count) => ({ value: count, label: t('reminders.minutesBefore', { count }) })),
-    ...LEAD_HOURS.map((count) => ({ value: hoursToMinutes(count), label: t('reminders.hoursBefore', { count }) })),
+    ...LEAD_MINUTES.map((count) => ({
+      value: count,
+      label: t('reminders.minutesBefore', { count }),
+    })),
+    ...LEAD_HOURS.map((count) => ({
+      value: hoursToMinutes(count),
+      label: t('reminders.hoursBefore', { count }),
+    })),
     { value: null, label: t('reminders.off') },
   ];
 
   return (
     <>
-      <OptionRow icon="bell-outline" title={t('reminders.title')} options={options} value={reminderLeadMinutes} onChange={(value) => updatePreferences({ reminderLeadMinutes: value })} />
+      <OptionRow
+        icon="bell-outline"
+        title={t('reminders.title')}
+        options={options}
+        value={reminderLeadMinutes}
+        onChange={(value) => updatePreferences({ reminderLeadMinutes: value })}
+      />
       {isGranted === false && reminderLeadMinutes !== null && (
         <View style={styles.notice}>
-          <Notice tone="warning" icon="bell-off-outline" message={t('reminders.blocked')} action={{ label: t('reminders.allow'), onPress: allowNotifications.run }} />
+          <Notice
+            tone="warning"
+            icon="bell-off-outline"
+            message={t('reminders.blocked')}
+            action={{ label: t('reminders.allow'), onPress: allowNotifications.run }}
+          />
         </View>
       )}
     </>

@@ -17,7 +17,11 @@ export interface UpcomingVisit {
 const MAX_VISIT_COUNT = 60;
 
 /** Returns the earliest visits of `userId`'s open orders that start later than `startsAfter`. */
-export function listUpcomingVisits(database: Database, userId: string, startsAfter: string): Promise<UpcomingVisit[]> {
+export function listUpcomingVisits(
+  database: Database,
+  userId: string,
+  startsAfter: string,
+): Promise<UpcomingVisit[]> {
   return database.orm
     .select({
       orderId: orders.id,
@@ -28,7 +32,14 @@ export function listUpcomingVisits(database: Database, userId: string, startsAft
     })
     .from(orders)
     .innerJoin(clients, eq(clients.id, orders.clientId))
-    .where(and(gt(orders.visitStart, startsAfter), eq(orders.assignedTo, userId), eq(orders.deleted, false), inArray(orders.status, ACTIVE_ORDER_STATUSES)))
+    .where(
+      and(
+        gt(orders.visitStart, startsAfter),
+        eq(orders.assignedTo, userId),
+        eq(orders.deleted, false),
+        inArray(orders.status, ACTIVE_ORDER_STATUSES),
+      ),
+    )
     .orderBy(orders.visitStart)
     .limit(MAX_VISIT_COUNT);
 }

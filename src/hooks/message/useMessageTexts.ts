@@ -7,6 +7,7 @@ import { joinText } from '../../domain/text';
 import { useUserId } from '../account/useUserId';
 import { useWorkspace } from '../account/useWorkspace';
 import { useFormat } from '../useFormat';
+import { useMemberName } from '../useMemberName';
 
 /** Returns each template's text, filled from `order`. A sentence that lacks its data is left out. */
 export function useMessageTexts(
@@ -17,9 +18,9 @@ export function useMessageTexts(
   const format = useFormat();
   const userId = useUserId();
   const workspace = useWorkspace();
+  const getMemberName = useMemberName();
 
-  const technician = workspace.members.find((member) => member.userId === userId);
-  const sender = joinText([technician?.displayName, workspace.name], ', ');
+  const sender = joinText([getMemberName(userId), workspace.name], ', ');
   const greeting = t('messages.body.greeting', { client: clientName, sender });
 
   const sentences = {

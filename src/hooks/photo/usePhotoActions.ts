@@ -6,6 +6,7 @@ import { toCalendarDate } from '../../domain/dates';
 import type { Photo } from '../../domain/records';
 import { FILE_FORMATS, readRecordFile } from '../../services/file/recordFiles';
 import { useAsyncAction } from '../useAsyncAction';
+import { useShare } from '../useShare';
 import { useUndoableRemoval } from '../useUndoableRemoval';
 
 interface PhotoActions {
@@ -16,13 +17,14 @@ interface PhotoActions {
 export function usePhotoActions(photo: Photo, onDeleted: () => void): PhotoActions {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const { shareFile } = useShare();
   const removeWithUndo = useUndoableRemoval();
 
   const sharePhoto = useAsyncAction(async () => {
     const { extension, mimeType } = FILE_FORMATS.photos;
     const fileName = `${t(`photos.kind.${photo.kind}`)} ${toCalendarDate(photo.createdAt)}.${extension}`;
     const bytes = await readRecordFile(runtime, 'photos', photo);
-    await runtime.services.sharing.shareFile({ fileName, mimeType, bytes });
+    shareFile({ fileName, mimeType, bytes });
   });
 
   function deletePhoto(): Promise<void> {

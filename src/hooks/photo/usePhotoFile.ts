@@ -14,7 +14,10 @@ export interface PhotoFile {
   retry: () => void;
 }
 
-async function loadPhotoUri(runtime: Runtime, photo: Pick<Photo, 'id' | 'fileKey'>): Promise<string> {
+async function loadPhotoUri(
+  runtime: Runtime,
+  photo: Pick<Photo, 'id' | 'fileKey'>,
+): Promise<string> {
   const { files } = runtime.services;
   const path = getFilePath(photo.fileKey);
   if (!(await files.hasFile(path))) await readRecordFile(runtime, 'photos', photo);

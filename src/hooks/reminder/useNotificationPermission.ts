@@ -17,7 +17,9 @@ export function useNotificationPermission(): NotificationPermission {
     function checkPermission(): void {
       notifications
         .hasPermission()
-        .then(setIsGranted, (error: unknown) => logger.logError('Reading the notification permission failed', error));
+        .then(setIsGranted, (error: unknown) =>
+          logger.logError('Reading the notification permission failed', error),
+        );
     }
     checkPermission();
     // The user may change the permission in the system settings.

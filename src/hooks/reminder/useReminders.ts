@@ -16,7 +16,9 @@ export function useReminders(): Reminder[] | undefined {
   const { formatTime } = useFormat();
   const userId = useUserId();
   const leadMinutes = usePreferences().reminderLeadMinutes;
-  const { currentData: visits } = useVisitsToRemindQuery(leadMinutes === null ? skipToken : { userId, leadMinutes });
+  const { currentData: visits } = useVisitsToRemindQuery(
+    leadMinutes === null ? skipToken : { userId, leadMinutes },
+  );
 
   return useMemo(() => {
     if (leadMinutes === null) return [];

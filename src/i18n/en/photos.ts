@@ -12,8 +12,14 @@ export const photos = {
   share: 'Share photo',
   delete: 'Delete photo',
   deleted: 'Photo deleted',
-  offline: { title: 'This photo needs internet', message: 'It was taken on another phone and will load when you are back online.' },
-  loadFailed: { title: 'Could not load the photo', message: 'The phone that took it may not have sent it yet.' },
+  offline: {
+    title: 'This photo needs internet',
+    message: 'It was taken on another phone and will load when you are back online.',
+  },
+  loadFailed: {
+    title: 'Could not load the photo',
+    message: 'The phone that took it may not have sent it yet.',
+  },
   permission: {
     title: 'Allow the camera',
     message: 'Open Settings, turn on Camera for Fixday, then take the photo again.',

@@ -13,7 +13,10 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useOrderPhotosQuery } from '../../store/queries/photoQueries';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-export function PhotoViewerScreen({ navigation, route }: StackScreenProps<'PhotoViewer'>): ReactElement {
+export function PhotoViewerScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PhotoViewer'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const photosQuery = useOrderPhotosQuery(route.params.orderId);
@@ -37,8 +40,17 @@ export function PhotoViewerScreen({ navigation, route }: StackScreenProps<'Photo
   return (
     <SafeAreaView style={styles.screen}>
       <StatusBar style="light" />
-      <PhotoViewerHeader photo={photo} position={index + 1} total={photos.length} onDeleted={navigation.goBack} />
-      <FullSizePhoto key={photo.id} photo={photo} onSwipe={(step) => showPhoto(photos[index + step]?.id)} />
+      <PhotoViewerHeader
+        photo={photo}
+        position={index + 1}
+        total={photos.length}
+        onDeleted={navigation.goBack}
+      />
+      <FullSizePhoto
+        key={photo.id}
+        photo={photo}
+        onSwipe={(step) => showPhoto(photos[index + step]?.id)}
+      />
       <PhotoStrip photos={photos} selectedPhotoId={photo.id} onSelect={showPhoto} />
     </SafeAreaView>
   );
