@@ -25,5 +25,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // A DOM component runs in a WebView. Tests get a host element that has the component's props.
 jest.mock('expo/dom/internal', () => ({ WebView: 'WebView' }));
 
+// The real library, loaded without Node's Buffer as on a device. With it the library assumes that
+// the global TextDecoder is Node's too, whereas here it is Expo's, which supports only UTF-8.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer: nodeBuffer });
+  return library;
+});
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

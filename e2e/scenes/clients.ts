@@ -1,0 +1,80 @@
+import type { Scene } from '../support/scene';
+
+export const scenes: Scene[] = [
+  { name: 'list', open: ({ t, tap }) => tap(t('labels.tab.Clients'), 'tab') },
+  {
+    name: 'list-empty',
+    start: 'emptyWorkspace',
+    open: ({ t, tap }) => tap(t('labels.tab.Clients'), 'tab'),
+  },
+  {
+    name: 'import-menu',
+    start: 'emptyWorkspace',
+    open: async ({ t, tap }) => {
+      await tap(t('labels.tab.Clients'), 'tab');
+      await tap(t('clients.import.action'));
+    },
+  },
+  {
+    name: 'card',
+    open: ({ device, demo }) =>
+      device.openRoute('ClientCard', { clientId: demo.clients.ivanova.id }),
+  },
+  {
+    name: 'card-with-debt',
+    open: ({ device, demo }) =>
+      device.openRoute('ClientCard', { clientId: demo.orders.unpaid.clientId }),
+  },
+  {
+    name: 'card-without-orders',
+    start: 'emptyWorkspace',
+    open: async ({ device, page, t, tap }) => {
+      await device.openRoute('ClientEditor');
+      await tap(t('clients.contacts.pick'));
+      await tap('+7 900 555-01-01');
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
+      await device.waitForIdle();
+      await tap(t('common.save'));
+      await page.getByText(t('clients.card.noOrders')).waitFor();
+    },
+  },
+  {
+    name: 'card-menu',
+    open: async ({ device, demo, t, tap }) => {
+      await device.openRoute('ClientCard', { clientId: demo.orders.underWarranty.clientId });
+      await tap(t('common.more'));
+    },
+  },
+  {
+    name: 'appliance-sheet',
+    open: async ({ device, demo, tap }) => {
+      await device.openRoute('ClientCard', { clientId: demo.clients.ivanova.id });
+      await tap(/4830 1127/);
+    },
+  },
+  {
+    name: 'editor-known-phone',
+    open: async ({ device, demo, page, t, tap }) => {
+      await device.openRoute('ClientEditor');
+      await page
+        .getByLabel(t('clients.editor.phone'), { exact: true })
+        .fill(demo.clients.ivanova.phone);
+      await tap(t('common.save'));
+    },
+  },
+  {
+    name: 'contacts',
+    open: async ({ device, tap }) => {
+      await device.openRoute('ContactImport');
+      await tap(/Alla Gromova/, 'checkbox');
+    },
+  },
+  {
+    name: 'contacts-denied',
+    start: 'emptyWorkspace',
+    open: async ({ device }) => {
+      await device.setDeniedPermissions(['contacts']);
+      await device.openRoute('ContactImport');
+    },
+  },
+];

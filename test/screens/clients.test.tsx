@@ -1,0 +1,140 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getRecord } from '../../src/database/recordStorage';
+import { deleteRecord, updateRecord } from '../../src/database/recordWrites';
+import { listStoredRecords } from '../../src/database/repositories/importedRecords';
+import { markOrderDone } from '../../src/database/repositories/orderCompletion';
+import {
+  addTestLineItem,
+  createTestAppliance,
+  createTestClient,
+  createTestOrder,
+} from '../support/factories';
+import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
+
+let device: TestDevice;
+let clientId: string;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  ({ id: clientId } = await createTestClient(device.database));
+});
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+describe('the client editor', () => {
+  it('suggests the client who already has the typed phone', async () => {
+    await renderApp(device, 'ClientEditor');
+
+    await fillField('Phone', '8 (900) 123-45-67');
+
+    expect(await screen.findByText('Anna Ivanova already has this number')).toBeOnTheScreen();
+  });
+
+  it('keeps a field that a pull changed while the editor was open', async () => {
+    await renderApp(device, 'ClientEditor', { clientId });
+    await fillField('Notes', 'Has a dog');
+    await updateRecord(device.database, 'clients', clientId, { address: 'Sadovaya St 7' });
+
+    await pressButton('Save');
+    await screen.findByText('Client saved');
+
+    expect(await getRecord(device.database, 'clients', clientId)).toMatchObject({
+      address: 'Sadovaya St 7',
+      notes: 'Has a dog',
+    });
+  });
+
+  it('fills in the number chosen from a contact', async () => {
+    device.services.contacts.pickContact.mockResolvedValue({
+      status: 'picked',
+      value: { id: '1', name: 'Vera', phones: ['9005550141', '9005550142'], address: null },
+    });
+    await renderApp(device, 'ClientEditor');
+
+    await pressButton('From contacts');
+    await pressButton('9005550142');
+
+    await waitFor(() => expect(screen.getByLabelText('Phone')).toHaveDisplayValue('9005550142'));
+  });
+});
+
+describe('the client card', () => {
+  it('marks an appliance that is under warranty', async () => {
+    const appliance = await createTestAppliance(device.database, { clientId, serial: 'SN-1' });
+    const order = await createTestOrder(device.database, { clientId, applianceId: appliance.id });
+    await addTestLineItem(device.database, { orderId: order.id });
+    await markOrderDone(device.database, order.id, 6);
+
+    await renderApp(device, 'ClientCard', { clientId });
+
+    expect(await screen.findByRole('button', { name: /SN-1/ })).toHaveTextContent(/Warranty/);
+  });
+
+  it('adds an appliance', async () => {
+    await renderApp(device, 'ClientCard', { clientId });
+
+    await pressButton('Add');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Oven' }));
+    await fillField('Brand', 'Gorenje');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /Gorenje/ })).toHaveTextContent(/Oven/);
+  });
+
+  it('restores a deleted client with Undo', async () => {
+    await renderApp(device, 'Tabs', { screen: 'Clients' });
+    await pressButton(/Anna Ivanova/);
+    await pressButton('More actions');
+    await pressButton(/Delete client/);
+    await screen.findByText('No clients yet');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('button', { name: /Anna Ivanova/ })).toBeOnTheScreen();
+  });
+
+  it('says so when a pull deletes the client', async () => {
+    await renderApp(device, 'ClientCard', { clientId });
+    await screen.findByText('No orders yet');
+
+    await deleteRecord(device.database, 'clients', clientId);
+
+    expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
+  });
+});
+
+describe('the contact import', () => {
+  it('selects only the contacts that have a number and are not clients yet', async () => {
+    device.services.contacts.listContacts.mockResolvedValue([
+      { id: '1', name: 'Anya washer', phones: ['8 900 123-45-67'], address: null },
+      { id: '2', name: 'Vera', phones: ['9005550142'], address: null },
+      { id: '3', name: 'Voicemail', phones: ['600'], address: null },
+    ]);
+    await renderApp(device, 'ContactImport');
+
+    await pressButton('Select all');
+    await pressButton('Add 1 client');
+    await screen.findByText('Clients added: 1');
+
+    expect(await listStoredRecords(device.database, 'clients')).toMatchObject([
+      { name: 'Anna Ivanova' },
+      { name: 'Vera', phone: '+79005550142' },
+    ]);
+  });
+
+  it('opens the system settings when the permission is denied', async () => {
+    device.services.contacts.listContacts.mockResolvedValue(null);
+    await renderApp(device, 'ContactImport');
+
+    await pressButton('Open settings');
+
+    await waitFor(() => expect(device.services.links.openAppSettings).toHaveBeenCalled());
+  });
+});
