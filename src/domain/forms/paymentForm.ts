@@ -34,7 +34,10 @@ export function getSettlementAmount(kind: PaymentKind, balanceMinor: number): nu
 }
 
 /** Returns the largest valid refund. `editedPayment` is already included in `paidMinor`. */
-export function getRefundableAmount(paidMinor: number, editedPayment?: Payment): number {
+export function getRefundableAmount(
+  paidMinor: number,
+  editedPayment?: Pick<Payment, 'kind' | 'amountMinor'>,
+): number {
   const editedRefundMinor = editedPayment?.kind === 'refund' ? editedPayment.amountMinor : 0;
   return Math.max(0, paidMinor) + editedRefundMinor;
 }

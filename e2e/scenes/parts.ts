@@ -1,0 +1,37 @@
+import type { Scene } from '../support/scene';
+
+export const scenes: Scene[] = [
+  { name: 'list', open: ({ device }) => device.openRoute('Tabs', { screen: 'Parts' }) },
+  {
+    name: 'empty',
+    start: 'emptyWorkspace',
+    open: ({ device }) => device.openRoute('Tabs', { screen: 'Parts' }),
+  },
+  {
+    name: 'to-buy',
+    open: async ({ device, t, tap }) => {
+      await device.openRoute('Tabs', { screen: 'Parts' });
+      await tap(new RegExp(`^${t('parts.filter.toBuy')}`), 'radio');
+    },
+  },
+  {
+    name: 'card',
+    open: ({ device, demo }) => device.openRoute('PartCard', { partId: demo.parts.drainPump.id }),
+  },
+  {
+    name: 'receive-sheet',
+    open: async ({ device, page, t, tap }) => {
+      await device.openRoute('Tabs', { screen: 'Parts' });
+      await tap(t('parts.receive.title'));
+      await page.getByRole('dialog').getByRole('radio').first().click();
+    },
+  },
+  {
+    name: 'recount-sheet',
+    open: async ({ device, demo, t, tap }) => {
+      await device.openRoute('PartCard', { partId: demo.parts.doorLock.id });
+      await tap(t('parts.recount.title'));
+    },
+  },
+  { name: 'editor', start: 'emptyWorkspace', open: ({ device }) => device.openRoute('PartEditor') },
+];

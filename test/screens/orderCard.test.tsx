@@ -1,0 +1,199 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServer } from '../../dev/fakeServer/fakeServer';
+import { getRecord } from '../../src/database/recordStorage';
+import { deleteRecord } from '../../src/database/recordWrites';
+import { changeOrderStatus } from '../../src/database/repositories/orders';
+import { upsertPriceListItem } from '../../src/database/repositories/priceList';
+import { getStockMilli } from '../../src/database/repositories/stock';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import {
+  addTestLineItem,
+  addTestPayment,
+  createTestOrder,
+  createTestPart,
+} from '../support/factories';
+import { fillField, press } from '../support/interactions';
+import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
+
+let device: TestDevice;
+let orderId: string;
+
+beforeEach(async () => {
+  device = await createTestDevice({ server: createFakeServer({ defaultWarrantyMonths: 6 }) });
+  orderId = (await createTestOrder(device.database)).id;
+});
+
+function openOrderCard() {
+  return renderApp(device, 'OrderCard', { orderId });
+}
+
+function getOrder() {
+  return getRecord(device.database, 'orders', orderId);
+}
+
+async function selectStatus(name: string) {
+  await press(/^Change status/);
+  await press(name, 'radio');
+}
+
+async function pressMenuAction(name: string) {
+  await press('More actions');
+  await press(name);
+}
+
+describe('order status', () => {
+  it('changes with a vibration', async () => {
+    await openOrderCard();
+
+    await selectStatus('In progress');
+
+    expect(await screen.findByRole('button', { name: 'Finish job' })).toBeOnTheScreen();
+    expect(device.services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not become done without line items, and says what is missing', async () => {
+    await openOrderCard();
+
+    await selectStatus('Done');
+
+    expect(await screen.findByText(/This order has no work or parts/)).toBeOnTheScreen();
+    expect((await getOrder()).status).toBe('new');
+  });
+
+  it('blocks Finish job without line items', async () => {
+    await changeOrderStatus(device.database, orderId, 'in_progress');
+    await openOrderCard();
+
+    await press('Finish job');
+
+    expect(await screen.findByText('Add work or parts first')).toBeOnTheScreen();
+    expect(navigationRef.getCurrentRoute()?.name).toBe('OrderCard');
+  });
+
+  it('warns before an unpaid order becomes done', async () => {
+    await addTestLineItem(device.database, { orderId, unitPriceMinor: 200_000 });
+    await openOrderCard();
+
+    await selectStatus('Done');
+
+    expect(await screen.findByText('2,000 ₽ is still unpaid')).toBeOnTheScreen();
+    expect((await getOrder()).status).toBe('new');
+  });
+
+  it('gives a done order the default warranty', async () => {
+    await addTestLineItem(device.database, { orderId });
+    await openOrderCard();
+
+    await selectStatus('Done');
+    await press('Mark done anyway');
+
+    expect(await screen.findByLabelText(/^Warranty: 6 months, until/)).toBeOnTheScreen();
+  });
+
+  it('asks for the needed part when it becomes waiting for parts', async () => {
+    await openOrderCard();
+
+    await selectStatus('Waiting for parts');
+    await fillField('Part needed', 'Door seal');
+    await press('Save');
+
+    await screen.findByText('Door seal');
+    expect(await getOrder()).toMatchObject({ status: 'waiting_parts', neededPart: 'Door seal' });
+  });
+});
+
+describe('closing an order', () => {
+  it('charges the diagnostic fee of the price list', async () => {
+    await upsertPriceListItem(device.database, {
+      name: 'Diagnostics',
+      category: null,
+      priceMinor: 80_000,
+    });
+    await openOrderCard();
+
+    await pressMenuAction('Close with diagnostic fee');
+    await press('Close order');
+
+    await screen.findByText('Status: Done');
+    expect(await getOrder()).toMatchObject({ totalMinor: 80_000, paidMinor: 80_000 });
+  });
+
+  it('by default returns the parts and keeps the payments of a cancelled order', async () => {
+    const part = await createTestPart(device.database, { stockMilli: 3000 });
+    await addTestLineItem(device.database, { orderId, partId: part.id, qtyMilli: 2000 });
+    await addTestPayment(device.database, { orderId, amountMinor: 50_000 });
+    await openOrderCard();
+
+    await selectStatus('Cancelled');
+    await press('Cancel order');
+
+    await screen.findByRole('button', { name: 'Reopen order' });
+    expect(await getStockMilli(device.database, part.id)).toBe(3000);
+    expect((await getOrder()).paidMinor).toBe(50_000);
+  });
+
+  it('follows the answers about parts and payments when deleting', async () => {
+    const part = await createTestPart(device.database, { stockMilli: 3000 });
+    await addTestLineItem(device.database, { orderId, partId: part.id, qtyMilli: 2000 });
+    await addTestPayment(device.database, { orderId });
+    await openOrderCard();
+
+    await pressMenuAction('Delete order');
+    await press(/^Return parts to stock/, 'checkbox');
+    await press(/^Delete its payments too/, 'checkbox');
+    await press('Delete order');
+
+    await screen.findByText('Order deleted');
+    expect(await getStockMilli(device.database, part.id)).toBe(1000);
+    expect((await getOrder()).paidMinor).toBe(0);
+  });
+
+  it('offers to restore an order that is deleted while it is open', async () => {
+    await openOrderCard();
+    await screen.findByRole('button', { name: 'Add item' });
+
+    await deleteRecord(device.database, 'orders', orderId);
+    await press('Restore order');
+
+    await waitFor(async () => expect((await getOrder()).deleted).toBe(false));
+  });
+});
+
+describe('payments', () => {
+  beforeEach(async () => {
+    await addTestLineItem(device.database, { orderId, unitPriceMinor: 315_000 });
+  });
+
+  it('are prefilled with the balance', async () => {
+    await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
+    await openOrderCard();
+
+    await press('Add payment');
+
+    expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('2150');
+  });
+
+  it('settle an overpayment with a prefilled refund', async () => {
+    await addTestPayment(device.database, { orderId, amountMinor: 500_000 });
+    await changeOrderStatus(device.database, orderId, 'done');
+    await openOrderCard();
+    await screen.findByLabelText('Overpaid: 1,850 ₽');
+
+    await press('Refund');
+    await press('Save');
+
+    expect(await screen.findByText('Nothing due')).toBeOnTheScreen();
+  });
+
+  it('can be edited', async () => {
+    await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
+    await openOrderCard();
+
+    await press(/^Cash/);
+    await fillField('Amount', '4 000,50');
+    await press('Save');
+
+    expect(await screen.findByLabelText('Prepaid: 850.50 ₽')).toBeOnTheScreen();
+  });
+});
