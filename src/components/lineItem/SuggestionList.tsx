@@ -32,9 +32,9 @@ export function SuggestionList<Item extends { id: string; name: string }>({
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const items = query.data ?? [];
-  const visibleItems = items.filter(
-    (item, index) => isExpanded || index < COLLAPSED_ROW_COUNT || item.id === selectedId,
-  );
+  const selectedItem = items.find(({ id }) => id === selectedId);
+  const collapsedItems = selectedItem ? [selectedItem] : items.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleItems = isExpanded ? items : collapsedItems;
 
   function handleSelect(item: Item): void {
     Keyboard.dismiss();

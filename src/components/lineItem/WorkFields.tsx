@@ -21,7 +21,7 @@ export function WorkFields({ category }: WorkFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmountInput, formatMoney } = useFormat();
   const { values, setValues, setFieldValue } = useFormikContext<NewLineItemFormValues>();
-  // Picking a suggestion fills in the name but keeps the search, so the list does not jump.
+  // Picking a suggestion fills in the name but keeps the search, so the others stay available.
   const [searchText, setSearchText] = useState(values.name);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const suggestionsQuery = useWorkSuggestionsQuery({

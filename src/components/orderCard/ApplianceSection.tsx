@@ -74,8 +74,7 @@ function ApplianceRow({
     ],
     ' · ',
   );
-  const serialText = appliance.serial && t('orderCard.serial', { serial: appliance.serial });
-  return <ListRow leading={icon} title={name} subtitle={joinText([summary, serialText], '\n')} />;
+  return <ListRow leading={icon} title={name} subtitle={summary} />;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ interface DetailsSectionProps {
 }
 
 export function DetailsSection({
-  details: { order, earlierVisits },
+  details: { order, appliance, earlierVisits },
 }: DetailsSectionProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatVisit } = useFormat();
@@ -59,6 +59,9 @@ export function DetailsSection({
           />
         )}
         {isDone && <SummaryRow label={t('orderCard.warranty.title')} value={warrantyText} />}
+        {appliance?.serial ? (
+          <SummaryRow label={t('orderCard.details.serial')} value={appliance.serial} />
+        ) : null}
       </Card>
     </>
   );

@@ -6,12 +6,13 @@ import type { PartRow } from '../../database/schema/parts';
 import { getStockLevel } from '../../domain/stockLevel';
 import { joinText } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
+import { SummaryRow } from '../orderCard/SummaryRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
 import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
-import { StatTile } from '../ui/StatTile';
 
 interface PartSummaryProps {
   part: PartRow;
@@ -23,33 +24,30 @@ export function PartSummary({ part }: PartSummaryProps): ReactElement {
   const subtitle = joinText([part.sku, part.category], ' · ');
 
   return (
-    <>
-      <Card>
-        <Row gap="md">
-          <IconTile icon="package-variant-closed" />
-          <View style={styles.titles}>
-            <AppText role="heading" variant="heading">
-              {part.name}
+    <Card>
+      <Row gap="md">
+        <IconTile icon="package-variant-closed" />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="heading">
+            {part.name}
+          </AppText>
+          {subtitle !== '' && (
+            <AppText selectable variant="secondary" color="textSecondary">
+              {subtitle}
             </AppText>
-            {subtitle !== '' && (
-              <AppText selectable variant="secondary" color="textSecondary">
-                {subtitle}
-              </AppText>
-            )}
-          </View>
-        </Row>
-        <PartNotice part={part} />
-      </Card>
-      <Row gap="md" align="stretch" wrap>
-        <StatTile label={t('parts.card.inStock')} value={formatQuantity(part.stockMilli)} />
-        <StatTile label={t('parts.field.minStock')} value={formatQuantity(part.minStockMilli)} />
-        <StatTile
-          label={t('parts.field.purchasePrice')}
-          value={formatMoney(part.purchasePriceMinor)}
-        />
-        <StatTile label={t('parts.field.salePrice')} value={formatMoney(part.salePriceMinor)} />
+          )}
+        </View>
       </Row>
-    </>
+      <PartNotice part={part} />
+      <SummaryRow isTotal label={t('parts.card.inStock')} value={formatQuantity(part.stockMilli)} />
+      <SummaryRow label={t('parts.field.minStock')} value={formatQuantity(part.minStockMilli)} />
+      <Divider />
+      <SummaryRow
+        label={t('parts.field.purchasePrice')}
+        value={formatMoney(part.purchasePriceMinor)}
+      />
+      <SummaryRow label={t('parts.field.salePrice')} value={formatMoney(part.salePriceMinor)} />
+    </Card>
   );
 }
 

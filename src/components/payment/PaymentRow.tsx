@@ -18,7 +18,7 @@ interface PaymentRowProps {
 export function PaymentRow({ payment, onPress }: PaymentRowProps): ReactElement {
   const { t } = useTranslation();
   const { members } = useWorkspace();
-  const { formatMoney, formatRelativeDate } = useFormat();
+  const { formatMoney, formatShortDate } = useFormat();
   const getMemberName = useMemberName();
   const { kind, method, amountMinor, paidAt, receivedBy } = payment;
   const isRefund = kind === 'refund';
@@ -31,7 +31,7 @@ export function PaymentRow({ payment, onPress }: PaymentRowProps): ReactElement 
         <IconTile icon={PAYMENT_METHOD_ICONS[method]} tone={isRefund ? 'danger' : 'success'} />
       }
       title={isRefund ? t('labels.paymentKind.refund') : methodName}
-      subtitle={joinText([formatRelativeDate(paidAt), isRefund && methodName, receiverName], ' · ')}
+      subtitle={joinText([formatShortDate(paidAt), isRefund && methodName, receiverName], ' · ')}
       value={formatMoney(isRefund ? -amountMinor : amountMinor)}
       valueColor={isRefund ? 'danger' : 'text'}
       onPress={onPress}

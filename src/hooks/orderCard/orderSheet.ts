@@ -1,5 +1,6 @@
 import type { PaymentKind } from '../../domain/enumerations';
 import type { LineItem, Payment } from '../../domain/records';
+import type { ScheduleMode } from '../visit/useScheduleVisitForm';
 
 /** The sheet that is open over the order card. */
 export type OrderSheet =
@@ -7,7 +8,7 @@ export type OrderSheet =
   | { name: 'neededPart'; mode: 'startWaiting' | 'edit' }
   | { name: 'editLineItem'; lineItem: LineItem }
   | { name: 'payment'; payment?: Payment; initialKind?: PaymentKind }
-  | { name: 'visit'; mode: 'schedule' | 'reschedule' | 'returnVisit' }
+  | { name: 'visit'; mode: ScheduleMode }
   | { name: 'cleanup'; mode: 'cancel' | 'delete' };
 
 export type OpenOrderSheet = (sheet: OrderSheet) => void;

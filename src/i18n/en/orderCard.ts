@@ -3,7 +3,6 @@ export const orderCard = {
   loadingTitle: 'Order',
   noVisit: 'No visit yet',
   diagnose: 'Diagnose',
-  serial: 'Serial {{serial}}',
   repairedBefore_one: 'repaired once before',
   repairedBefore_other: 'repaired {{count}} times before',
   noAppliance: 'Appliance not specified',
@@ -58,6 +57,7 @@ export const orderCard = {
     assignee: 'Technician',
     unassigned: 'Not assigned',
     received: 'Received',
+    serial: 'Serial number',
     completed: 'Completed',
   },
   margin: {

@@ -56,9 +56,10 @@ export const parts = {
     negative: 'More has been used than received. Recount to correct the stock.',
     low: 'Running low. It is on the “To buy” list.',
     delete: 'Delete part',
+    deleteTitle: 'Delete this part?',
     deletedToast: 'Part deleted',
     deletedTitle: 'This part has been deleted',
-    deletedMessage: 'Orders that used it still show it.',
+    deletedMessage: 'It stays on the orders that used it.',
     restore: 'Restore part',
   },
   log: {

@@ -3,7 +3,6 @@ export const orderCard = {
   loadingTitle: 'Заказ',
   noVisit: 'Выезд не назначен',
   diagnose: 'Найти причину',
-  serial: 'Серийный № {{serial}}',
   repairedBefore_one: 'уже чинили {{count}} раз',
   repairedBefore_few: 'уже чинили {{count}} раза',
   repairedBefore_many: 'уже чинили {{count}} раз',
@@ -62,6 +61,7 @@ export const orderCard = {
     assignee: 'Мастер',
     unassigned: 'Не назначен',
     received: 'Принят',
+    serial: 'Серийный номер',
     completed: 'Завершён',
   },
   margin: {

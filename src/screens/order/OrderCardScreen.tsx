@@ -61,10 +61,10 @@ function OrderCard({ details }: OrderCardProps): ReactElement {
         <OrderNotices details={details} onOpenSheet={setSheet} />
         <ClientSection details={details} />
         <ApplianceSection details={details} />
-        {!order.deleted && <RepairHistorySection details={details} />}
         <LineItemsSection details={details} onOpenSheet={setSheet} />
         <PaymentsSection details={details} onOpenSheet={setSheet} />
         <MarginSection details={details} />
+        {!order.deleted && <RepairHistorySection details={details} />}
         {!order.deleted && <OrderPhotosSection orderId={order.id} />}
         {!order.deleted && <OrderCertificatesSection details={details} />}
         <DetailsSection details={details} />

@@ -11,6 +11,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { EmptyState } from '../../components/ui/state/EmptyState';
 import { PagedList } from '../../components/ui/state/PagedList';
 import { QueryView } from '../../components/ui/state/QueryView';
+import { useConfirm } from '../../context/DialogContext';
 import { useDatabase } from '../../context/RuntimeContext';
 import { deleteRecord, restoreRecord } from '../../database/recordWrites';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
@@ -23,12 +24,20 @@ export function PartCardScreen({ route, navigation }: StackScreenProps<'PartCard
   const { t } = useTranslation();
   const database = useDatabase();
   const refresh = useSyncRefresh();
+  const confirm = useConfirm();
   const removeWithUndo = useUndoableRemoval();
   const partQuery = usePartQuery(partId);
   const stockLogQuery = useStockLogInfiniteQuery(partId);
 
-  function handleDelete(): Promise<void> {
-    return removeWithUndo({
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('parts.card.deleteTitle'),
+      message: t('parts.card.deletedMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await removeWithUndo({
       remove: () => deleteRecord(database, 'parts', partId),
       restore: () => restoreRecord(database, 'parts', partId),
       message: t('parts.card.deletedToast'),
