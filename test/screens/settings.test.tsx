@@ -109,7 +109,7 @@ describe('workspace settings', () => {
     await fillField('Workspace name', 'South Service');
     await pressButton('Save');
 
-    await screen.findByRole('alert');
+    await screen.findByText('The server took too long to answer. Try again.');
     expect(screen.getByDisplayValue('South Service')).toBeOnTheScreen();
   });
 
@@ -263,7 +263,7 @@ describe('Help', () => {
     await renderApp(device, 'Help');
     await fillField('Your message', 'Add barcodes');
     await pressButton('Send feedback');
-    await screen.findByRole('alert');
+    await screen.findByText('No connection to the server. Check the internet and try again.');
 
     screen.unmount();
     await renderApp(device, 'Help');

@@ -1,13 +1,15 @@
-import { useField } from 'formik';
+import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderRow } from '../../database/schema/orders';
+import { PAYMENT_METHODS } from '../../domain/enumerations';
+import type { FinishJobValues } from '../../domain/forms/finishJobForm';
 import { useFormat } from '../../hooks/useFormat';
-import { PaymentMethodField } from '../payment/PaymentMethodField';
 import { Card } from '../ui/Card';
 import { AmountField } from '../ui/form/AmountField';
 import { IconText } from '../ui/IconText';
+import { SegmentedControl } from '../ui/SegmentedControl';
 
 interface FinishPaymentCardProps {
   order: OrderRow;
@@ -16,8 +18,7 @@ interface FinishPaymentCardProps {
 export function FinishPaymentCard({ order }: FinishPaymentCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const [{ value: isPayingLater }, , { setValue: setIsPayingLater }] =
-    useField<boolean>('isPayingLater');
+  const { values, setFieldValue } = useFormikContext<FinishJobValues>();
   const title = t('labels.paymentKind.payment');
   const sums = t('payments.amountHint', {
     total: formatMoney(order.totalMinor),
@@ -31,11 +32,14 @@ export function FinishPaymentCard({ order }: FinishPaymentCardProps): ReactEleme
       </Card>
     );
   }
-  if (isPayingLater) {
+  if (values.isPayingLater) {
     return (
       <Card
         title={title}
-        action={{ label: t('finishJob.payNow'), onPress: () => setIsPayingLater(false) }}
+        action={{
+          label: t('finishJob.payNow'),
+          onPress: () => setFieldValue('isPayingLater', false),
+        }}
       >
         <IconText icon="clock-outline" iconColor="warning" text={sums} />
       </Card>
@@ -44,15 +48,27 @@ export function FinishPaymentCard({ order }: FinishPaymentCardProps): ReactEleme
   return (
     <Card
       title={title}
-      action={{ label: t('finishJob.payLater'), onPress: () => setIsPayingLater(true) }}
+      action={{
+        label: t('finishJob.payLater'),
+        onPress: () => setFieldValue('isPayingLater', true),
+      }}
     >
       <AmountField
         isLarge
         name="amountMinor"
-        label={t('payments.amount')}
+        label=""
+        aria-label={t('payments.amount')}
         hint={order.paidMinor > 0 ? sums : undefined}
       />
-      <PaymentMethodField />
+      <SegmentedControl
+        label={t('payments.method')}
+        options={PAYMENT_METHODS.map((value) => ({
+          value,
+          label: t(`labels.paymentMethod.${value}`),
+        }))}
+        value={values.method}
+        onChange={(method) => setFieldValue('method', method)}
+      />
     </Card>
   );
 }

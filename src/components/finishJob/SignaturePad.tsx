@@ -78,7 +78,7 @@ export function SignaturePad({ strokes, onStrokeEnd }: SignaturePadProps): React
 
 const useStyles = createThemedStyles(({ colors }) => ({
   pad: {
-    height: 150,
+    height: 144,
     overflow: 'hidden',
     borderRadius: radius.control,
     backgroundColor: colors.field,

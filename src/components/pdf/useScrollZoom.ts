@@ -17,7 +17,7 @@ interface ScrollZoom {
 }
 
 const MIN_ZOOM = 1;
-const READING_ZOOM = 2.2;
+const READING_ZOOM = 2;
 const MAX_ZOOM = 4;
 
 function measurePinch(touches: TouchList): Pinch | null {

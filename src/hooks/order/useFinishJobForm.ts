@@ -1,7 +1,7 @@
 import type { FormikContextType } from 'formik';
 import { useEffect } from 'react';
 
-import { useRuntime } from '../../context/RuntimeContext';
+import { useDatabase } from '../../context/RuntimeContext';
 import { finishOrder } from '../../database/repositories/orderCompletion';
 import type { OrderDetails } from '../../database/repositories/orderDetails';
 import type { OrderRow } from '../../database/schema/orders';
@@ -15,6 +15,7 @@ import { useUserId } from '../account/useUserId';
 import { useWorkspace } from '../account/useWorkspace';
 import { useForm } from '../useForm';
 import { useFormat } from '../useFormat';
+import { useHaptics } from '../useHaptics';
 import { usePreferences, useUpdatePreferences } from '../usePreferences';
 import { useConfirmUnpaid } from './useConfirmUnpaid';
 
@@ -30,7 +31,8 @@ export function useFinishJobForm(
   order: OrderRow,
   onFinished: (details: OrderDetails) => void,
 ): FinishJobForm {
-  const { database, services } = useRuntime();
+  const database = useDatabase();
+  const { playSuccess } = useHaptics();
   const userId = useUserId();
   const { defaultWarrantyMonths } = useWorkspace();
   const { lastPaymentMethod } = usePreferences();
@@ -51,7 +53,7 @@ export function useFinishJobForm(
     await updatePreferences({ lastPaymentMethod: method });
     const payment = { amountMinor, method, paidAt: new Date().toISOString(), receivedBy: userId };
     onFinished(await finishOrder(database, order.id, { warrantyMonths, payment }));
-    await services.haptics.playSuccess();
+    playSuccess();
   }
 
   const form = useForm<FinishJobValues, FinishJobOutput>({

@@ -14,7 +14,7 @@ export interface DocumentTitle {
 
 // The labels, gaps and rule of the header, in CSS pixels.
 const FIXED_HEIGHT = 125;
-const CHARACTERS_PER_LINE = { workspaceName: 22, letterhead: 52, column: 40, page: 82 };
+const CHARACTERS_PER_LINE = { workspaceName: 22, letterhead: 48, column: 37, page: 77 };
 
 function getClientLines({ details: { client, order } }: TemplateContext): string[] {
   return compact([client.name, formatPhoneNumber(client.phone), order.address]);

@@ -18,7 +18,7 @@ interface ItemsLayout {
   documentName: string;
 }
 
-const NAME_CHARACTERS_PER_LINE = 42;
+const NAME_CHARACTERS_PER_LINE = 39;
 
 function buildRows({ details, format }: TemplateContext): ItemRow[] {
   return details.lineItems.map((lineItem, index) => ({

@@ -16,7 +16,7 @@ export const DOCUMENT_STYLES = html`<style>
   body {
     color: ${colors.text};
     font-family: -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
-    font-size: 14px;
+    font-size: 15px;
     line-height: ${LINE_HEIGHT}px;
     overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact;
