@@ -34,6 +34,8 @@ describe('start-up', () => {
 
   it('starts on Retry after the database failed to open', async () => {
     const device = await createTestDevice({ isSignedIn: false });
+    // React prints each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     device.services.openSqliteConnection.mockRejectedValueOnce(new Error('The disk is full'));
     await renderApp(device);
 

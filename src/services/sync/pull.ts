@@ -64,17 +64,15 @@ async function storePageAndFetchNext(
 
 /**
  * Pulls all pages after `cursor`, or from the start without one. If the server was restored since
- * the cursor was issued, it stores nothing and returns the version of the backup.
+ * the cursor was issued, it stops and returns the version of the backup.
  */
 export async function pullRecords(
   context: SyncContext,
   cursor?: string,
 ): Promise<PullResponse['restore']> {
   let page = await fetchPage(context, cursor);
-  if (page.restore) return page.restore;
-  if (page.cursor === cursor) return undefined;
-
   while (page.hasMore) page = await storePageAndFetchNext(context, page);
-  await storePage(context, page);
-  return undefined;
+  // An idle poll returns the cursor that it was given.
+  if (!page.restore && page.cursor !== cursor) await storePage(context, page);
+  return page.restore;
 }
