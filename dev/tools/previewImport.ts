@@ -24,7 +24,7 @@ interface Options {
 
 interface Report {
   rows: ImportedRecord[];
-  errors: { code: string; message: string }[];
+  errors: { code: string; message: string; rowNumber?: number }[];
 }
 
 const USAGE = `Usage: npm run -s import:preview -- ${IMPORT_KINDS.join('|')} FILE [--country RU] [--encoding NAME]`;
@@ -69,6 +69,11 @@ async function main(): Promise<void> {
   const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', filePath));
   const report = await createReport(kind, bytes, values);
   console.log(JSON.stringify(report, null, 2));
+  for (const { rowNumber, message } of report.errors) {
+    console.error(
+      rowNumber === undefined ? message : `Warning: row ${rowNumber} is skipped. ${message}`,
+    );
+  }
   if (report.rows.length === 0) process.exitCode = 1;
 }
 

@@ -10,16 +10,23 @@ import { IconButton } from '../ui/IconButton';
 import { IconText } from '../ui/IconText';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
+import { isAddressInHeader } from './clientHeaderLayout';
 
 interface ClientDetailsProps {
   client: Client;
 }
 
-export function ClientDetails({ client: { altPhone, notes } }: ClientDetailsProps): ReactElement {
+export function ClientDetails({ client }: ClientDetailsProps): ReactElement {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const { address, altPhone, notes } = client;
   return (
     <>
+      {address && !isAddressInHeader(address) ? (
+        <Card>
+          <IconText icon="map-marker-outline" text={address} />
+        </Card>
+      ) : null}
       {altPhone ? (
         <RowGroup>
           <ListRow

@@ -10,6 +10,7 @@ import { IconButton } from '../ui/IconButton';
 import { GradientHeader } from '../ui/layout/GradientHeader';
 import { Row } from '../ui/Row';
 import { ClientBadges } from './ClientBadges';
+import { getNameVariant, isAddressInHeader } from './clientHeaderLayout';
 import { ContactActions } from './ContactActions';
 
 interface ClientHeaderProps {
@@ -17,9 +18,6 @@ interface ClientHeaderProps {
   onEdit: () => void;
   onOpenMenu: () => void;
 }
-
-// The header does not scroll, so a longer name gets smaller type to leave room for the history.
-const MAX_TITLE_LENGTH = 28;
 
 export function ClientHeader({ client, onEdit, onOpenMenu }: ClientHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -45,18 +43,14 @@ export function ClientHeader({ client, onEdit, onOpenMenu }: ClientHeaderProps):
       <Row gap="md">
         <Avatar name={client.name} isOnGradient />
         <View style={styles.texts}>
-          <AppText
-            role="heading"
-            variant={client.name.length > MAX_TITLE_LENGTH ? 'bodyStrong' : 'title'}
-            color="onGradient"
-          >
+          <AppText role="heading" variant={getNameVariant(client.name)} color="onGradient">
             {client.name}
           </AppText>
           <AppText selectable variant="secondary" color="onGradient">
             {formatPhoneNumber(client.phone)}
           </AppText>
-          {client.address ? (
-            <AppText variant="secondary" color="onGradient" numberOfLines={3}>
+          {client.address && isAddressInHeader(client.address) ? (
+            <AppText variant="secondary" color="onGradient" selectable>
               {client.address}
             </AppText>
           ) : null}

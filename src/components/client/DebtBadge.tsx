@@ -14,7 +14,7 @@ export function DebtBadge({ owedMinor }: DebtBadgeProps): ReactElement {
   return (
     <Pill
       tone="danger"
-      icon="cash-clock"
+      icon="alert-circle"
       label={t('clients.owes', { amount: formatMoney(owedMinor) })}
     />
   );

@@ -46,7 +46,7 @@ export const clients = {
   },
   appliance: {
     section: 'Appliances',
-    empty: 'No appliances yet. Add one here or in an order.',
+    empty: 'None yet. Add one here or in an order.',
     add: 'Add appliance',
     newTitle: 'New appliance',
     editTitle: 'Edit appliance',
