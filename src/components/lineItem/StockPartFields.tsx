@@ -34,17 +34,19 @@ export function StockPartFields(): ReactElement {
         onSearchTextChange={setSearchText}
         onSelect={handleSelect}
       />
-      <LinkButton
-        icon="plus"
-        label={
-          typedName
-            ? t('lineItems.useWithoutStock', { name: typedName })
-            : t('lineItems.addWithoutStock')
-        }
-        onPress={() =>
-          setValues({ ...values, source: 'freeFormPart', partId: null, name: typedName })
-        }
-      />
+      {values.partId === null && (
+        <LinkButton
+          icon="plus"
+          label={
+            typedName
+              ? t('lineItems.useWithoutStock', { name: typedName })
+              : t('lineItems.addWithoutStock')
+          }
+          onPress={() =>
+            setValues({ ...values, source: 'freeFormPart', partId: null, name: typedName })
+          }
+        />
+      )}
       <QuantityAndPriceFields />
       {values.partId !== null && <StockShortageNotice partId={values.partId} />}
     </>

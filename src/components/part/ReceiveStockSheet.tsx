@@ -79,7 +79,9 @@ export function ReceiveStockSheet({ part, onClose }: ReceiveStockSheetProps): Re
             onSearchTextChange={setSearchText}
             onSelect={handleSelect}
           />
-          <LinkButton icon="plus" label={t('parts.new')} onPress={openPartEditor} />
+          {form.values.partId === null && (
+            <LinkButton icon="plus" label={t('parts.new')} onPress={openPartEditor} />
+          )}
         </>
       )}
       <FieldRow>

@@ -6,6 +6,7 @@ import { findRecord } from '../recordStorage';
 import { appliances } from '../schema/clients';
 import { expenses } from '../schema/finances';
 import { earlierVisits, orders, type OrderRow } from '../schema/orders';
+import { sumOrZero } from '../sqlExpressions';
 import { findOrderDetails, type OrderDetails } from './orderDetails';
 
 export interface PreviousOrder {
@@ -72,14 +73,12 @@ async function listPreviousOrders(database: Database, order: Order): Promise<Pre
 
 async function countPreviousRepairs(database: Database, order: Order): Promise<number> {
   if (order.applianceId === null) return 0;
-  return database.orm.$count(
-    orders,
-    and(
-      isPreviousOrder(order),
-      eq(orders.applianceId, order.applianceId),
-      eq(orders.status, 'done'),
-    ),
-  );
+  // A condition on the status would make SQLite choose the status index and scan every done order.
+  const [row] = await database.orm
+    .select({ repairCount: sumOrZero(eq(orders.status, 'done')) })
+    .from(orders)
+    .where(and(isPreviousOrder(order), eq(orders.applianceId, order.applianceId)));
+  return row?.repairCount ?? 0;
 }
 
 export async function findOrderWithRelations(

@@ -33,11 +33,12 @@ interface OrderCardProps {
 
 export function OrderCardScreen({ route }: StackScreenProps<'OrderCard'>): ReactElement {
   const { t } = useTranslation();
-  const query = useOrderWithRelationsQuery(route.params.orderId);
+  const { orderId } = route.params;
+  const query = useOrderWithRelationsQuery(orderId);
+  const details = query.isError ? undefined : query.currentData;
 
   // The key closes an open sheet when a reminder switches this screen to another order.
-  if (query.data && !query.isError)
-    return <OrderCard key={query.data.order.id} details={query.data} />;
+  if (details) return <OrderCard key={orderId} details={details} />;
   return (
     <Screen header={<StackHeader title={t('orderCard.loadingTitle')} />}>
       <QueryView query={query}>{() => null}</QueryView>
