@@ -1,14 +1,16 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { DEVICE_KEY_STORAGE_KEY, TOKEN_STORAGE_KEY } from '../src/services/account/credentials';
 import { createExpoServices } from '../src/services/device/createExpoServices';
-import { openExpoSqliteConnection } from '../src/services/device/sqliteConnection';
 import type { SecureStorage, Services } from '../src/services/device/types';
 import { createBrowserFakes } from './browser/createBrowserFakes';
-import { instrumentConnection } from './browser/instrumentConnection';
+import { deleteDevDatabase, openDevDatabase } from './devDatabases';
 import type { LaunchOptions } from './launchOptions';
 import { getTestDeviceKey, type TestLogin } from './testLogins';
+
+function getDatabaseName(login: TestLogin | null): string {
+  return `${login ?? 'fixday'}.db`;
+}
 
 function addKeyPrefix(storage: SecureStorage, prefix: string): SecureStorage {
   return {
@@ -18,47 +20,33 @@ function addKeyPrefix(storage: SecureStorage, prefix: string): SecureStorage {
   };
 }
 
-/** Gives `login` a database and credentials of its own, so it leaves other accounts untouched. */
-async function applyTestLogin(
-  services: Services,
+/** Stores the credentials of `login`, unless the device already has those of this demo. */
+async function prepareTestLogin(
+  secureStorage: SecureStorage,
   login: TestLogin,
   demoId: string,
-): Promise<Services> {
-  const databaseName = `${login}.db`;
-  const secureStorage = addKeyPrefix(services.secureStorage, login);
+): Promise<void> {
   const storedDemoId = await secureStorage.getItem('demoId');
+  if (storedDemoId === demoId) return;
 
-  if (storedDemoId !== demoId) {
-    // Deleting a database that does not exist throws on a device, so it is created first.
-    await (await openDatabaseAsync(databaseName)).closeAsync();
-    await deleteDatabaseAsync(databaseName);
-    await secureStorage.setItem(DEVICE_KEY_STORAGE_KEY, getTestDeviceKey(login, demoId));
-    // The app replaces an invalid token by signing in with the device key.
-    await secureStorage.setItem(TOKEN_STORAGE_KEY, 'expired');
-    await secureStorage.setItem('demoId', demoId);
-  }
-
-  return {
-    ...services,
-    secureStorage,
-    openSqliteConnection: () => openExpoSqliteConnection(databaseName),
-  };
+  if (storedDemoId !== null) await deleteDevDatabase(getDatabaseName(login));
+  await secureStorage.setItem(DEVICE_KEY_STORAGE_KEY, getTestDeviceKey(login, demoId));
+  // The app replaces an invalid token by signing in with the device key.
+  await secureStorage.setItem(TOKEN_STORAGE_KEY, 'expired');
+  await secureStorage.setItem('demoId', demoId);
 }
 
-export async function createDevServices({
-  apiUrl,
-  printerUrl,
-  login,
-  demoId,
-}: LaunchOptions): Promise<Services> {
-  const deviceServices = {
+/** A test login has a database and credentials of its own, so it leaves other accounts untouched. */
+export async function createDevServices(options: LaunchOptions): Promise<Services> {
+  const { apiUrl, printerUrl, login, demoId, isInMemory } = options;
+  const services: Services = {
     ...createExpoServices(apiUrl),
     ...(Platform.OS === 'web' && createBrowserFakes(printerUrl)),
+    openSqliteConnection: () => openDevDatabase(isInMemory ? ':memory:' : getDatabaseName(login)),
   };
-  const services = login ? await applyTestLogin(deviceServices, login, demoId) : deviceServices;
+  if (!login) return services;
 
-  return {
-    ...services,
-    openSqliteConnection: async () => instrumentConnection(await services.openSqliteConnection()),
-  };
+  const secureStorage = addKeyPrefix(services.secureStorage, login);
+  await prepareTestLogin(secureStorage, login, demoId);
+  return { ...services, secureStorage };
 }

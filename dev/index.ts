@@ -1,16 +1,7 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { createElement, type ReactElement, Suspense, use } from 'react';
 
-import { App } from '../App';
-import { createDevServices } from './createDevServices';
-import { readLaunchOptions } from './launchOptions';
+import { DevApp } from './DevApp';
 
-const servicesPromise = readLaunchOptions().then(createDevServices);
-
-function DevApp(): ReactElement {
-  return createElement(App, { services: use(servicesPromise) });
-}
-
-registerRootComponent(() => createElement(Suspense, null, createElement(DevApp)));
+registerRootComponent(DevApp);

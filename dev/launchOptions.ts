@@ -10,6 +10,8 @@ export interface LaunchOptions {
   login: TestLogin | null;
   /** Identifies the seeded workspace that `login` belongs to. */
   demoId: string;
+  /** For tests: a private window's file system makes the first sync three times slower. */
+  isInMemory: boolean;
 }
 
 function promptForLogin(): Promise<TestLogin | null> {
@@ -36,5 +38,6 @@ export async function readLaunchOptions(): Promise<LaunchOptions> {
     printerUrl: `http://127.0.0.1:${printerPort}`,
     login: isBrowser ? queryLogin : await promptForLogin(),
     demoId: searchParams.get('demoId') ?? process.env.EXPO_PUBLIC_DEMO_ID ?? '',
+    isInMemory: searchParams.get('database') === 'memory',
   };
 }

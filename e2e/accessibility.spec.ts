@@ -1,21 +1,31 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import type Axe from 'axe-core';
 
 import { expect } from './support/fixtures';
 import { defineSceneTests } from './support/scene';
 
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+// This global exists in the page once its script has been added.
+declare const axe: typeof Axe;
 
-// These concern a web page and its keyboard users, and have no counterpart on a device.
-const BROWSER_ONLY_RULES = ['document-title', 'scrollable-region-focusable'];
+const AXE_OPTIONS: Axe.RunOptions = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  resultTypes: ['violations'],
+  preload: false,
+  // These concern a web page and its keyboard users, and have no counterpart on a device.
+  rules: {
+    'document-title': { enabled: false },
+    'scrollable-region-focusable': { enabled: false },
+  },
+};
 
 defineSceneTests(async ({ page }) => {
-  const { violations } = await new AxeBuilder({ page })
-    // The default mode opens a second page to merge the results of frames, and the app has none.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(WCAG_TAGS)
-    .disableRules(BROWSER_ONLY_RULES)
-    .analyze();
+  if (await page.evaluate(() => typeof axe === 'undefined')) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+
+  const violations = await page.evaluate(
+    async (options) => (await axe.run(options)).violations,
+    AXE_OPTIONS,
+  );
 
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),

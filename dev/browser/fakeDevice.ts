@@ -16,16 +16,20 @@ export interface FakeDevice {
   openReminder: ((orderId: string) => void) | null;
 }
 
-export const fakeDevice: FakeDevice = {
-  openedUrls: [],
-  sharedTexts: [],
-  copiedTexts: [],
-  reminders: [],
-  deniedPermissions: [],
-  failingServices: [],
-  isDatabaseBusy: false,
-  openReminder: null,
-};
+export function createFakeDevice(): FakeDevice {
+  return {
+    openedUrls: [],
+    sharedTexts: [],
+    copiedTexts: [],
+    reminders: [],
+    deniedPermissions: [],
+    failingServices: [],
+    isDatabaseBusy: false,
+    openReminder: null,
+  };
+}
+
+export const fakeDevice = createFakeDevice();
 
 export function isPermissionGranted(permission: FakePermission): boolean {
   return !fakeDevice.deniedPermissions.includes(permission);

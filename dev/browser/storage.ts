@@ -1,5 +1,7 @@
 import type { FileStorage, SecureStorage } from '../../src/services/device/types';
 
+const FILE_CACHE_NAME = 'documents';
+
 export const browserSecureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
@@ -7,7 +9,7 @@ export const browserSecureStorage: SecureStorage = {
 };
 
 function openFileCache(): Promise<Cache> {
-  return caches.open('documents');
+  return caches.open(FILE_CACHE_NAME);
 }
 
 async function readFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
@@ -47,3 +49,8 @@ export const browserFiles: FileStorage = {
     form.append('file', new Blob([await readFile(path)], { type: mimeType }));
   },
 };
+
+export async function clearBrowserStorage(): Promise<void> {
+  localStorage.clear();
+  await caches.delete(FILE_CACHE_NAME);
+}

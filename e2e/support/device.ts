@@ -4,6 +4,7 @@ import type { FileChooser, Page } from '@playwright/test';
 
 import type { FailingService, FakeDevice, FakePermission } from '../../dev/browser/fakeDevice';
 import type { StackParamList } from '../../src/navigation/routes';
+import { closePreview, launchPreview } from './pagePool';
 
 // These globals exist in the page; see createBrowserFakes.
 declare const fakeDevice: FakeDevice;
@@ -39,6 +40,13 @@ export class Device {
     await this.page.context().setOffline(isOffline);
   }
 
+  /** Keeps only what the app has stored. It works offline too. */
+  async restartApp() {
+    await closePreview(this.page);
+    await this.waitForIdle();
+    await launchPreview(this.page, this.page.url());
+  }
+
   async openRoute<Name extends keyof StackParamList>(name: Name, params?: StackParamList[Name]) {
     const route: { name: string; params: unknown } = { name, params };
     await this.page.evaluate(({ name, params }) => navigationRef.navigate(name, params), route);
@@ -58,7 +66,7 @@ export class Device {
           characterData: true,
         });
         while (performance.now() < Math.min(lastActivityMs + idleDurationMs, deadlineMs)) {
-          await new Promise(requestAnimationFrame);
+          await new Promise((resolve) => setTimeout(resolve, idleDurationMs / 5));
           if (fakeDevice.isDatabaseBusy) {
             lastActivityMs = performance.now();
             deadlineMs = lastActivityMs + timeoutMs;

@@ -7,11 +7,14 @@ import { type Demo, seedDemo } from '../../dev/demo/seedDemo';
 import { createWorkspace, joinWorkspace, signInTestAccount } from '../../dev/demo/testAccounts';
 import type { TestLogin } from '../../dev/testLogins';
 import { Device } from './device';
+import { createPagePool, launchPreview, type PagePool } from './pagePool';
 import { getServerUrls } from './serverUrls';
 
 interface DeviceOptions extends BrowserContextOptions {
   /** Without a login the device is a fresh install, on the Sign-in screen. */
   login?: TestLogin;
+  /** Keeps the database in a file, so that it survives `page.reload()`. Slower than in memory. */
+  isPersistent?: boolean;
 }
 
 export interface Options {
@@ -35,13 +38,15 @@ async function ensureMembership(login: TestLogin, demoId: string, dataSet: DataS
   if (!member.session.workspace) await joinWorkspace(member, workspace, dataSet);
 }
 
-function buildPreviewUrl(demoId: string, login?: TestLogin) {
+function buildPreviewUrl(demoId: string, { login, isPersistent }: DeviceOptions) {
   const { apiUrl, printerUrl, previewUrl } = getServerUrls();
   const ports = { apiPort: new URL(apiUrl).port, printerPort: new URL(printerUrl).port };
-  return `${previewUrl}/?${new URLSearchParams({ ...ports, ...(login && { login, demoId }) })}`;
+  const database = isPersistent ? 'file' : 'memory';
+  const query = new URLSearchParams({ ...ports, database, ...(login && { login, demoId }) });
+  return `${previewUrl}/?${query}`;
 }
 
-export const test = baseTest.extend<Options & Fixtures>({
+export const test = baseTest.extend<Options & Fixtures, { pagePool: PagePool }>({
   dataSet: ['en', { option: true }],
 
   demoId: ({ dataSet }, provide) => provide(`${dataSet}-${randomBytes(8).toString('hex')}`),
@@ -49,31 +54,48 @@ export const test = baseTest.extend<Options & Fixtures>({
   demo: async ({ demoId, dataSet }, provide) =>
     provide(await seedDemo({ ...getServerUrls(), demoId, dataSet })),
 
-  openDevice: async ({ browser, demoId, dataSet }, provide, testInfo) => {
+  pagePool: [({ browser }, provide) => provide(createPagePool(browser)), { scope: 'worker' }],
+
+  openDevice: async (
+    { pagePool, demoId, dataSet, locale, timezoneId, colorScheme, viewport },
+    provide,
+    testInfo,
+  ) => {
     const devices: Device[] = [];
 
-    await provide(async ({ login, ...contextOptions } = {}) => {
-      const device = new Device(
-        await browser.newContext(contextOptions).then((context) => context.newPage()),
-      );
+    await provide(async ({ login, isPersistent, ...overrides } = {}) => {
+      const page = await pagePool.acquirePage({
+        locale,
+        timezoneId,
+        colorScheme,
+        viewport,
+        ...overrides,
+      });
+      const device = new Device(page);
       devices.push(device);
-      const openPreview = () => device.page.goto(buildPreviewUrl(demoId, login));
+      // A real reload would lose the in-memory database.
+      page.reload = () =>
+        isPersistent ? page.goto(page.url()) : device.restartApp().then(() => null);
+      const url = buildPreviewUrl(demoId, { login, isPersistent });
       if (!login) {
-        await openPreview();
+        await launchPreview(page, url);
         return device;
       }
       await ensureMembership(login, demoId, dataSet);
-      await device.waitForPull(openPreview);
-      await device.page.getByRole('tab').first().waitFor();
+      await launchPreview(page, url);
+      // The tabs appear once the first sync is complete.
+      await page.locator('[role=tab]').first().waitFor({ timeout: testInfo.timeout });
       return device;
     });
 
     const unexpectedErrors = devices.flatMap((device) => device.listUnexpectedErrors());
     for (const [index, { page }] of devices.entries()) {
-      if (testInfo.status !== 'passed' && !page.isClosed()) {
+      // After a failure Playwright replaces the worker, and the pool with it.
+      if (testInfo.status === 'passed') {
+        await pagePool.releasePage(page);
+      } else if (!page.isClosed()) {
         await page.screenshot({ path: testInfo.outputPath(`device-${index + 1}.png`) });
       }
-      await page.context().close();
     }
     expect(unexpectedErrors, 'console errors').toEqual([]);
   },

@@ -4,6 +4,7 @@ import { canOpenURL, openSettings, openURL } from 'expo-linking';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { printToFileAsync } from 'expo-print';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { Share } from 'react-native';
 
 import { expoDeviceInfo } from '../../src/services/device/deviceInfo';
@@ -14,7 +15,7 @@ import { expoPrinter } from '../../src/services/device/printer';
 import { expoRandom } from '../../src/services/device/random';
 import { expoSecureStorage } from '../../src/services/device/secureStorage';
 import { expoSharing } from '../../src/services/device/sharing';
-import { openExpoSqliteConnection } from '../../src/services/device/sqliteConnection';
+import { createExpoSqliteConnection } from '../../src/services/device/sqliteConnection';
 
 const mockStatement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
 
@@ -87,19 +88,19 @@ describe('expoSecureStorage', () => {
   });
 });
 
-describe('openExpoSqliteConnection', () => {
+describe('createExpoSqliteConnection', () => {
   it('returns the raw rows for the bound parameters', async () => {
     mockStatement.executeForRawResultAsync.mockImplementationOnce(async (parameters) => ({
       getAllAsync: async () => [parameters],
     }));
-    const connection = await openExpoSqliteConnection('test.db');
+    const connection = createExpoSqliteConnection(await openDatabaseAsync('test.db'));
 
     expect(await connection.executeStatement('select ?, ?', ['a', null])).toEqual([['a', null]]);
   });
 
   it('finalizes a statement that fails', async () => {
     mockStatement.executeForRawResultAsync.mockRejectedValueOnce(new Error('disk full'));
-    const connection = await openExpoSqliteConnection('test.db');
+    const connection = createExpoSqliteConnection(await openDatabaseAsync('test.db'));
 
     await expect(connection.executeStatement('select 1', [])).rejects.toThrow('disk full');
 

@@ -47,7 +47,6 @@ export function MessageSheet({ client, orderId, onClose }: MessageSheetProps): R
       title={t('messages.title')}
       subtitle={formatPhoneNumber(client.phone)}
       hasUnsavedChanges={Object.keys(editedTexts).length > 0}
-      footer={<MessageChannels phone={client.phone} text={text} onSent={onClose} />}
       onClose={onClose}
     >
       <ChipRow wrap>
@@ -67,6 +66,7 @@ export function MessageSheet({ client, orderId, onClose }: MessageSheetProps): R
         onChangeText={editText}
         style={styles.input}
       />
+      <MessageChannels phone={client.phone} text={text} onSent={onClose} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { AndroidDatePicker } from './AndroidDatePicker';
@@ -15,7 +16,7 @@ import { expoPrinter } from './printer';
 import { expoRandom } from './random';
 import { expoSecureStorage } from './secureStorage';
 import { expoSharing } from './sharing';
-import { openExpoSqliteConnection } from './sqliteConnection';
+import { createExpoSqliteConnection } from './sqliteConnection';
 import type { Services } from './types';
 
 export function createExpoServices(apiUrl: string): Services {
@@ -23,7 +24,7 @@ export function createExpoServices(apiUrl: string): Services {
     deviceInfo: expoDeviceInfo,
     // Expo's global fetch rejects the file parts that appendFileToForm adds.
     httpConfig: { baseURL: apiUrl, adapter: 'xhr' },
-    openSqliteConnection: () => openExpoSqliteConnection('fixday.db'),
+    openSqliteConnection: () => openDatabaseAsync('fixday.db').then(createExpoSqliteConnection),
     random: expoRandom,
     secureStorage: expoSecureStorage,
     files: expoFiles,

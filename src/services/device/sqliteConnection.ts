@@ -1,10 +1,8 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqliteConnection, SqlValue } from '../../database/connection';
 
-export async function openExpoSqliteConnection(databaseName: string): Promise<SqliteConnection> {
-  const database = await openDatabaseAsync(databaseName);
-
+export function createExpoSqliteConnection(database: SQLiteDatabase): SqliteConnection {
   return {
     async executeStatement(sql, parameters) {
       const statement = await database.prepareAsync(sql);
