@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AssistantMode } from '../../domain/enumerations';
+import type { Composer } from '../../hooks/assistant/useComposer';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -13,8 +14,7 @@ import { EmptyState } from '../ui/state/EmptyState';
 
 interface ChatExamplesProps {
   mode: AssistantMode;
-  isOnline: boolean;
-  onSelect: (example: string) => void;
+  composer: Composer;
 }
 
 const MODE_ICONS: Record<AssistantMode, IconName> = {
@@ -23,10 +23,12 @@ const MODE_ICONS: Record<AssistantMode, IconName> = {
   finance: 'chart-line',
 };
 
-/** The empty state of a chat. Offline the input is disabled, so no example is offered. */
-export function ChatExamples({ mode, isOnline, onSelect }: ChatExamplesProps): ReactElement {
+/** The empty state of a chat. */
+export function ChatExamples({ mode, composer }: ChatExamplesProps): ReactElement {
   const { t } = useTranslation();
-  const examples = isOnline ? t(`assistant.${mode}.examples`, { returnObjects: true }) : [];
+  // An example replaces the text of the input, so it is offered only for an empty, enabled one.
+  const canUseExample = composer.isOnline && composer.text === '';
+  const examples = canUseExample ? t(`assistant.${mode}.examples`, { returnObjects: true }) : [];
 
   return (
     <ScrollContent>
@@ -38,7 +40,7 @@ export function ChatExamples({ mode, isOnline, onSelect }: ChatExamplesProps): R
           message={t(`assistant.${mode}.emptyMessage`)}
         />
         {examples.map((example) => (
-          <Card key={example} onPress={() => onSelect(example)}>
+          <Card key={example} onPress={() => composer.setText(example)}>
             <Row gap="md" justify="space-between">
               <AppText variant="secondary">{example}</AppText>
               <Icon name="arrow-bottom-left" size={20} color="primary" />

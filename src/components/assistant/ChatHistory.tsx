@@ -1,6 +1,12 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import type { ListedAiMessage } from '../../database/repositories/aiMessages';
 import type { AssistantMode } from '../../domain/enumerations';
@@ -15,12 +21,9 @@ import { DraftCard } from './DraftCard';
 import { ReplyCard } from './ReplyCard';
 import { UserBubble } from './UserBubble';
 
-interface ChatEndProps {
+interface ChatHistoryProps {
   mode: AssistantMode;
   composer: Composer;
-}
-
-interface ChatHistoryProps extends ChatEndProps {
   messages: ListedAiMessage[];
 }
 
@@ -28,27 +31,53 @@ interface MessageRowProps {
   message: ListedAiMessage;
 }
 
+interface PendingExchangeProps {
+  mode: AssistantMode;
+  text: string;
+}
+
 export function ChatHistory({ mode, composer, messages }: ChatHistoryProps): ReactElement {
+  const { t } = useTranslation();
   const listRef = useRef<FlatList<ListedAiMessage>>(null);
+  const listHeightRef = useRef(Infinity);
+  const [newestMessage, ...earlierMessages] = [...messages].reverse();
 
-  useEffect(() => {
-    if (composer.isWaiting) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [composer.isWaiting]);
+  if (!newestMessage && !composer.isWaiting)
+    return <ChatExamples mode={mode} composer={composer} />;
 
-  if (messages.length === 0 && !composer.isWaiting) {
-    return <ChatExamples mode={mode} isOnline={composer.isOnline} onSelect={composer.setText} />;
+  /** A reply that is taller than the list is shown from its first line. */
+  function scrollToNewestMessage({ nativeEvent }: LayoutChangeEvent): void {
+    const overflow = nativeEvent.layout.height + 2 * spacing.lg - listHeightRef.current;
+    listRef.current?.scrollToOffset({
+      offset: composer.isWaiting ? 0 : Math.max(0, overflow),
+      animated: false,
+    });
   }
-  // An inverted list stays at its newest message when a reply arrives or the keyboard opens.
+
+  const newestContent = (
+    <View style={styles.newestContent} onLayout={scrollToNewestMessage}>
+      {newestMessage && <MessageRow message={newestMessage} />}
+      {composer.isWaiting && <PendingExchange mode={mode} text={composer.text.trim()} />}
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t(`assistant.${mode}.disclaimer`)}
+      </AppText>
+    </View>
+  );
+
+  // An inverted list has its header at the bottom, and stays there when the keyboard opens.
   return (
     <FlatList
       ref={listRef}
       inverted
-      data={[...messages].reverse()}
+      data={earlierMessages}
       keyExtractor={(message) => String(message.id)}
       renderItem={({ item }) => <MessageRow message={item} />}
-      ListHeaderComponent={<ChatEnd mode={mode} composer={composer} />}
+      ListHeaderComponent={newestContent}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) => {
+        listHeightRef.current = nativeEvent.layout.height;
+      }}
     />
   );
 }
@@ -66,32 +95,25 @@ const MessageRow = memo(function MessageRow({ message }: MessageRowProps): React
   );
 });
 
-function ChatEnd({ mode, composer }: ChatEndProps): ReactElement {
+function PendingExchange({ mode, text }: PendingExchangeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={styles.end}>
-      {composer.isWaiting && (
-        <>
-          <UserBubble text={composer.text.trim()} />
-          <ReplyCard>
-            <Row gap="md">
-              <ActivityIndicator aria-hidden color={colors.primary} />
-              <AppText aria-live="polite" color="textSecondary">
-                {t(`assistant.${mode}.waiting`)}
-              </AppText>
-            </Row>
-          </ReplyCard>
-        </>
-      )}
-      <AppText variant="caption" color="textSecondary" align="center">
-        {t(`assistant.${mode}.disclaimer`)}
-      </AppText>
-    </View>
+    <>
+      <UserBubble text={text} />
+      <ReplyCard>
+        <Row gap="md">
+          <ActivityIndicator aria-hidden color={colors.primary} />
+          <AppText aria-live="polite" color="textSecondary">
+            {t(`assistant.${mode}.waiting`)}
+          </AppText>
+        </Row>
+      </ReplyCard>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg },
-  end: { gap: spacing.md },
+  newestContent: { gap: spacing.md },
 });

@@ -2,15 +2,18 @@
 const CYRILLIC_CHARACTERS = 'АВСЕЁНКМОРТХУІЗЬФДЛ';
 const LATIN_CHARACTERS = 'ABCEEHKMOPTXYI3BFDL';
 
+const CYRILLIC_PATTERN = new RegExp(`[${CYRILLIC_CHARACTERS}]`, 'g');
 const SEPARATORS = /[^A-ZА-Я\d]/g;
 const ERROR_WORDS = /^\s*(?:(?:ERROR|ERR?|CODE|КОД|ОШИБК[АИ])[\s:.-]+)+/;
 const LEADING_ZEROS = /(^|\D)0+(?=\d)/g;
 
 /** Returns a model number or a code in Latin capitals, without separators. */
 export function normalizeIdentifier(text: string): string {
-  return [...text.toUpperCase()]
-    .map((character) => LATIN_CHARACTERS[CYRILLIC_CHARACTERS.indexOf(character)] ?? character)
-    .join('')
+  return text
+    .toUpperCase()
+    .replace(CYRILLIC_PATTERN, (character) =>
+      LATIN_CHARACTERS.charAt(CYRILLIC_CHARACTERS.indexOf(character)),
+    )
     .replace(SEPARATORS, '');
 }
 

@@ -12,7 +12,7 @@ export const assistant = {
     label: 'Diagnose',
     placeholder: 'Symptom or error code',
     emptyTitle: 'Talk a fault through',
-    emptyMessage: 'Get likely causes, checks and parts to bring.',
+    emptyMessage: 'Likely causes, checks and parts to bring.',
     examples: [
       'A washer hums but does not drain. Where do I start?',
       'The fridge is warm but the freezer works. Why?',

@@ -23,7 +23,7 @@ export const assistant = {
   },
   dispatcher: {
     label: 'Диспетчер',
-    placeholder: 'Вставьте текст заявки',
+    placeholder: 'Текст заявки',
     emptyTitle: 'Заказ из заявки',
     emptyMessage: 'Вставьте сообщение клиента, проверьте черновик и сохраните.',
     examples: [
