@@ -9,8 +9,8 @@ export interface RenderedPage {
   text: string;
 }
 
-// An A4 page becomes about 1,800 pixels wide, which stays sharp when zoomed in.
-const RENDER_SCALE = 3;
+// An A4 page becomes about 1,500 pixels wide, which stays sharp when zoomed in.
+const RENDER_SCALE = 2.5;
 
 // An image, unlike a canvas, lets the WebView release the pixels of pages that are out of view.
 async function renderPage(page: PDFPageProxy, canvas: HTMLCanvasElement): Promise<RenderedPage> {
@@ -25,7 +25,10 @@ async function renderPage(page: PDFPageProxy, canvas: HTMLCanvasElement): Promis
   const { items } = await page.getTextContent();
   return {
     imageUrl: canvas.toDataURL(),
-    text: items.map((item) => ('str' in item ? item.str : '')).join(' '),
+    text: items
+      .filter((item) => 'str' in item)
+      .map((item) => (item.hasEOL ? `${item.str}\n` : item.str))
+      .join(''),
   };
 }
 
