@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
+    globalSetup: 'test/support/buildServer.ts',
     // Each file has its own database and server, so files can share the loaded modules.
     isolate: false,
     testTimeout: 60_000,

@@ -29,10 +29,15 @@ export const dateSchema = z.iso
   .date()
   .refine((date) => date >= MIN_DATE, `must not be before ${MIN_DATE}`);
 
+/** Gives every instant three fraction digits, so that instants can be compared as strings. */
+function normalizeInstant(instant: string): string {
+  return /\.\d{3}Z$/.test(instant) ? instant : new Date(instant).toISOString();
+}
+
 export const instantSchema = z.iso
   .datetime({ abort: true })
   .refine((instant) => instant >= MIN_DATE, `must not be before ${MIN_DATE}`)
-  .overwrite((instant) => new Date(instant).toISOString())
+  .overwrite(normalizeInstant)
   .meta({ id: 'Instant' });
 
 export const languageSchema = z.enum(['en', 'ru']).meta({ id: 'Language' });

@@ -258,7 +258,9 @@ describe('account deletion', () => {
 
     const rows = await runSql(
       server,
-      'select workspace_id from clients union select workspace_id from files',
+      `select workspace_id from clients
+       union select workspace_id from files
+       union select workspace_id from applied_changes`,
     );
     expect(rows).not.toContainEqual({ workspace_id: owner.workspace.id });
   });

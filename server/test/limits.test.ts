@@ -1,3 +1,4 @@
+import { countBy, range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { parseConfig } from '../src/config.js';
 import { buildClient, buildList, requestPush } from './support/changes.js';
@@ -11,7 +12,6 @@ import {
   signIn,
 } from './support/devices.js';
 import { advanceClock, startInstance, useTestServer } from './support/testServer.js';
-import { countBy, range } from 'es-toolkit';
 
 const { limits } = parseConfig({ DATABASE_URL: 'postgres://localhost/unused' });
 const server = useTestServer({ limits, trustProxy: 1 });

@@ -21,7 +21,7 @@ import { connectDevice, createOwner, PDF_BYTES, uploadFile } from '../support/de
 import { runCommand } from '../support/serverProcess.js';
 import { startTestServer, useTestServer } from '../support/testServer.js';
 
-const RESTORE_COMMAND = 'src/commands/restore.ts';
+const RESTORE_COMMAND = 'dist/commands/restore.js';
 
 const server = useTestServer();
 const client = buildClient();

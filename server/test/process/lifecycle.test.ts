@@ -19,7 +19,7 @@ describe('start-up', () => {
     ['is missing', () => ''],
     ['names no database', () => server.config.databaseUrl.replace('fixday_test_', 'missing_')],
   ])('fails with one line when DATABASE_URL %s', async (_title, getDatabaseUrl) => {
-    const result = await runCommand(getDatabaseUrl(), 'src/main.ts');
+    const result = await runCommand(getDatabaseUrl(), 'dist/main.js');
 
     expect(result).toEqual({ exitCode: 1, stderr: expect.stringMatching(/^.*DATABASE_URL.*\n$/) });
   });
@@ -28,7 +28,7 @@ describe('start-up', () => {
     const databaseUrl = await createTemporaryDatabase(server.config.databaseUrl);
     onTestFinished(() => dropDatabase(databaseUrl));
 
-    const result = await runCommand(databaseUrl, 'src/main.ts');
+    const result = await runCommand(databaseUrl, 'dist/main.js');
 
     expect(result).toEqual({
       exitCode: 1,

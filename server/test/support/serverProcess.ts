@@ -16,7 +16,7 @@ const BASE_ENVIRONMENT = {
 };
 
 function spawnEntryPoint(databaseUrl, commandArguments) {
-  const child = spawn(process.execPath, ['--no-warnings', '--import', 'tsx', ...commandArguments], {
+  const child = spawn(process.execPath, ['--no-warnings', ...commandArguments], {
     cwd: new URL('../..', import.meta.url),
     env: { ...process.env, ...BASE_ENVIRONMENT, DATABASE_URL: databaseUrl },
   });
@@ -32,7 +32,7 @@ export function runCommand(databaseUrl, ...commandArguments) {
 
 /** Runs the production entry point in a child process, until the current test ends. */
 export async function startServerProcess(databaseUrl) {
-  const { child, result } = spawnEntryPoint(databaseUrl, ['src/main.ts']);
+  const { child, result } = spawnEntryPoint(databaseUrl, ['dist/main.js']);
   const logEntries = [];
   createInterface(child.stdout).on('line', (line) => logEntries.push(JSON.parse(line)));
 

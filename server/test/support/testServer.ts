@@ -23,7 +23,6 @@ export async function startTestServer(
     logger,
     ...overrides,
   };
-  await migrateDatabase(dependencies.database);
   const { port, close } = await startServer(createApp(dependencies), dependencies);
   return { ...dependencies, url: `http://127.0.0.1:${port}`, logLines, close };
 }
@@ -35,6 +34,7 @@ export function useTestServer(options = {}) {
   beforeAll(async () => {
     const databaseUrl = await createTemporaryDatabase(getClusterUrl());
     Object.assign(server, await startTestServer(databaseUrl, options));
+    await migrateDatabase(server.database);
     return async () => {
       await server.close();
       await dropDatabase(databaseUrl);

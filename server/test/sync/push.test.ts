@@ -260,6 +260,15 @@ describe('validation', () => {
     expect(await pullTable(device, 'orders')).toMatchObject([{ notes }]);
   });
 
+  it('accepts an instant without milliseconds', async () => {
+    await editOrder('10:00', {
+      visitStart: '2024-03-06T10:00:00Z',
+      visitEnd: '2024-03-06T10:00:00.5Z',
+    });
+
+    expect((await getRecord(device, order)).visitStart).toBe('2024-03-06T10:00:00.000Z');
+  });
+
   it('treats an uppercase UUID as the same record', async () => {
     const recordId = order.recordId.toUpperCase();
 

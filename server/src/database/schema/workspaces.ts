@@ -90,9 +90,8 @@ export const formerMembers = pgTable(
 export const appliedChanges = pgTable(
   'applied_changes',
   {
-    workspaceId: uuid()
-      .notNull()
-      .references(() => workspaces.id, { onDelete: 'cascade' }),
+    /** Not a foreign key, whose check would run once for every change of a push. */
+    workspaceId: uuid().notNull(),
     id: uuid().notNull(),
   },
   (table) => [primaryKey({ columns: [table.workspaceId, table.id] })],

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { mapValues } from 'es-toolkit';
 import type { Executor } from '../../database/connection.js';
 import { workspaces } from '../../database/schema/workspaces.js';
 import { ApiError } from '../../errors.js';
@@ -9,13 +10,12 @@ import { findExistingIds, loadRows, saveRows } from './rows.js';
 import type { TableName } from './schemas.js';
 import { SYNCED_TABLES, TABLE_NAMES } from './tables.js';
 import { clampFutureTimestamps } from './timestamps.js';
-import { mapValues } from 'es-toolkit';
 
 /** The reason for each rejected write, by the id of the write. */
 export type Rejections = Map<string, ApiError>;
 
 /** Returns the row after `write`, or throws an ApiError to reject it. */
-type MergeFunction<Write> = (row: Row | undefined, write: Write, version: number) => Row;
+export type MergeFunction<Write> = (row: Row | undefined, write: Write, version: number) => Row;
 
 interface ParentReference {
   field: string;

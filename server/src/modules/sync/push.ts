@@ -4,10 +4,10 @@ import type { Database, Executor } from '../../database/connection.js';
 import { appliedChanges } from '../../database/schema/workspaces.js';
 import { ApiError } from '../../errors.js';
 import { lockWorkspace, type Membership } from '../workspace/access.js';
-import { writeBatch } from './batch.js';
+import { writeBatch, type MergeFunction } from './batch.js';
 import { assertCursorNotAhead, parseCursor } from './cursor.js';
 import { listResults, parseChange, parseItems } from './items.js';
-import { mergeChange } from './merge.js';
+import { mergeChange, type RecordWrite } from './merge.js';
 import { findExistingIds } from './rows.js';
 import type { ChangeResult, PushEnvelope } from './schemas.js';
 
@@ -18,8 +18,7 @@ async function storeAppliedIds(
 ): Promise<void> {
   await transaction
     .insert(appliedChanges)
-    .select(sql`select ${workspaceId}::uuid, unnest(${sql.param(ids)}::uuid[])`)
-    .onConflictDoNothing();
+    .select(sql`select ${workspaceId}::uuid, unnest(${sql.param(ids)}::uuid[])`);
 }
 
 export async function pushChanges(
@@ -28,7 +27,7 @@ export async function pushChanges(
   request: PushEnvelope,
 ): Promise<ChangeResult[]> {
   const cursor = request.cursor ? parseCursor(request.cursor) : undefined;
-  const distinctItems = uniqBy(request.changes, (item) => item.id);
+  const distinctItems = uniqBy(request.changes, (item) => item.id.toLowerCase());
   const { writes: changes, rejections: parseRejections } = parseItems(distinctItems, parseChange);
   const changeIds = changes.map((change) => change.id);
 
@@ -43,16 +42,14 @@ export async function pushChanges(
     if (cursor) assertCursorNotAhead(cursor, workspace.version - changes.length);
 
     const replayedIds = await findExistingIds(transaction, appliedChanges, workspace.id, changeIds);
-    const mergeRejections = await writeBatch(
-      transaction,
-      workspace,
-      changes,
-      (row, change, version) =>
-        // The new version makes the sender's next pull deliver the current values.
-        row && replayedIds.has(change.id) ? { ...row, version } : mergeChange(row, change, version),
-    );
+    const mergeUnlessReplayed: MergeFunction<RecordWrite> = (row, change, version) => {
+      // The new version makes the sender's next pull deliver the current values.
+      if (row && replayedIds.has(change.id)) return { ...row, version };
+      return mergeChange(row, change, version);
+    };
+    const mergeRejections = await writeBatch(transaction, workspace, changes, mergeUnlessReplayed);
 
-    const appliedIds = changeIds.filter((id) => !mergeRejections.has(id));
+    const appliedIds = changeIds.filter((id) => !mergeRejections.has(id) && !replayedIds.has(id));
     await storeAppliedIds(transaction, workspace.id, appliedIds);
     return listResults(request.changes, new Map([...parseRejections, ...mergeRejections]));
   });

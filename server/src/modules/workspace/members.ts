@@ -1,7 +1,12 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/connection.js';
 import { orders } from '../../database/schema/records.js';
-import { formerMembers, members, workspaces } from '../../database/schema/workspaces.js';
+import {
+  appliedChanges,
+  formerMembers,
+  members,
+  workspaces,
+} from '../../database/schema/workspaces.js';
 import { ApiError } from '../../errors.js';
 import { writeBatch } from '../sync/batch.js';
 import { mergeChange, type RecordWrite } from '../sync/merge.js';
@@ -68,6 +73,7 @@ export async function leaveWorkspace(transaction: Executor, membership: Membersh
       `The owner cannot leave a workspace with ${workspace.members.length} members`,
     );
   }
+  await transaction.delete(appliedChanges).where(eq(appliedChanges.workspaceId, workspace.id));
   await transaction.delete(workspaces).where(eq(workspaces.id, workspace.id));
   await transaction.insert(formerMembers).values(membership);
 }
