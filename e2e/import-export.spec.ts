@@ -81,10 +81,8 @@ test('the empty Clients tab imports from contacts and from a file', async ({ ope
   await chooseFile(device, CLIENTS_FILE);
   await tapButton(page, 'Import 1 row');
 
-  await expect(page.getByRole('button', { name: /No orders/ })).toContainText([
-    '=1+1',
-    'Alla Gromova',
-  ]);
+  await expect(page.getByRole('button', { name: 'Alla Gromova' })).toContainText('555-01-01');
+  await expect(page.getByRole('button', { name: '=1+1' })).toContainText('555-01-42');
 });
 
 test('exported clients and parts import unchanged into a new workspace', async ({
