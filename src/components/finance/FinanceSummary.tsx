@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FinanceReport } from '../../database/repositories/financeReport';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useFormat } from '../../hooks/useFormat';
+import { useMemberName } from '../../hooks/useMemberName';
 import { Row } from '../ui/Row';
 import { StatTile } from '../ui/StatTile';
 import { BreakdownSection } from './BreakdownSection';
@@ -20,6 +21,7 @@ export function FinanceSummary({ report, onOpenDebts }: FinanceSummaryProps): Re
   const { t } = useTranslation();
   const { formatCount, formatMoney } = useFormat();
   const { members } = useWorkspace();
+  const getMemberName = useMemberName();
   const hasSeveralReceivers = members.length > 1 || report.incomeByUserId.length > 1;
 
   return (
@@ -69,9 +71,7 @@ export function FinanceSummary({ report, onOpenDebts }: FinanceSummaryProps): Re
           title={t('finances.incomeByMember')}
           rows={report.incomeByUserId.map(({ key, amountMinor }) => ({
             icon: 'account-outline',
-            label:
-              members.find((member) => member.userId === key)?.displayName ??
-              t('labels.formerMember'),
+            label: getMemberName(key),
             amountMinor,
           }))}
         />
