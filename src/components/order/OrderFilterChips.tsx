@@ -19,6 +19,7 @@ interface OrderFilterChipsProps {
 
 const FILTERS: OrderFilter[] = [
   'active',
+  'all',
   'new',
   'scheduled',
   'in_progress',
@@ -28,7 +29,6 @@ const FILTERS: OrderFilter[] = [
   'unpaid',
   'done',
   'cancelled',
-  'all',
   'deleted',
 ];
 const FILTERS_HIDDEN_WHEN_EMPTY: OrderFilter[] = ['overdue', 'unscheduled', 'unpaid', 'deleted'];

@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { OrderSummary } from '../../database/repositories/orderSummary';
 import { isActiveStatus } from '../../domain/orderStatus';
 import { useOrderDescription } from '../../hooks/order/useOrderDescription';
 import { useFormat } from '../../hooks/useFormat';
-import { spacing } from '../../theme/tokens';
 import { getApplianceIcon } from '../ui/applianceIcon';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { StatusPill } from '../ui/StatusPill';
@@ -36,18 +34,25 @@ export function OrderListItem({ order }: OrderListItemProps): ReactElement {
       onPress={() => navigation.navigate('OrderCard', { orderId: order.id })}
       style={styles.card}
     >
-      <ListRow
-        leading={
-          <IconTile
-            icon={getApplianceIcon(order.applianceCategory)}
-            tone={order.deleted ? 'neutral' : 'primary'}
-          />
-        }
-        title={order.clientName}
-        subtitle={description}
-        subtitleLineCount={2}
-        value={order.totalMinor > 0 ? formatMoney(order.totalMinor) : null}
-      />
+      <Row gap="md" align="flex-start">
+        <IconTile
+          icon={getApplianceIcon(order.applianceCategory)}
+          tone={order.deleted ? 'neutral' : 'primary'}
+        />
+        <View style={styles.texts}>
+          <Row align="flex-start" wrap style={styles.titleLine}>
+            <AppText variant="bodyStrong" style={styles.name}>
+              {order.clientName}
+            </AppText>
+            {order.totalMinor > 0 && (
+              <AppText variant="bodyStrong">{formatMoney(order.totalMinor)}</AppText>
+            )}
+          </Row>
+          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+            {description}
+          </AppText>
+        </View>
+      </Row>
       <Row justify="space-between" wrap>
         <Row gap="xs" wrap style={styles.group}>
           {order.deleted ? (
@@ -89,6 +94,9 @@ function useOrderTimeText({ status, statusChangedAt, visitStart }: OrderSummary)
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.xxs, paddingBottom: 14 },
+  card: { gap: 10, paddingVertical: 14 },
+  texts: { flex: 1 },
+  titleLine: { rowGap: 0 },
+  name: { flexGrow: 1, flexBasis: '55%' },
   group: { flexShrink: 1 },
 });

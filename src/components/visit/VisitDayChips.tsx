@@ -34,7 +34,7 @@ export function VisitDayChips({ today, value, onChange }: VisitDayChipsProps): R
 
   return (
     <>
-      <ChipRow wrap>
+      <ChipRow>
         {options.map(({ date, label }) => (
           <Chip
             key={date}

@@ -62,7 +62,7 @@ export function VisitFields({ assignedTo, orderId }: VisitFieldsProps): ReactEle
         />
       </Field>
       {visitStart !== null && visitEnd !== null && (
-        <FieldRow>
+        <FieldRow minFieldWidth={120}>
           <Field name="visitStart" label={t('visit.start')}>
             <DateTimeButton
               label={t('visit.start')}
