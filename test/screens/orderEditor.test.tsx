@@ -5,6 +5,7 @@ import { createTestClient, createTestOrder } from '../support/factories';
 import {
   answerDatePicker,
   createTestDevice,
+  pressButton,
   renderApp,
   type TestDevice,
 } from '../support/renderApp';
@@ -15,10 +16,6 @@ let device: TestDevice;
 beforeEach(async () => {
   device = await createTestDevice();
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

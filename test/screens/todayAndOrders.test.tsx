@@ -6,6 +6,7 @@ import { addTestPayment, createTestClient, createTestOrder } from '../support/fa
 import {
   answerDatePicker,
   createTestDevice,
+  pressButton,
   renderApp,
   type TestDevice,
 } from '../support/renderApp';
@@ -23,7 +24,7 @@ describe('Today', () => {
   it('offers to create an order when no visit is planned', async () => {
     await renderApp(device);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Create order' }));
+    await pressButton('Create order');
 
     expect(await screen.findByRole('heading', { name: 'New order' })).toBeOnTheScreen();
   });
@@ -32,7 +33,7 @@ describe('Today', () => {
     await createTestOrder(device.database, TODAY_VISIT);
     await renderApp(device);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Call' }));
+    await pressButton('Call');
 
     await waitFor(() =>
       expect(device.services.links.openUrl).toHaveBeenCalledWith('tel:+79001234567'),
@@ -61,7 +62,7 @@ describe('Today', () => {
     await createTestOrder(device.database);
     await renderApp(device);
 
-    fireEvent.press(await screen.findByRole('button', { name: '1 unscheduled' }));
+    await pressButton('1 unscheduled');
 
     expect(await screen.findByRole('radio', { name: 'Unscheduled 1' })).toBeChecked();
   });
@@ -82,7 +83,7 @@ describe('Orders', () => {
   });
 
   it('leads from an empty filter to all orders', async () => {
-    fireEvent.press(await screen.findByRole('button', { name: 'Show all orders' }));
+    await pressButton('Show all orders');
 
     expect(await screen.findByText('Oleg Smirnov')).toBeOnTheScreen();
   });

@@ -43,7 +43,8 @@ export function StatTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '47%',
+    // Half of the narrowest row minus its gap, which leaves no room for unequal growth.
+    minWidth: '47.8%',
     maxWidth: '100%',
     gap: spacing.xxs,
     paddingVertical: spacing.md,

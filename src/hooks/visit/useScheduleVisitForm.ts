@@ -9,6 +9,7 @@ import type { Order } from '../../domain/records';
 import { NO_VISIT, toVisitSelection, type VisitSelection } from '../../domain/visit';
 import { useForm } from '../useForm';
 import { useFormat } from '../useFormat';
+import { useHaptics } from '../useHaptics';
 
 export type ScheduleMode = 'schedule' | 'reschedule' | 'returnVisit';
 
@@ -21,6 +22,7 @@ export function useScheduleVisitForm(
   const { formatDateTime } = useFormat();
   const database = useDatabase();
   const { showToast } = useToast();
+  const { playSuccess } = useHaptics();
   const saveVisit = mode === 'returnVisit' ? planReturnVisit : updateOrder;
 
   return useForm({
@@ -28,6 +30,7 @@ export function useScheduleVisitForm(
     schema: requiredVisitSchema,
     onSubmit: async ({ visitStart, visitEnd }) => {
       await saveVisit(database, order.id, { visitStart, visitEnd });
+      playSuccess();
       showToast(t('visit.saved', { time: formatDateTime(visitStart) }));
       onSaved();
     },
