@@ -5,13 +5,10 @@ import { findRecord } from '../../src/database/recordStorage';
 import { ApiError, type ApiErrorCode } from '../../src/services/api/apiError';
 import { createTestClient, createTestOrder } from '../support/factories';
 import { createFakeServices } from '../support/fakeServices';
+import { fillField, press } from '../support/interactions';
 import { createTestDevice, renderApp, setOnline, type TestDevice } from '../support/renderApp';
 import { signInTestDevice } from '../support/signInTestDevice';
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-const typeText = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const expectText = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 
@@ -39,7 +36,7 @@ describe('start-up', () => {
     device.services.openSqliteConnection.mockRejectedValueOnce(new Error('The disk is full'));
     await renderApp(device);
 
-    await pressButton('Retry');
+    await press('Retry');
 
     await expectText('Sign in');
   });
@@ -78,7 +75,7 @@ describe('Sign-in', () => {
     device.server.setFailure(code);
     await renderApp(device);
 
-    await pressButton('Sign in');
+    await press('Sign in');
 
     await expectText(message);
   });
@@ -93,24 +90,24 @@ describe('Workspace setup', () => {
     server.setHandler('POST /account/email/code', () => undefined);
     device = await createTestDevice({ server });
     await renderApp(device);
-    await typeText('Workspace name', 'Sever Service');
-    await typeText('Your name', 'Sergey');
+    await fillField('Workspace name', 'Sever Service');
+    await fillField('Your name', 'Sergey');
   });
 
   async function submitEmail() {
-    await typeText('Recovery e-mail', ' Sergey@Example.com ');
-    await pressButton('Create workspace');
+    await fillField('Recovery e-mail', ' Sergey@Example.com ');
+    await press('Create workspace');
   }
 
   async function submitEmailAndCode() {
     await submitEmail();
-    await typeText('Code from the e-mail', '123 456');
-    await pressButton('Confirm');
+    await fillField('Code from the e-mail', '123 456');
+    await press('Confirm');
   }
 
   it('creates a workspace in roubles once going without an e-mail is confirmed', async () => {
-    await pressButton('Create workspace');
-    await pressButton('Continue without it');
+    await press('Create workspace');
+    await press('Continue without it');
 
     await expectText('No visits planned');
     expect(listRequestBodies(device, 'POST /workspaces')).toEqual([
@@ -140,7 +137,7 @@ describe('Workspace setup', () => {
     );
     await submitEmailAndCode();
 
-    await pressButton('Open my account');
+    await press('Open my account');
 
     await expectText('No visits planned');
     expect(listRequestBodies(device, 'POST /account/recover')).toEqual([
@@ -151,9 +148,9 @@ describe('Workspace setup', () => {
   it('shows a refused invite code under its field', async () => {
     refuseRoute(device, 'POST /workspaces/join', 'invalid_invite_code');
     fireEvent.press(screen.getByRole('radio', { name: 'Join with code' }));
-    await typeText('Invite code', 'k7m 2qx');
+    await fillField('Invite code', 'k7m 2qx');
 
-    await pressButton('Join workspace');
+    await press('Join workspace');
 
     await expectText('This code is wrong or has expired. Ask the owner for a new one.');
   });
@@ -166,7 +163,7 @@ describe('account settings', () => {
     await setOnline(device, false);
     await createTestOrder(device.database);
 
-    await pressButton('Sign out');
+    await press('Sign out');
 
     await expectText('2 changes have not synced');
   });
@@ -180,7 +177,7 @@ describe('account settings', () => {
     });
     await renderApp(device, 'Settings');
 
-    await pressButton('Leave workspace');
+    await press('Leave workspace');
 
     await expectText('Choose a new owner first');
   });
@@ -190,8 +187,8 @@ describe('account settings', () => {
     device.server.setHandler('DELETE /account', () => undefined);
     await renderApp(device, 'Settings');
 
-    await pressButton('Delete account');
-    await pressButton('Delete everything');
+    await press('Delete account');
+    await press('Delete everything');
 
     await expectText('Sign in');
   });
@@ -201,7 +198,7 @@ describe('account settings', () => {
     await createTestOrder(device.database);
     await renderApp(device);
 
-    await pressButton('Add recovery e-mail');
+    await press('Add recovery e-mail');
 
     await expectText('Only this phone can open your account');
   });
@@ -216,7 +213,7 @@ describe('account settings', () => {
       devices: [{ ...times, id: 'old', name: 'iPhone 12', isCurrent: false }],
     }));
 
-    await pressButton('Retry');
+    await press('Retry');
 
     await expectText('iPhone 12');
   });
@@ -225,7 +222,7 @@ describe('account settings', () => {
     const device = await createTestDevice({ server: createFakeServer({ needsReview: true }) });
     await renderApp(device);
 
-    await pressButton(/The server was restored/);
+    await press(/The server was restored/);
 
     await expectText('1 member');
   });

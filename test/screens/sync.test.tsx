@@ -5,10 +5,9 @@ import { createFakeSession } from '../../dev/fakeServer/fakeServer';
 import { countFailedPush } from '../../src/database/repositories/pendingChanges';
 import { ApiError } from '../../src/services/api/apiError';
 import { addTestPayment, createTestClient } from '../support/factories';
+import { press } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const expectText = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 
@@ -58,8 +57,8 @@ it('discards a rejected change after showing its reason', async () => {
   await renderApp(device, 'Sync');
   await expectText('The server did not accept this change.');
 
-  await pressButton('Discard');
-  await pressButton('Discard change');
+  await press('Discard');
+  await press('Discard change');
 
   await expectText('Nothing is waiting');
 });
@@ -69,7 +68,7 @@ it('offers recovery when secure storage is empty', async () => {
   device.server.setFailure('unauthorized');
   await renderApp(device);
 
-  await pressButton(/This phone is not syncing/);
+  await press(/This phone is not syncing/);
 
   await expectText('Use my recovery e-mail');
 });
@@ -86,7 +85,7 @@ it('lets a removed member share the unsynced changes as text', async () => {
   }));
   await renderApp(device);
 
-  await pressButton('Share as text');
+  await press('Share as text');
 
   await waitFor(() =>
     expect(services.sharing.shareText).toHaveBeenCalledWith(

@@ -17,11 +17,11 @@ export function RecoveryEmailNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const { email, emailOfferDismissedAt } = useAppSelector((state) => state.account);
+  const { access, email, emailOfferDismissedAt } = useAppSelector((state) => state.account);
   const isDismissed =
     emailOfferDismissedAt !== null &&
     isFuture(addDays(emailOfferDismissedAt, DISMISSAL_DURATION_DAYS));
-  const isHidden = email !== null || isDismissed;
+  const isHidden = access !== 'granted' || email !== null || isDismissed;
   const { data: hasOrders } = useWorkspaceHasOrdersQuery(undefined, { skip: isHidden });
   const dismiss = useAsyncAction(() =>
     updateAccountState(runtime, { emailOfferDismissedAt: new Date().toISOString() }),

@@ -9,6 +9,7 @@ import { useIsOwner } from '../../hooks/account/useIsOwner';
 import { useUserId } from '../../hooks/account/useUserId';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useMemberName } from '../../hooks/useMemberName';
 import { recreateWorkspace, rejoinWorkspace } from '../../services/account/workspaceSetup';
 import { AppText } from '../ui/AppText';
 import { FormSheet } from '../ui/form/FormSheet';
@@ -28,10 +29,10 @@ export function RejoinSheet({ onClose }: RejoinSheetProps): ReactElement {
   const { showToast } = useToast();
   const workspace = useWorkspace();
   const userId = useUserId();
+  const getMemberName = useMemberName();
   const isOwner = useIsOwner();
   const [method, setMethod] = useState<'email' | 'inviteCode' | null>(null);
-  const displayName =
-    workspace.members.find((member) => member.userId === userId)?.displayName ?? '';
+  const displayName = getMemberName(userId);
 
   function handleRejoined(): void {
     onClose();

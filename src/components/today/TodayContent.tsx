@@ -6,6 +6,7 @@ import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
 import type { Calendar } from '../../hooks/today/useCalendar';
 import { AccountNotices } from '../account/AccountNotices';
+import { RecoveryEmailNotice } from '../account/RecoveryEmailNotice';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ScrollContent } from '../ui/layout/ScrollContent';
 import { EmptyState } from '../ui/state/EmptyState';
@@ -41,7 +42,12 @@ export function TodayContent({
       {hasToolbar && <CalendarToolbar calendar={calendar} />}
     </>
   );
-  const footer = needsAttention && <NeedsAttention counts={attentionCounts} />;
+  const footer = (
+    <>
+      {needsAttention && <NeedsAttention counts={attentionCounts} />}
+      <RecoveryEmailNotice />
+    </>
+  );
 
   if (calendar.visits.length > 0)
     return <VisitList calendar={calendar} header={header} footer={footer} onRefresh={refresh} />;

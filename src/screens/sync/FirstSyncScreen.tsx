@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -15,6 +16,7 @@ import { useRetrySync } from '../../hooks/sync/useRetrySync';
 import { useSyncErrorMessage } from '../../hooks/sync/useSyncErrorMessage';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme/tokens';
 
 function ProgressCard(): ReactElement {
   const { t } = useTranslation();
@@ -66,22 +68,28 @@ export function FirstSyncScreen(): ReactElement {
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent>
-        {pauseReason === null ? (
-          <EmptyState
-            icon="cloud-download-outline"
-            title={t('sync.firstSync.title')}
-            message={t('sync.firstSync.message')}
-          />
-        ) : (
-          <EmptyState
-            icon="cloud-off-outline"
-            tone="warning"
-            title={t('sync.firstSync.pausedTitle')}
-            message={pauseReason}
-          />
-        )}
-        <ProgressCard />
+        <View style={styles.content}>
+          {pauseReason === null ? (
+            <EmptyState
+              icon="cloud-download-outline"
+              title={t('sync.firstSync.title')}
+              message={t('sync.firstSync.message')}
+            />
+          ) : (
+            <EmptyState
+              icon="cloud-off-outline"
+              tone="warning"
+              title={t('sync.firstSync.pausedTitle')}
+              message={pauseReason}
+            />
+          )}
+          <ProgressCard />
+        </View>
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, marginVertical: 'auto' },
+});
