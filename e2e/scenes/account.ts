@@ -11,7 +11,7 @@ async function openWorkspaceSetup({ page, t, tap }: SceneContext) {
 }
 
 async function requestEmailCode({ device, page, t, tap }: SceneContext) {
-  const email = `sergey.${randomUUID().slice(0, 6)}@example.com`;
+  const email = `sergey_${randomUUID().slice(0, 6)}@example.com`;
   await device.openRoute('RecoveryEmail');
   await page.getByRole('textbox').fill(email);
   await tap(t('account.emailCode.send'));

@@ -10,6 +10,7 @@ import { StackHeader } from '../../components/ui/layout/StackHeader';
 import { EmptyState } from '../../components/ui/state/EmptyState';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { eraseWorkspace } from '../../services/account/signOut';
 
@@ -17,6 +18,7 @@ export function MemberRemovedScreen(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { name } = useWorkspace();
+  const { unsyncedCount } = useSyncSummary();
   const erase = useAsyncAction(() => eraseWorkspace(runtime));
 
   const footer = (
@@ -29,6 +31,7 @@ export function MemberRemovedScreen(): ReactElement {
     <Screen header={<StackHeader backKind="none" title={name} />} footer={footer}>
       <ScrollContent>
         <EmptyState
+          isCompact={unsyncedCount > 0}
           icon="account-remove-outline"
           tone="neutral"
           title={t('account.removed.title')}
