@@ -46,7 +46,7 @@ test('a new phone recovers the account by e-mail and removes the lost phone', as
     await tapControl(newDevice.page, 'Remove phone');
     await expect(findText(newDevice.page, 'Phone removed')).toBeVisible();
 
-    await lostDevice.page.reload();
+    await lostDevice.restartApp();
     await expect(
       findText(lostDevice.page, 'This phone was removed from the account'),
     ).toBeVisible();

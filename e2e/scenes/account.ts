@@ -110,7 +110,7 @@ export const scenes: Scene[] = [
     name: 'member-removed',
     start: 'member',
     open: async (context) => {
-      const { page, demo, t } = context;
+      const { device, page, demo, t } = context;
       await rejectPushedChanges(page);
       await editClientNotes(context);
       await page.route('**/auth/session', async (route) => {
@@ -125,16 +125,16 @@ export const scenes: Scene[] = [
         });
       });
       await refusePulls(page, 'member_removed');
-      await page.reload();
+      await device.restartApp();
       await page.getByText(t('account.removed.title')).waitFor();
     },
   },
   {
     name: 'device-revoked',
     start: 'emptyWorkspace',
-    open: async ({ page, t }) => {
+    open: async ({ device, page, t }) => {
       await refusePulls(page, 'device_revoked');
-      await page.reload();
+      await device.restartApp();
       await page.getByText(t('account.revoked.title')).waitFor();
     },
   },
