@@ -50,6 +50,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'not-downloaded',
+    open: async ({ device, demo, page, t }) => {
+      const [{ id, orderId }] = demo.records.certificates;
+      await device.setOffline(true);
+      await device.openRoute('Certificate', { orderId, certificateId: id });
+      await page.getByText(t('certificate.viewer.offline')).waitFor();
+    },
+  },
+  {
     name: 'print-failed',
     open: async ({ device, demo }) => {
       await device.setFailingServices(['printer']);

@@ -16,7 +16,7 @@ beforeEach(async () => {
   ({ orderId } = await addTestLineItem(device.database, { unitPriceMinor: 315_000 }));
 });
 
-async function pressButton(name: string) {
+async function pressEnabledButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
@@ -39,7 +39,7 @@ describe('a new version', () => {
   it('is saved with its total when it is shared', async () => {
     await renderApp(device, 'Certificate', { orderId });
 
-    await pressButton('Share');
+    await pressEnabledButton('Share');
 
     expect(await waitForSharedHtml(device)).toContain('3,150.00');
     expect(await listVersions()).toMatchObject([
@@ -63,9 +63,9 @@ describe('a new version', () => {
     shareFile.mockReturnValue(new Promise(() => {}));
     await renderApp(device, 'Certificate', { orderId });
 
-    await pressButton('Share');
+    await pressEnabledButton('Share');
     await screen.findByText(/^Saved on/);
-    await pressButton('Share');
+    await pressEnabledButton('Share');
 
     await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(2));
     expect(await listVersions()).toHaveLength(1);
@@ -98,7 +98,7 @@ describe('a new version', () => {
     await renderApp(device, 'Certificate', { orderId });
     await screen.findByText('Could not make the PDF');
 
-    await pressButton('Retry');
+    await pressEnabledButton('Retry');
 
     expect(await screen.findByRole('button', { name: 'Share', disabled: false })).toBeOnTheScreen();
   });
@@ -133,14 +133,14 @@ describe('a new version', () => {
 describe('a saved version', () => {
   it('does not change when the order is edited', async () => {
     await renderApp(device, 'Certificate', { orderId });
-    await pressButton('Save to order history');
+    await pressEnabledButton('Save to order history');
     await screen.findByText(/^Saved on/);
     screen.unmount();
     await addTestLineItem(device.database, { orderId, name: 'Door seal' });
     const [version] = await listVersions();
 
     await renderApp(device, 'Certificate', { orderId, certificateId: version?.id });
-    await pressButton('Share');
+    await pressEnabledButton('Share');
 
     expect(await waitForSharedHtml(device)).not.toContain('Door seal');
   });
@@ -154,7 +154,7 @@ describe('a saved version', () => {
     device.services.network.setOnline(true);
     await renderApp(device, 'Certificate', { orderId, certificateId: certificate.id });
 
-    await pressButton('Share');
+    await pressEnabledButton('Share');
 
     expect(await waitForSharedHtml(device)).toBe('%PDF-stored');
   });
@@ -180,7 +180,7 @@ describe('a saved version', () => {
 it('shares an estimate without saving a version', async () => {
   await renderApp(device, 'Estimate', { orderId });
 
-  await pressButton('Share');
+  await pressEnabledButton('Share');
 
   expect(await waitForSharedHtml(device)).toContain('Repair estimate');
   expect(await listVersions()).toEqual([]);

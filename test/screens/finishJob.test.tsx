@@ -9,6 +9,7 @@ import { changeOrderStatus } from '../../src/database/repositories/orders';
 import { listPayments } from '../../src/database/repositories/payments';
 import { updatePreferences } from '../../src/database/repositories/preferences';
 import { addTestLineItem, addTestPayment, createTestOrder } from '../support/factories';
+import { press } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 import { waitForSharedHtml } from '../support/sharedHtml';
 
@@ -28,12 +29,8 @@ async function openFinishJob() {
   await screen.findByText(FINISH_LABEL);
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function finishJob() {
-  await pressButton(FINISH_LABEL);
+  await press(FINISH_LABEL);
   return waitForSharedHtml(device);
 }
 
@@ -76,8 +73,8 @@ describe('one press', () => {
 
   it('prints the chosen payment method and warranty', async () => {
     await openFinishJob();
-    fireEvent.press(screen.getByRole('radio', { name: 'Transfer' }));
-    fireEvent.press(screen.getByRole('radio', { name: '1 yr' }));
+    await press('Transfer', 'radio');
+    await press('1 yr', 'radio');
 
     expect(await finishJob()).toMatch(/Paid by transfer.*Warranty: 12 months/s);
   });
@@ -108,7 +105,7 @@ describe('payment', () => {
     await openFinishJob();
     fireEvent.changeText(screen.getByLabelText('Amount'), '1 000');
 
-    await pressButton(FINISH_LABEL);
+    await press(FINISH_LABEL);
 
     expect(await screen.findByText('2,150 ₽ is still unpaid')).toBeOnTheScreen();
     expect(await getOrder()).toMatchObject({ status: 'new', paidMinor: 0 });
@@ -116,10 +113,10 @@ describe('payment', () => {
 
   it('becomes a debt with Pay later', async () => {
     await openFinishJob();
-    await pressButton('Pay later');
-    await pressButton(FINISH_LABEL);
+    await press('Pay later');
+    await press(FINISH_LABEL);
 
-    await pressButton('Mark done anyway');
+    await press('Mark done anyway');
 
     await waitForSharedHtml(device);
     expect(await getOrder()).toMatchObject({ status: 'done', balanceMinor: 315_000 });
@@ -129,7 +126,7 @@ describe('payment', () => {
     await openFinishJob();
     fireEvent.changeText(screen.getByLabelText('Amount'), '3,150');
 
-    await pressButton(FINISH_LABEL);
+    await press(FINISH_LABEL);
 
     expect(await screen.findByText(/^Thousands or a fraction/)).toBeOnTheScreen();
   });
@@ -150,7 +147,7 @@ describe('signature', () => {
     await openFinishJob();
     await drawSignature();
 
-    await pressButton('Clear');
+    await press('Clear');
 
     expect(await finishJob()).not.toContain('<path');
   });
@@ -170,7 +167,7 @@ describe('signature', () => {
     await openFinishJob();
     await drawSignature();
 
-    await pressButton('Close');
+    await press('Close');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -181,7 +178,7 @@ describe('after the PDF fails', () => {
     device.services.printer.printPdf.mockRejectedValueOnce(new Error('Out of memory'));
     await openFinishJob();
     await drawSignature();
-    await pressButton(FINISH_LABEL);
+    await press(FINISH_LABEL);
     await screen.findByText('Could not make the certificate');
   });
 
@@ -192,7 +189,7 @@ describe('after the PDF fails', () => {
   it('retries with the version that was signed', async () => {
     await addTestLineItem(device.database, { orderId, unitPriceMinor: 50_000 });
 
-    await pressButton('Retry');
+    await press('Retry');
 
     await waitForSharedHtml(device);
     expect(await listCertificateVersions(device.database, orderId)).toMatchObject([

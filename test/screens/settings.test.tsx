@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '../../dev/fakeServer/fakeServer';
 import { feedbackDraft } from '../../src/database/repositories/feedbackDraft';
 import { getPreferences } from '../../src/database/repositories/preferences';
 import type { Workspace } from '../../src/services/api/types';
+import { fillField, press } from '../support/interactions';
 import { createTestDevice, renderApp, setOnline, type TestDevice } from '../support/renderApp';
 
 const COLLEAGUE_ID = 'colleague-id';
@@ -25,18 +26,6 @@ function createDevice(role: 'owner' | 'member', workspaceFields: Partial<Workspa
   return createTestDevice({ server });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function pressRadio(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function waitForRequestBody({ server }: TestDevice, route: string) {
   await waitFor(() => expect(server.requests.map((request) => request.route)).toContain(route));
   return server.requests.find((request) => request.route === route)?.body;
@@ -47,9 +36,9 @@ describe('Settings', () => {
     const device = await createDevice('member');
     await renderApp(device, 'Settings');
 
-    await pressButton(/Sergey Petrov/);
+    await press(/Sergey Petrov/);
     await fillField('Your name', ' Sergey P. ');
-    await pressButton('Save');
+    await press('Save');
 
     expect(await waitForRequestBody(device, 'PATCH /account')).toEqual({
       displayName: 'Sergey P.',
@@ -59,8 +48,8 @@ describe('Settings', () => {
   it('switches the language at once', async () => {
     await renderApp(await createDevice('owner'), 'Settings');
 
-    await pressButton(/Language/);
-    await pressRadio('Русский');
+    await press(/Language/);
+    await press('Русский', 'radio');
 
     expect(await screen.findByText('Настройки')).toBeOnTheScreen();
   });
@@ -69,8 +58,8 @@ describe('Settings', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'Settings');
 
-    await pressButton(/Maps app/);
-    await pressRadio('2GIS');
+    await press(/Maps app/);
+    await press('2GIS', 'radio');
 
     await waitFor(async () => expect((await getPreferences(device.database)).mapsApp).toBe('2gis'));
   });
@@ -81,8 +70,8 @@ describe('workspace settings', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'WorkspaceSettings');
 
-    await pressRadio('3 mo');
-    await pressButton('Save');
+    await press('3 mo', 'radio');
+    await press('Save');
 
     expect(await waitForRequestBody(device, 'PATCH /workspaces/current')).toEqual({
       defaultWarrantyMonths: 3,
@@ -93,9 +82,9 @@ describe('workspace settings', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'WorkspaceSettings');
 
-    await pressButton(/^Currency/);
-    await pressRadio(/USD/);
-    await pressButton('Save');
+    await press(/^Currency/);
+    await press(/USD/, 'radio');
+    await press('Save');
 
     expect(await screen.findByText(/1,500\s₽ becomes \$1,500/)).toBeOnTheScreen();
     expect(device.server.workspace.currency).toBe('RUB');
@@ -107,7 +96,7 @@ describe('workspace settings', () => {
     device.server.setFailure('timeout');
 
     await fillField('Workspace name', 'South Service');
-    await pressButton('Save');
+    await press('Save');
 
     await screen.findByText('The server took too long to answer. Try again.');
     expect(screen.getByDisplayValue('South Service')).toBeOnTheScreen();
@@ -136,7 +125,7 @@ describe('workspace settings', () => {
     await renderApp(device, 'CertificateHeader');
 
     await fillField('Header text', ' ');
-    await pressButton('Save');
+    await press('Save');
 
     expect(await waitForRequestBody(device, 'PATCH /workspaces/current')).toEqual({
       certificateHeader: '',
@@ -160,7 +149,7 @@ describe('Members', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'Members');
 
-    await pressButton('Share code');
+    await press('Share code');
 
     expect(device.services.sharing.shareText).toHaveBeenCalledWith(
       expect.stringContaining('K7M2QX'),
@@ -170,8 +159,8 @@ describe('Members', () => {
   it('replaces a valid invite code after a confirmation', async () => {
     await renderApp(await createDevice('owner'), 'Members');
 
-    await pressButton('New code');
-    await pressButton('Replace code');
+    await press('New code');
+    await press('Replace code');
 
     expect(await screen.findByText('NEW234')).toBeOnTheScreen();
   });
@@ -192,9 +181,9 @@ describe('Members', () => {
     });
     await renderApp(device, 'Members');
 
-    await pressButton(/Denis Lapin/);
-    await pressButton('Remove from workspace');
-    await pressButton('Remove');
+    await press(/Denis Lapin/);
+    await press('Remove from workspace');
+    await press('Remove');
 
     expect(await screen.findByText('1 member')).toBeOnTheScreen();
   });
@@ -203,9 +192,9 @@ describe('Members', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'Members');
 
-    await pressButton(/Denis Lapin/);
-    await pressButton('Transfer ownership');
-    await pressButton('Transfer');
+    await press(/Denis Lapin/);
+    await press('Transfer ownership');
+    await press('Transfer');
 
     expect(await waitForRequestBody(device, 'POST /workspaces/current/owner')).toEqual({
       userId: COLLEAGUE_ID,
@@ -216,7 +205,7 @@ describe('Members', () => {
     const device = await createDevice('owner', { needsReview: true });
     await renderApp(device, 'Members');
 
-    await pressButton('All correct');
+    await press('All correct');
 
     expect(await waitForRequestBody(device, 'PATCH /workspaces/current')).toEqual({
       needsReview: false,
@@ -228,7 +217,7 @@ describe('Help', () => {
   it('opens the answer to a question', async () => {
     await renderApp(await createDevice('owner'), 'Help');
 
-    await pressButton('What is a number like T-7K2Q?');
+    await press('What is a number like T-7K2Q?');
 
     expect(screen.getByText(/^A temporary order number/)).toBeOnTheScreen();
   });
@@ -238,7 +227,7 @@ describe('Help', () => {
     await renderApp(device, 'Help');
 
     await fillField('Your message', 'Add barcodes');
-    await pressButton('Send feedback');
+    await press('Send feedback');
 
     expect(await waitForRequestBody(device, 'POST /feedback')).toEqual({
       text: 'Add barcodes',
@@ -252,7 +241,7 @@ describe('Help', () => {
     await feedbackDraft.write(device.database, 'Add barcodes');
     await renderApp(device, 'Help');
 
-    await pressButton('Send feedback');
+    await press('Send feedback');
 
     await waitFor(async () => expect(await feedbackDraft.read(device.database)).toBe(''));
   });
@@ -262,7 +251,7 @@ describe('Help', () => {
     device.server.setFailure('network_error');
     await renderApp(device, 'Help');
     await fillField('Your message', 'Add barcodes');
-    await pressButton('Send feedback');
+    await press('Send feedback');
     await screen.findByText('No connection to the server. Check the internet and try again.');
 
     screen.unmount();

@@ -30,6 +30,7 @@ export function SignaturePad({ strokes, onStrokeEnd }: SignaturePadProps): React
     setActivePath(buildSignaturePath([stroke]));
   }
 
+  /* eslint-disable react-hooks/refs -- The gesture builder stores its callbacks and calls none during render. */
   // With no minimum distance the pad claims the touch before the enclosing scroll view can.
   const drawGesture = Gesture.Pan()
     .withTestId('signature')
@@ -42,6 +43,7 @@ export function SignaturePad({ strokes, onStrokeEnd }: SignaturePadProps): React
       onStrokeEnd(activeStrokeRef.current);
       setActiveStroke([]);
     });
+  /* eslint-enable react-hooks/refs */
 
   return (
     <GestureDetector gesture={drawGesture}>

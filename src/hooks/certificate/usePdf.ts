@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../../context/RuntimeContext';
+import { ApiError } from '../../services/api/apiError';
 
 type PdfLoader = () => Promise<Uint8Array>;
 
@@ -33,7 +34,8 @@ export function usePdf(loadPdf: PdfLoader): PdfState {
         if (isCurrent) setResult({ loadPdf, bytes });
       },
       (error: unknown) => {
-        logger.logError('Loading the PDF failed', error);
+        // A failed download is routine offline, and the screen explains it.
+        if (!(error instanceof ApiError)) logger.logError('Loading the PDF failed', error);
         if (isCurrent) setResult({ loadPdf, bytes: null });
       },
     );
