@@ -30,7 +30,7 @@ test('a reply can be copied, stays in its mode after a restart, and can be clear
     expect.stringContaining('Sample reply'),
   ]);
 
-  await page.reload();
+  await device.restartApp();
   await getButton(page, 'Assistant').click();
   await page.getByRole('radio', { name: 'Finance' }).click();
   await expect(page.getByText('Ask about your money')).toBeVisible();

@@ -4,7 +4,13 @@ import { addAiExchange } from '../../src/database/repositories/aiMessages';
 import { ApiError } from '../../src/services/api/apiError';
 import { buildDraftResponse } from '../support/assistant';
 import { createTestPart } from '../support/factories';
-import { createTestDevice, renderApp, setOnline, type TestDevice } from '../support/renderApp';
+import {
+  createTestDevice,
+  pressButton,
+  renderApp,
+  setOnline,
+  type TestDevice,
+} from '../support/renderApp';
 import { createApplianceOrder, createDoneRepair } from '../support/repairs';
 
 let device: TestDevice;
@@ -19,7 +25,7 @@ async function typeMessage(text: string) {
 
 async function sendMessage(text: string) {
   await typeMessage(text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
 }
 
 describe('the Assistant screen', () => {
