@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { failNextChatRequest, stallChatRequests } from './support/assistant';
+import { answerChatRequests, failNextChatRequest, stallChatRequests } from './support/assistant';
 import { expect, test } from './support/fixtures';
 
 function getButton(page: Page, name: string | RegExp) {
@@ -79,6 +79,16 @@ test('the chat shows a sent message while it waits for the reply', async ({ open
 
   await expect(page.getByText('Thinking it over…')).toBeVisible();
   await expect(page.getByText('It hums')).toBeVisible();
+});
+
+test('a long reply is shown from its first line', async ({ openDevice }) => {
+  const { page } = await openDevice({ login: 'owner' });
+  await getButton(page, 'Assistant').click();
+  await answerChatRequests(page, `Likely causes:\n${'- Another cause\n'.repeat(40)}`);
+
+  await sendMessage(page, 'It hums');
+
+  await expect(page.getByText('Likely causes:')).toBeInViewport();
 });
 
 test('a draft reopens from the chat until it is saved', async ({ openDevice }) => {

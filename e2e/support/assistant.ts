@@ -18,3 +18,7 @@ export function failNextChatRequest(page: Page, code: keyof typeof STATUS_BY_ERR
 export function stallChatRequests(page: Page) {
   return page.route(CHAT_URL, () => {});
 }
+
+export function answerChatRequests(page: Page, text: string) {
+  return page.route(CHAT_URL, (route) => route.fulfill({ json: { text } }));
+}
