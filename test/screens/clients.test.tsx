@@ -10,7 +10,7 @@ import {
   createTestClient,
   createTestOrder,
 } from '../support/factories';
-import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
+import { createTestDevice, pressButton, renderApp, type TestDevice } from '../support/renderApp';
 
 let device: TestDevice;
 let clientId: string;
@@ -19,10 +19,6 @@ beforeEach(async () => {
   device = await createTestDevice();
   ({ id: clientId } = await createTestClient(device.database));
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listStoredRecords } from '../../src/database/repositories/importedRecords';
-import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
+import { createTestDevice, pressButton, renderApp, type TestDevice } from '../support/renderApp';
 
 const mockOnSpreadsheetLibraryLoad = jest.fn();
 jest.mock('@e965/xlsx', () => {
@@ -15,11 +15,8 @@ beforeEach(async () => {
   device = await createTestDevice();
 });
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false, busy: false }));
-}
-
 async function chooseOption(pickerName: RegExp, optionName: string | RegExp) {
+  await screen.findByRole('button', { name: pickerName, disabled: false });
   await pressButton(pickerName);
   fireEvent.press(await screen.findByRole('radio', { name: optionName }));
 }
@@ -53,7 +50,7 @@ describe('the import preview', () => {
     await previewParts(Buffer.from('Name,Price,Trade\nBelt,900,700'));
 
     await chooseOption(/^Sale price:/, /Trade/);
-    await screen.findByLabelText('Sale price: Trade');
+    await screen.findByRole('button', { name: 'Sale price: Trade', disabled: false });
     await pressButton('Import 1 row');
     await screen.findByText('Parts added: 1');
 
@@ -90,6 +87,7 @@ it('exports again while the first share sheet has not reported back', async () =
   await renderApp(device, 'Export');
   await pressButton('Export and share');
   await waitFor(() => expect(device.services.sharing.shareFile).toHaveBeenCalled());
+  await screen.findByRole('button', { name: 'Export and share', busy: false });
 
   await pressButton('Export and share');
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { PeriodPicker } from '../../components/finance/PeriodPicker';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { ActionBar } from '../../components/ui/layout/ActionBar';
 import { Screen } from '../../components/ui/layout/Screen';
 import { ScrollContent } from '../../components/ui/layout/ScrollContent';
@@ -56,9 +55,13 @@ export function ExportScreen(): ReactElement {
           ))}
         </RowGroup>
         {scopeKind === 'period' && (
-          <Card title={t('dataTransfer.export.periodLabel')} detail={formatPeriod(period)}>
+          <>
+            <SectionHeader
+              title={t('dataTransfer.export.periodLabel')}
+              detail={formatPeriod(period)}
+            />
             <PeriodPicker selection={periodSelection} />
-          </Card>
+          </>
         )}
         <Notice icon="file-excel-outline" message={t('dataTransfer.export.hint')} />
       </ScrollContent>
