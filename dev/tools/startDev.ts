@@ -50,7 +50,8 @@ async function main(): Promise<void> {
     await seedDemoIfMissing({ apiUrl: server.url, printerUrl, demoId, dataSet });
     printTestLogins(server.url, `http://localhost:${metroPort}`);
 
-    const expo = spawnExpo(['start', '--port', metroPort], {
+    const hostType = process.env.HOST === '127.0.0.1' ? 'localhost' : 'lan';
+    const expo = spawnExpo(['start', '--port', metroPort, '--host', hostType], {
       stdio: 'inherit',
       variables: {
         EXPO_PUBLIC_API_PORT: new URL(server.url).port,
