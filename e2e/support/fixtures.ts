@@ -73,9 +73,6 @@ export const test = baseTest.extend<Options & Fixtures, { pagePool: PagePool }>(
       });
       const device = new Device(page);
       devices.push(device);
-      // A real reload would lose the in-memory database.
-      page.reload = () =>
-        isPersistent ? page.goto(page.url()) : device.restartApp().then(() => null);
       const url = buildPreviewUrl(demoId, { login, isPersistent });
       if (!login) {
         await launchPreview(page, url);
