@@ -21,6 +21,10 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'finish-job-already-done',
+    open: ({ device, demo }) => device.openRoute('FinishJob', { orderId: demo.orders.unpaid.id }),
+  },
+  {
     name: 'finish-job-no-items',
     open: ({ device, demo }) => device.openRoute('FinishJob', { orderId: demo.orders.new.id }),
   },

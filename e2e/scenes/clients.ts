@@ -46,6 +46,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'card-deleted',
+    open: async ({ device, demo, page, t, tap }) => {
+      const clientId = demo.clients.ivanova.id;
+      await device.openRoute('ClientCard', { clientId });
+      await tap(t('common.more'));
+      await tap(new RegExp(t('clients.card.delete')));
+      await page.getByText(t('clients.card.deleted')).waitFor();
+      await device.openRoute('ClientCard', { clientId });
+    },
+  },
+  {
     name: 'appliance-sheet',
     open: async ({ device, demo, tap }) => {
       await device.openRoute('ClientCard', { clientId: demo.clients.ivanova.id });

@@ -20,3 +20,12 @@ export function isUnderWarranty(
     order.warrantyUntil >= toCalendarDate(now)
   );
 }
+
+/** A done order keeps its term, even one of 0. A reopened order keeps any term that it was given. */
+export function getSuggestedWarrantyMonths(
+  order: Pick<Order, 'status' | 'warrantyMonths'>,
+  defaultWarrantyMonths: number,
+): number {
+  const hasOwnTerm = order.status === 'done' || order.warrantyMonths > 0;
+  return hasOwnTerm ? order.warrantyMonths : defaultWarrantyMonths;
+}

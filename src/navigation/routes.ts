@@ -38,7 +38,8 @@ export type StackParamList = {
   ClientEditor: { clientId?: string } | undefined;
   ContactImport: undefined;
   PartCard: { partId: string };
-  PartEditor: { partId?: string } | undefined;
+  /** `partId` edits that part. `initialName` prefills a new one. */
+  PartEditor: { partId?: string; initialName?: string } | undefined;
   ExpenseEditor: { expenseId?: string; orderId?: string } | undefined;
   Debts: undefined;
   /** `orderId` prefills Diagnose from that order. */

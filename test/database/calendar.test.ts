@@ -7,7 +7,7 @@ import { deleteRecord } from '../../src/database/recordWrites';
 import { listCalendarVisits, sumReceivedPayments } from '../../src/database/repositories/calendar';
 import { changeOrderStatus, planReturnVisit } from '../../src/database/repositories/orders';
 import { openTestDatabase } from '../support/database';
-import { addTestPayment, createTestOrder } from '../support/factories';
+import { addTestPayment, createTestClient, createTestOrder } from '../support/factories';
 import { buildTestVisit } from '../support/visits';
 
 const CRITERIA = { period: { firstDate: '2027-01-26', lastDate: '2027-01-26' }, userId: null };
@@ -36,6 +36,15 @@ describe('listCalendarVisits', () => {
     }
 
     expect(await listFaults()).toEqual(['2027-01-26T00:30', '2027-01-26T23:30']);
+  });
+
+  it("gives the client's address for an order that has none", async () => {
+    const client = await createTestClient(database, { address: 'Lesnaya St 14' });
+    await createTestOrder(database, { ...VISIT, clientId: client.id, address: '' });
+
+    expect(await listCalendarVisits(database, CRITERIA)).toMatchObject([
+      { order: { address: 'Lesnaya St 14' } },
+    ]);
   });
 
   it('keeps the earlier visit after a return visit is planned', async () => {

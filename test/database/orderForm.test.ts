@@ -1,5 +1,5 @@
 import type { Database } from '../../src/database/database';
-import { deleteRecord } from '../../src/database/recordWrites';
+import { deleteRecord, updateRecord } from '../../src/database/recordWrites';
 import { listClientAppliances } from '../../src/database/repositories/appliances';
 import { findOrderDetails } from '../../src/database/repositories/orderDetails';
 import {
@@ -18,6 +18,7 @@ import {
   EMPTY_ORDER_FORM,
   type OrderFormValues,
 } from '../../src/domain/forms/orderForm';
+import { selectAppliance } from '../../src/domain/forms/orderFormEdits';
 import type { OrderDraft } from '../../src/domain/orderDraft';
 import { openTestDatabase } from '../support/database';
 import { createTestAppliance, createTestClient, createTestOrder } from '../support/factories';
@@ -108,6 +109,17 @@ describe('createOrderFromForm', () => {
 
     expect(await createAndReadOrder({ clientId, address: 'Summer house' })).toMatchObject({
       client: { address: 'Lesnaya St 14' },
+    });
+  });
+
+  it('keeps an edit of the appliance that arrived after it was selected', async () => {
+    const { id: clientId } = await createTestClient(database);
+    const appliance = await createTestAppliance(database, { clientId, brand: 'Bosh' });
+    const values = selectAppliance({ ...EMPTY_ORDER_FORM, clientId, fault: 'Leaks' }, appliance);
+    await updateRecord(database, 'appliances', appliance.id, { brand: 'Bosch', serial: 'SN-1' });
+
+    expect(await createAndReadOrder(values)).toMatchObject({
+      appliance: { brand: 'Bosch', serial: 'SN-1' },
     });
   });
 

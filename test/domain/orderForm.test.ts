@@ -88,6 +88,14 @@ describe('choosing a category', () => {
     ).toBeNull();
   });
 
+  it('does not select an appliance with another serial number than the typed one', () => {
+    const values = { ...EMPTY_ORDER_FORM, serial: 'SN-2' };
+
+    expect(
+      selectCategory(values, 'washer', [{ ...WASHER, serial: 'SN-1' }]).applianceId,
+    ).toBeNull();
+  });
+
   it('does not select an appliance of another brand than the typed one', () => {
     expect(
       selectCategory({ ...EMPTY_ORDER_FORM, brand: 'LG' }, 'washer', [WASHER]).applianceId,

@@ -1,4 +1,8 @@
-import { calculateWarranty, isUnderWarranty } from '../../src/domain/warranty';
+import {
+  calculateWarranty,
+  getSuggestedWarrantyMonths,
+  isUnderWarranty,
+} from '../../src/domain/warranty';
 
 describe('warranty', () => {
   it('ends on the last day of a shorter month', () => {
@@ -23,4 +27,17 @@ describe('warranty', () => {
       isUnderWarranty({ status: 'done', warrantyUntil: '2027-02-28' }, new Date(2027, 2, 1)),
     ).toBe(false);
   });
+});
+
+describe('getSuggestedWarrantyMonths with a default of 6', () => {
+  it.each([
+    ['in_progress', 0, 6],
+    ['in_progress', 12, 12],
+    ['done', 0, 0],
+  ] as const)(
+    'gives a %s order with a term of %d a term of %d',
+    (status, warrantyMonths, expected) => {
+      expect(getSuggestedWarrantyMonths({ status, warrantyMonths }, 6)).toBe(expected);
+    },
+  );
 });

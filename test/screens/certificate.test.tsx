@@ -168,6 +168,15 @@ describe('a saved version', () => {
     expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
   });
 
+  it('stays listed on a deleted order', async () => {
+    await insertCertificateWithoutFile();
+    await deleteRecord(device.database, 'orders', orderId);
+
+    await renderApp(device, 'OrderCard', { orderId });
+
+    expect(await screen.findByText('Version 1')).toBeOnTheScreen();
+  });
+
   it('is listed on the order in the currency that it was issued in', async () => {
     await insertCertificateWithoutFile('USD');
 

@@ -47,6 +47,30 @@ describe('the client editor', () => {
     });
   });
 
+  it('keeps the typed text when a pull deletes the client', async () => {
+    await renderApp(device, 'ClientEditor', { clientId });
+    await fillField('Notes', 'Has a dog');
+
+    await deleteRecord(device.database, 'clients', clientId);
+
+    await screen.findByText('This client has been deleted');
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Has a dog');
+  });
+
+  it('keeps a second phone that the picked contact lacks', async () => {
+    device.services.contacts.pickContact.mockResolvedValue({
+      status: 'picked',
+      value: { id: '1', name: 'Vera', phones: ['9005550141'], address: null },
+    });
+    await renderApp(device, 'ClientEditor');
+    await fillField('Second phone', '9005550199');
+
+    await pressButton('From contacts');
+
+    await screen.findByDisplayValue('Vera');
+    expect(screen.getByLabelText('Second phone')).toHaveDisplayValue('9005550199');
+  });
+
   it('fills in the number chosen from a contact', async () => {
     device.services.contacts.pickContact.mockResolvedValue({
       status: 'picked',
@@ -96,13 +120,26 @@ describe('the client card', () => {
     expect(await screen.findByRole('button', { name: /Anna Ivanova/ })).toBeOnTheScreen();
   });
 
+  it('restores a deleted client who is opened from an old order', async () => {
+    const { id: orderId } = await createTestOrder(device.database, { clientId });
+    await deleteRecord(device.database, 'clients', clientId);
+    await renderApp(device, 'OrderCard', { orderId });
+    await pressButton(/Anna Ivanova/);
+
+    await pressButton('Restore client');
+
+    await waitFor(async () =>
+      expect((await getRecord(device.database, 'clients', clientId)).deleted).toBe(false),
+    );
+  });
+
   it('says so when a pull deletes the client', async () => {
     await renderApp(device, 'ClientCard', { clientId });
     await screen.findByText('No orders yet');
 
     await deleteRecord(device.database, 'clients', clientId);
 
-    expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
+    expect(await screen.findByText('This client has been deleted')).toBeOnTheScreen();
   });
 });
 

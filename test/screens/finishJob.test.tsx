@@ -9,7 +9,7 @@ import { changeOrderStatus } from '../../src/database/repositories/orders';
 import { listPayments } from '../../src/database/repositories/payments';
 import { updatePreferences } from '../../src/database/repositories/preferences';
 import { addTestLineItem, addTestPayment, createTestOrder } from '../support/factories';
-import { press } from '../support/interactions';
+import { fillField, press } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 import { waitForSharedHtml } from '../support/sharedHtml';
 
@@ -71,6 +71,13 @@ describe('one press', () => {
     ]);
   });
 
+  it('shares the certificate although the vibration fails', async () => {
+    device.services.haptics.playSuccess.mockRejectedValue(new Error('No vibrator service'));
+    await openFinishJob();
+
+    expect(await finishJob()).toContain('Completion certificate');
+  });
+
   it('prints the chosen payment method and warranty', async () => {
     await openFinishJob();
     await press('Transfer', 'radio');
@@ -99,6 +106,35 @@ describe('payment', () => {
     await finishJob();
 
     expect((await getOrder()).paidMinor).toBe(315_000);
+  });
+
+  it('keeps a typed amount when a colleague changes the total', async () => {
+    await openFinishJob();
+    await fillField('Amount', '1000');
+
+    await addTestLineItem(device.database, { orderId, unitPriceMinor: 50_000 });
+
+    expect(await screen.findByText(/the client will owe 2,650/)).toBeOnTheScreen();
+  });
+
+  it('drops a typed amount when a colleague records the whole balance', async () => {
+    await openFinishJob();
+    await fillField('Amount', '1000');
+    await addTestPayment(device.database, { orderId, amountMinor: 315_000 });
+    await screen.findByText('The order will be marked done and the certificate saved.');
+
+    await finishJob();
+
+    expect((await getOrder()).paidMinor).toBe(315_000);
+  });
+
+  it('is not recorded by default for an order that is already done', async () => {
+    await changeOrderStatus(device.database, orderId, 'done');
+    await openFinishJob();
+
+    await finishJob();
+
+    expect((await getOrder()).paidMinor).toBe(0);
   });
 
   it('warns about the unpaid remainder before anything is saved', async () => {

@@ -119,6 +119,36 @@ describe('adding a line item', () => {
   });
 });
 
+describe('editing the cost of a free-form part', () => {
+  async function changeCostFrom(unitCostMinor: number | null) {
+    await addTestLineItem(device.database, {
+      orderId,
+      kind: 'part',
+      name: 'Door seal',
+      unitCostMinor,
+    });
+    await openOrderCard();
+    await press(/^Door seal/);
+    await fillField('Your cost', '900');
+    await press('Save');
+    await screen.findByText('Saved');
+  }
+
+  it('records the expense when the part had no cost', async () => {
+    await changeCostFrom(null);
+
+    expect(await device.database.orm.select().from(expenses)).toMatchObject([
+      { amountMinor: 90_000, orderId },
+    ]);
+  });
+
+  it('records no second expense when the part had a cost', async () => {
+    await changeCostFrom(80_000);
+
+    expect(await device.database.orm.$count(expenses)).toBe(0);
+  });
+});
+
 describe('the line items of an order', () => {
   it('show amounts that add up to the total', async () => {
     const line = { orderId, qtyMilli: 500, unitPriceMinor: 10_001 };

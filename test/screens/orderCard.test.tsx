@@ -4,6 +4,7 @@ import { createFakeServer } from '../../dev/fakeServer/fakeServer';
 import { getRecord } from '../../src/database/recordStorage';
 import { deleteRecord } from '../../src/database/recordWrites';
 import { changeOrderStatus } from '../../src/database/repositories/orders';
+import { getPreferences } from '../../src/database/repositories/preferences';
 import { upsertPriceListItem } from '../../src/database/repositories/priceList';
 import { getStockMilli } from '../../src/database/repositories/stock';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -119,6 +120,18 @@ describe('closing an order', () => {
     expect(await getOrder()).toMatchObject({ totalMinor: 80_000, paidMinor: 80_000 });
   });
 
+  it('remembers the payment method of the diagnostic fee', async () => {
+    await openOrderCard();
+    await pressMenuAction('Close with diagnostic fee');
+    await fillField('Diagnostic fee', '800');
+    await press('Card', 'radio');
+
+    await press('Close order');
+
+    await screen.findByText('Status: Done');
+    expect((await getPreferences(device.database)).lastPaymentMethod).toBe('card');
+  });
+
   it('by default returns the parts and keeps the payments of a cancelled order', async () => {
     const part = await createTestPart(device.database, { stockMilli: 3000 });
     await addTestLineItem(device.database, { orderId, partId: part.id, qtyMilli: 2000 });
@@ -172,6 +185,27 @@ describe('payments', () => {
     await press('Add payment');
 
     expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('2150');
+  });
+
+  it("follow the balance when a colleague's payment arrives", async () => {
+    await openOrderCard();
+    await press('Add payment');
+    await screen.findByDisplayValue('3150');
+
+    await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
+
+    expect(await screen.findByDisplayValue('2150')).toBeOnTheScreen();
+  });
+
+  it('keep a typed amount when switched to a refund', async () => {
+    await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
+    await openOrderCard();
+    await press('Add payment');
+    await fillField('Amount', '400');
+
+    await press('Refund', 'radio');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('400');
   });
 
   it('settle an overpayment with a prefilled refund', async () => {

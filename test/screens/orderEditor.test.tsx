@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { NewOrder } from '../../src/database/repositories/orders';
 import { orders } from '../../src/database/schema/orders';
 import { createTestClient, createTestOrder } from '../support/factories';
 import {
@@ -9,7 +10,7 @@ import {
   renderApp,
   type TestDevice,
 } from '../support/renderApp';
-import { buildTestVisit, getTomorrowAt } from '../support/visits';
+import { buildTestVisit, getTodayAt, getTomorrowAt } from '../support/visits';
 
 let device: TestDevice;
 
@@ -79,6 +80,16 @@ describe('Order editor', () => {
     expect(screen.getByRole('button', { name: 'Starts: 10:00' })).toBeOnTheScreen();
   });
 
+  it('offers the link to the original order again after it is unticked', async () => {
+    const { id: callbackOfOrderId } = await createTestOrder(device.database);
+    await renderApp(device, 'OrderEditor', { callbackOfOrderId });
+    await press('Warranty callback', 'checkbox');
+
+    await press('Warranty callback', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Warranty callback' })).toBeChecked();
+  });
+
   it('restores an unfinished order after a restart', async () => {
     await renderApp(device, 'OrderEditor');
     await typeText('Fault', 'Hums on spin');
@@ -103,15 +114,53 @@ describe('Order editor', () => {
 });
 
 describe('Schedule visit sheet', () => {
-  it('schedules a new order', async () => {
-    const { id: orderId } = await createTestOrder(device.database);
+  async function openOrderCard(fields: Partial<NewOrder> = {}) {
+    const { id: orderId } = await createTestOrder(device.database, fields);
     await renderApp(device, 'OrderCard', { orderId });
+  }
 
-    await pressButton('Schedule visit');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Tomorrow' }));
-    fireEvent.press(await screen.findByRole('radio', { name: '11:00' }));
-    await pressButton('Save');
+  async function saveVisitTomorrowAt(time: string) {
+    await press('Tomorrow', 'radio');
+    await press(time, 'radio');
+    await press('Save');
+    await screen.findByLabelText(new RegExp(`^Visit: Tomorrow, ${time}`));
+  }
+
+  it('schedules a new order', async () => {
+    await openOrderCard();
+    await press('Schedule visit');
+
+    await saveVisitTomorrowAt('11:00');
 
     expect(await screen.findByRole('button', { name: 'Start work' })).toBeOnTheScreen();
+  });
+
+  it('confirms the visit with a vibration', async () => {
+    await openOrderCard();
+    await press('Schedule visit');
+
+    await saveVisitTomorrowAt('11:00');
+
+    expect(device.services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves no earlier visit after Reschedule', async () => {
+    await openOrderCard(buildTestVisit(getTodayAt(10)));
+    await press('More actions');
+    await press('Reschedule');
+
+    await saveVisitTomorrowAt('15:00');
+
+    expect(screen.queryByText('Earlier visit')).toBeNull();
+  });
+
+  it('keeps the first visit after Plan return visit', async () => {
+    await openOrderCard(buildTestVisit(getTodayAt(10)));
+    await press('More actions');
+    await press('Plan return visit');
+
+    await saveVisitTomorrowAt('15:00');
+
+    expect(screen.getByLabelText('Earlier visit: Today, 10:00–11:00')).toBeOnTheScreen();
   });
 });

@@ -65,6 +65,17 @@ describe('Parts', () => {
     );
   });
 
+  it('starts a new part from the name that Receive stock did not find', async () => {
+    await openPartsTab();
+    await press('Receive stock');
+    await screen.findByLabelText('Quantity');
+    await fillField('Name or SKU', 'Door seal');
+
+    await press('New part');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Door seal');
+  });
+
   it('records the expense of received stock by default', async () => {
     await createTestPart(device.database, { purchasePriceMinor: 80_000 });
     await openPartsTab();

@@ -9,6 +9,7 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { IconText } from '../ui/IconText';
 import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { isAddressInHeader } from './clientHeaderLayout';
 
@@ -22,6 +23,9 @@ export function ClientDetails({ client }: ClientDetailsProps): ReactElement {
   const { address, altPhone, notes } = client;
   return (
     <>
+      {client.deleted && (
+        <Notice tone="danger" icon="delete-outline" title={t('clients.card.deletedTitle')} />
+      )}
       {address && !isAddressInHeader(address) ? (
         <Card>
           <IconText icon="map-marker-outline" text={address} />

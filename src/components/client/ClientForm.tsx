@@ -10,6 +10,7 @@ import { Card } from '../ui/Card';
 import { FormScreen } from '../ui/form/FormScreen';
 import { PhoneField } from '../ui/form/PhoneField';
 import { TextField } from '../ui/form/TextField';
+import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { KnownPhoneNotice } from './KnownPhoneNotice';
 import { PickContactButton } from './PickContactButton';
@@ -28,9 +29,9 @@ export function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
   function fillFromContact({ name, phones, address }: DeviceContact): void {
     void form.setValues((values) => ({
       ...values,
-      name,
-      phone: phones[0] ?? '',
-      altPhone: phones[1] ?? '',
+      name: name || values.name,
+      phone: phones[0] ?? values.phone,
+      altPhone: phones[1] ?? values.altPhone,
       address: address ?? values.address,
     }));
   }
@@ -40,6 +41,9 @@ export function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
       form={form}
       title={t(client ? 'clients.editor.editTitle' : 'clients.editor.newTitle')}
     >
+      {client?.deleted && (
+        <Notice tone="danger" icon="delete-outline" title={t('clients.card.deletedTitle')} />
+      )}
       <Card>
         <Row justify="space-between" wrap>
           <AppText role="heading" variant="bodyStrong">

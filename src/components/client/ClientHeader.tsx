@@ -39,7 +39,7 @@ export function ClientHeader({ client, onEdit, onOpenMenu }: ClientHeaderProps):
   );
 
   return (
-    <GradientHeader hasBackButton trailing={buttons}>
+    <GradientHeader hasBackButton trailing={!client.deleted && buttons}>
       <Row gap="md">
         <Avatar name={client.name} isOnGradient />
         <View style={styles.texts}>

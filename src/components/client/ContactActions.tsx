@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useToast } from '../../context/ToastContext';
 import { buildCallUrl, buildRouteUrl } from '../../domain/contactLinks';
 import type { Client } from '../../domain/records';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -13,7 +14,6 @@ import { ButtonRow } from '../ui/ButtonRow';
 
 interface ContactActionsProps {
   client: Pick<Client, 'name' | 'phone'>;
-  /** Route is hidden without an address. */
   address: string | null;
   /** The order that fills the message templates. */
   orderId?: string;
@@ -33,6 +33,7 @@ export function ContactActions({
   const { mapsApp } = usePreferences();
   const { width, fontScale } = useWindowDimensions();
   const openUrl = useOpenUrl();
+  const { showErrorToast } = useToast();
   const [isMessageOpen, setIsMessageOpen] = useState(false);
 
   function renderButton(action: Action): ReactElement {
@@ -40,9 +41,10 @@ export function ContactActions({
     return <Button {...action} isCompact variant={variant} style={style} />;
   }
 
-  const routeUrl = address
-    ? buildRouteUrl({ address, mapsApp, isIos: Platform.OS === 'ios' })
-    : null;
+  async function openRoute(): Promise<void> {
+    if (!address) return showErrorToast(t('messages.needsAddress'));
+    await openUrl(buildRouteUrl({ address, mapsApp, isIos: Platform.OS === 'ios' }));
+  }
 
   return (
     <>
@@ -52,12 +54,11 @@ export function ContactActions({
           icon: 'phone',
           onPress: () => openUrl(buildCallUrl(client.phone)),
         })}
-        {routeUrl !== null &&
-          renderButton({
-            label: t('messages.route'),
-            icon: 'navigation-variant',
-            onPress: () => openUrl(routeUrl),
-          })}
+        {renderButton({
+          label: t('messages.route'),
+          icon: 'navigation-variant',
+          onPress: openRoute,
+        })}
         {renderButton({
           label: t('messages.message'),
           icon: 'message-text-outline',

@@ -2,21 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDatabase } from '../../context/RuntimeContext';
-import { useToast } from '../../context/ToastContext';
-import {
-  removeLineItem,
-  restoreLineItem,
-  updateLineItem,
-} from '../../database/repositories/lineItems';
-import { getChangedFields } from '../../domain/changedFields';
-import { lineItemSchema } from '../../domain/forms/lineItemForm';
+import { removeLineItem, restoreLineItem } from '../../database/repositories/lineItems';
 import type { LineItem } from '../../domain/records';
-import { useForm } from '../../hooks/useForm';
-import { useFormat } from '../../hooks/useFormat';
+import { useEditLineItemForm } from '../../hooks/lineItem/useEditLineItemForm';
 import { useUndoableRemoval } from '../../hooks/useUndoableRemoval';
-import { AmountField } from '../ui/form/AmountField';
 import { FormSheet } from '../ui/form/FormSheet';
 import { TextField } from '../ui/form/TextField';
+import { PartCostFields } from './PartCostFields';
 import { QuantityAndPriceFields } from './QuantityAndPriceFields';
 import { StockShortageNotice } from './StockShortageNotice';
 
@@ -28,25 +20,9 @@ interface EditLineItemSheetProps {
 export function EditLineItemSheet({ lineItem, onClose }: EditLineItemSheetProps): ReactElement {
   const { t } = useTranslation();
   const database = useDatabase();
-  const { formatAmountInput, formatQuantity } = useFormat();
-  const { showToast } = useToast();
   const removeWithUndo = useUndoableRemoval();
-  const { id, kind, partId, name, qtyMilli, unitPriceMinor, unitCostMinor } = lineItem;
-
-  const form = useForm({
-    initialValues: {
-      name,
-      qtyMilli: formatQuantity(qtyMilli),
-      unitPriceMinor: formatAmountInput(unitPriceMinor),
-      unitCostMinor: unitCostMinor === null ? '' : formatAmountInput(unitCostMinor),
-    },
-    schema: lineItemSchema,
-    onSubmit: async (fields) => {
-      await updateLineItem(database, id, getChangedFields(lineItem, fields));
-      onClose();
-      showToast(t('common.saved'));
-    },
-  });
+  const form = useEditLineItemForm(lineItem, onClose);
+  const { id, kind, partId, qtyMilli, unitCostMinor } = lineItem;
 
   function handleRemove(): Promise<void> {
     return removeWithUndo({
@@ -68,11 +44,7 @@ export function EditLineItemSheet({ lineItem, onClose }: EditLineItemSheetProps)
       <QuantityAndPriceFields />
       {partId !== null && <StockShortageNotice partId={partId} usedMilli={qtyMilli} />}
       {kind === 'part' && partId === null && (
-        <AmountField
-          name="unitCostMinor"
-          label={t('lineItems.cost')}
-          hint={t('lineItems.costHint')}
-        />
+        <PartCostFields canRecordExpense={unitCostMinor === null} />
       )}
     </FormSheet>
   );

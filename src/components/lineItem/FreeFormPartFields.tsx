@@ -2,11 +2,10 @@ import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { previewLineAmount, type NewLineItemFormValues } from '../../domain/forms/lineItemForm';
-import { RecordExpenseField } from '../part/RecordExpenseField';
-import { AmountField } from '../ui/form/AmountField';
+import type { NewLineItemFormValues } from '../../domain/forms/lineItemForm';
 import { TextField } from '../ui/form/TextField';
 import { LinkButton } from '../ui/LinkButton';
+import { PartCostFields } from './PartCostFields';
 import { QuantityAndPriceFields } from './QuantityAndPriceFields';
 
 export function FreeFormPartFields(): ReactElement {
@@ -22,12 +21,7 @@ export function FreeFormPartFields(): ReactElement {
         onPress={() => setValues({ ...values, source: 'stockPart', unitCostMinor: '' })}
       />
       <QuantityAndPriceFields />
-      <AmountField
-        name="unitCostMinor"
-        label={t('lineItems.cost')}
-        hint={t('lineItems.costHint')}
-      />
-      <RecordExpenseField amountMinor={previewLineAmount(values.qtyMilli, values.unitCostMinor)} />
+      <PartCostFields canRecordExpense />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useConfirmUnpaid } from '../../hooks/order/useConfirmUnpaid';
 import { useStatusFeedback } from '../../hooks/orderCard/useStatusFeedback';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences, useUpdatePreferences } from '../../hooks/usePreferences';
 import { useDiagnosticFeeQuery } from '../../store/queries/priceListQueries';
 import { PaymentMethodField } from '../payment/PaymentMethodField';
 import { CheckboxRow } from '../ui/CheckboxRow';
@@ -44,6 +44,7 @@ function DiagnosticFeeForm({
   const userId = useUserId();
   const { formatAmountInput, formatMoney } = useFormat();
   const { lastPaymentMethod } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
   const confirmUnpaid = useConfirmUnpaid();
   const showStatusFeedback = useStatusFeedback();
 
@@ -56,6 +57,7 @@ function DiagnosticFeeForm({
     schema: diagnosticFeeSchema,
     onSubmit: async ({ feeMinor, isPaid, method }) => {
       if (!isPaid && !(await confirmUnpaid(feeMinor - order.paidMinor))) return;
+      await updatePreferences({ lastPaymentMethod: method });
       await closeOrderWithDiagnosticFee(database, order.id, {
         lineItemName: t('orderCard.diagnosticFee.lineItemName'),
         feeMinor,

@@ -15,12 +15,13 @@ import { Notice } from '../ui/Notice';
 interface PartFormProps {
   /** Null creates a part. */
   part: Part | null;
+  initialName?: string;
 }
 
-export function PartForm({ part }: PartFormProps): ReactElement {
+export function PartForm({ part, initialName = '' }: PartFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = usePartForm(part, navigation.goBack);
+  const form = usePartForm(part, initialName, navigation.goBack);
 
   return (
     <FormScreen form={form} title={part ? t('parts.editor.editTitle') : t('parts.new')}>

@@ -57,7 +57,7 @@ export function ReceiveStockSheet({ part, onClose }: ReceiveStockSheetProps): Re
 
   function openPartEditor(): void {
     onClose();
-    navigation.navigate('PartEditor');
+    navigation.navigate('PartEditor', { initialName: searchText.trim() });
   }
 
   return (

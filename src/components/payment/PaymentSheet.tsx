@@ -54,7 +54,7 @@ function PaymentFormSheet({
   const database = useDatabase();
   const { formatMoney, formatOrderNumber } = useFormat();
   const removeWithUndo = useUndoableRemoval();
-  const { form, changeKind } = usePaymentForm({ order, payment, initialKind, onSaved: onClose });
+  const form = usePaymentForm({ order, payment, initialKind, onSaved: onClose });
   const { kind } = form.values;
 
   function handleDelete({ id }: Payment): Promise<void> {
@@ -84,7 +84,7 @@ function PaymentFormSheet({
             label: t(`labels.paymentKind.${value}`),
           }))}
           value={kind}
-          onChange={changeKind}
+          onChange={(value) => form.setFieldValue('kind', value)}
         />
       )}
       <AmountField

@@ -66,13 +66,13 @@ export async function listClients(
   return summarizeClients(database, records);
 }
 
-/** Returns null for a deleted client. */
+/** Also finds a deleted client, to whom old orders still link. */
 export async function findClientSummary(
   database: Database,
   clientId: string,
 ): Promise<ClientSummary | null> {
   const client = await findRecord(database, 'clients', clientId);
-  if (!client || client.deleted) return null;
+  if (!client) return null;
   const [summary] = await summarizeClients(database, [client]);
   return summary ?? null;
 }

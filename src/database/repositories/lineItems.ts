@@ -68,7 +68,8 @@ async function deleteLineItem(database: Database, { id, partId }: LineItem): Pro
   await updateRecord(database, 'lineItems', id, { deleted: true, removedAt });
 }
 
-async function recordPartExpense(
+/** Records the cost of a free-form part as a `parts` expense, unless it is absent or 0. */
+export async function recordPartExpense(
   database: Database,
   { orderId, name, qtyMilli, unitCostMinor }: LineItem,
 ): Promise<void> {

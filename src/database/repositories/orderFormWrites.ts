@@ -39,16 +39,12 @@ async function saveAppliance(
   database: Database,
   clientId: string,
   output: OrderFormOutput,
-  original?: OrderFormOutput,
 ): Promise<string | null> {
   const { applianceId, category } = output;
   const nameplate = pick(output, NAMEPLATE_KEYS);
 
   if (applianceId !== null) {
-    const changes =
-      applianceId === original?.applianceId
-        ? getChangedFields(pick(original, NAMEPLATE_KEYS), nameplate)
-        : nameplate;
+    const changes = getChangedFields(output.originalNameplate, nameplate);
     await updateRecord(database, 'appliances', applianceId, changes);
     return applianceId;
   }
@@ -91,7 +87,7 @@ export function updateOrderFromForm(
   return database.runTransaction(async (transaction) => {
     const keptClientId = output.clientId === original.clientId ? output.clientId : null;
     const clientId = keptClientId ?? (await saveClient(transaction, output));
-    const applianceId = await saveAppliance(transaction, clientId, output, original);
+    const applianceId = await saveAppliance(transaction, clientId, output);
     const changes = getChangedFields(getOrderFields(original), {
       ...getOrderFields(output),
       applianceId,

@@ -1,4 +1,4 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { ApplianceCategory } from '../../domain/enumerations';
@@ -12,7 +12,6 @@ const ORDER_KEYS = [
   'deleted',
   'status',
   'statusChangedAt',
-  'address',
   'fault',
   'visitStart',
   'assignedTo',
@@ -22,6 +21,8 @@ const ORDER_KEYS = [
 
 /** What a list row shows of an order. */
 export interface OrderSummary extends Pick<OrderRow, (typeof ORDER_KEYS)[number]> {
+  /** The client's address, when the order has none of its own. */
+  address: string;
   clientName: string;
   clientPhone: string;
   applianceCategory: ApplianceCategory | null;
@@ -31,6 +32,7 @@ export interface OrderSummary extends Pick<OrderRow, (typeof ORDER_KEYS)[number]
 /** Needs an inner join with `clients` and a left join with `appliances`. */
 export const orderSummaryColumns = {
   ...pick(getTableColumns(orders), ORDER_KEYS),
+  address: sql<string>`coalesce(nullif(${orders.address}, ''), ${clients.address}, '')`,
   clientName: clients.name,
   clientPhone: clients.phone,
   applianceCategory: appliances.category,

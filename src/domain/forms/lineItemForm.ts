@@ -16,16 +16,19 @@ import {
 const LINE_ITEM_SOURCES = ['work', 'stockPart', 'freeFormPart'] as const;
 export type LineItemSource = (typeof LINE_ITEM_SOURCES)[number];
 
-export type LineItemFormOutput = Pick<
-  LineItem,
-  'name' | 'qtyMilli' | 'unitPriceMinor' | 'unitCostMinor'
->;
-export type LineItemFormValues = Record<keyof LineItemFormOutput, string>;
+type LineItemFields = Pick<LineItem, 'name' | 'qtyMilli' | 'unitPriceMinor' | 'unitCostMinor'>;
+
+interface LineItemFormOutput extends LineItemFields {
+  shouldRecordExpense: boolean;
+}
+
+export interface LineItemFormValues extends Record<keyof LineItemFields, string> {
+  shouldRecordExpense: boolean;
+}
 
 interface NewLineItemOptions {
   source: LineItemSource;
   partId: string | null;
-  shouldRecordExpense: boolean;
   shouldAddToPriceList: boolean;
 }
 
@@ -48,6 +51,7 @@ export const lineItemSchema: ObjectSchema<LineItemFormOutput> = object({
   qtyMilli: createPositiveQuantitySchema(),
   unitPriceMinor: createRequiredAmountSchema(),
   unitCostMinor: createOptionalAmountSchema(),
+  shouldRecordExpense: boolean().required(),
 });
 
 export const newLineItemSchema: ObjectSchema<NewLineItemFormOutput> = lineItemSchema.shape({
@@ -56,7 +60,6 @@ export const newLineItemSchema: ObjectSchema<NewLineItemFormOutput> = lineItemSc
     .nullable()
     .defined()
     .when('source', { is: 'stockPart', then: (schema) => schema.required('part_required') }),
-  shouldRecordExpense: boolean().required(),
   shouldAddToPriceList: boolean().required(),
 });
 

@@ -19,12 +19,16 @@ import { optionalVisitSchema } from './visitForm';
 
 export type NewClient = Pick<Client, 'name' | 'phone'>;
 
+export type Nameplate = Pick<Appliance, 'brand' | 'model' | 'serial'>;
+
 /** At most one of `clientId` and `newClient` is set; with neither, the editor shows the search. */
 export interface OrderFormValues extends VisitSelection {
   clientSearch: string;
   clientId: string | null;
   newClient: NewClient | null;
   applianceId: string | null;
+  /** What the appliance had when it was selected. Only a value that differs from this is saved. */
+  originalNameplate: Nameplate;
   category: ApplianceCategory | null;
   brand: string;
   model: string;
@@ -49,10 +53,8 @@ export const ORDER_FIELD_KEYS = [
   'callbackOfOrderId',
 ] as const;
 
-export interface OrderFormOutput
-  extends
-    Pick<Order, (typeof ORDER_FIELD_KEYS)[number]>,
-    Pick<Appliance, 'brand' | 'model' | 'serial'> {
+export interface OrderFormOutput extends Pick<Order, (typeof ORDER_FIELD_KEYS)[number]>, Nameplate {
+  originalNameplate: Nameplate;
   clientId: string | null;
   newClient: NewClient | null;
   category: ApplianceCategory | null;
@@ -65,6 +67,7 @@ export const EMPTY_ORDER_FORM: OrderFormValues = {
   clientId: null,
   newClient: null,
   applianceId: null,
+  originalNameplate: { brand: null, model: null, serial: null },
   category: null,
   brand: '',
   model: '',
@@ -91,6 +94,7 @@ export function createOrderFormSchema(defaultCountry: string): Schema<OrderFormO
       phone: createRequiredPhoneSchema(defaultCountry),
     }).nullable(),
     applianceId: optionalIdSchema,
+    originalNameplate: mixed<Nameplate>().defined(),
     category: mixed<ApplianceCategory>().nullable().defined(),
     brand: createOptionalTextSchema(MAX_NAME_LENGTH),
     model: createOptionalTextSchema(MAX_NAME_LENGTH),

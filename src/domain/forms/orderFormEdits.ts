@@ -1,10 +1,12 @@
+import { pick } from 'es-toolkit';
+
 import type { ApplianceCategory } from '../enumerations';
 import type { OrderDraft } from '../orderDraft';
 import { formatPhoneNumber, getPhoneFragments } from '../phone';
 import type { Appliance, Client } from '../records';
 import { foldText } from '../text';
 import { changeVisitDate, toVisitSelection } from '../visit';
-import type { OrderFormValues } from './orderForm';
+import { EMPTY_ORDER_FORM, type OrderFormValues } from './orderForm';
 
 // Edits of the order form that change several values at once.
 
@@ -50,6 +52,7 @@ export function selectAppliance(
   return {
     ...typedValues,
     applianceId: appliance.id,
+    originalNameplate: pick(appliance, ['brand', 'model', 'serial']),
     category: appliance.category,
     brand: appliance.brand ?? typedValues.brand,
     model: appliance.model ?? typedValues.model,
@@ -62,6 +65,7 @@ export function deselectAppliance(values: OrderFormValues): OrderFormValues {
   return {
     ...values,
     applianceId: null,
+    originalNameplate: EMPTY_ORDER_FORM.originalNameplate,
     category: null,
     brand: '',
     model: '',
@@ -80,10 +84,11 @@ export function selectMatchingAppliance(
   appliances: KnownAppliance[],
 ): OrderFormValues {
   const [match, ...otherMatches] = appliances.filter(
-    ({ category, brand, model }) =>
+    ({ category, brand, model, serial }) =>
       category === values.category &&
       isCompatibleText(values.brand, brand) &&
-      isCompatibleText(values.model, model),
+      isCompatibleText(values.model, model) &&
+      isCompatibleText(values.serial, serial),
   );
   if (values.applianceId !== null || !match || otherMatches.length > 0) return values;
   return selectAppliance(values, match);

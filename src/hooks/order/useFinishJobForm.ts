@@ -11,8 +11,10 @@ import {
   type FinishJobValues,
 } from '../../domain/forms/finishJobForm';
 import { parseAmount } from '../../domain/money';
+import { getSuggestedWarrantyMonths } from '../../domain/warranty';
 import { useUserId } from '../account/useUserId';
 import { useWorkspace } from '../account/useWorkspace';
+import { useSuggestedAmount } from '../payment/useSuggestedAmount';
 import { useForm } from '../useForm';
 import { useFormat } from '../useFormat';
 import { useHaptics } from '../useHaptics';
@@ -39,6 +41,7 @@ export function useFinishJobForm(
   const updatePreferences = useUpdatePreferences();
   const { formatAmountInput } = useFormat();
   const confirmUnpaid = useConfirmUnpaid();
+  const isDone = order.status === 'done';
   const balanceText = order.balanceMinor > 0 ? formatAmountInput(order.balanceMinor) : '';
 
   async function handleSubmit({
@@ -47,7 +50,7 @@ export function useFinishJobForm(
     ...output
   }: FinishJobOutput): Promise<void> {
     const amountMinor = output.amountMinor ?? 0;
-    if (!(await confirmUnpaid(order.balanceMinor - amountMinor))) return;
+    if (!isDone && !(await confirmUnpaid(order.balanceMinor - amountMinor))) return;
 
     // The order is written last, so that a retry after a failure cannot record the payment twice.
     await updatePreferences({ lastPaymentMethod: method });
@@ -58,20 +61,24 @@ export function useFinishJobForm(
 
   const form = useForm<FinishJobValues, FinishJobOutput>({
     initialValues: {
-      amountMinor: balanceText,
-      isPayingLater: false,
+      // A done order is opened for its warranty or signature, which must not record its debt as paid.
+      amountMinor: isDone ? '' : balanceText,
+      isPayingLater: isDone,
       method: lastPaymentMethod,
-      warrantyMonths: order.status === 'done' ? order.warrantyMonths : defaultWarrantyMonths,
+      warrantyMonths: getSuggestedWarrantyMonths(order, defaultWarrantyMonths),
     },
     schema: finishJobSchema,
     onSubmit: handleSubmit,
   });
   const { values, setFieldValue } = form;
+  const hasAmountField = order.balanceMinor > 0 && !values.isPayingLater;
 
   // The amount follows the balance, so a colleague's payment that syncs now is not taken again.
+  useSuggestedAmount(form, hasAmountField ? balanceText : '');
+
   useEffect(() => {
-    void setFieldValue('amountMinor', values.isPayingLater ? '' : balanceText);
-  }, [balanceText, values.isPayingLater, setFieldValue]);
+    if (!hasAmountField) void setFieldValue('amountMinor', '');
+  }, [hasAmountField, setFieldValue]);
 
   const paymentMinor = parseAmount(values.amountMinor) ?? 0;
   return { form, paymentMinor, remainingMinor: order.balanceMinor - paymentMinor };

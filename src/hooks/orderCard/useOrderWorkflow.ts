@@ -9,6 +9,7 @@ import type { OrderDetails } from '../../database/repositories/orderDetails';
 import { changeOrderStatus, restoreOrder } from '../../database/repositories/orders';
 import type { OrderStatus } from '../../domain/enumerations';
 import type { NextStep } from '../../domain/orderProgress';
+import { getSuggestedWarrantyMonths } from '../../domain/warranty';
 import { useWorkspace } from '../account/useWorkspace';
 import { useConfirmUnpaid } from '../order/useConfirmUnpaid';
 import { useAsyncAction } from '../useAsyncAction';
@@ -49,8 +50,11 @@ export function useOrderWorkflow(
   async function markDone(): Promise<void> {
     if (lineItems.length === 0) return reportMissingLineItems();
     if (!(await confirmUnpaid(order.balanceMinor))) return;
-    // An order that was done before keeps the term that it was given then.
-    await markOrderDone(database, order.id, order.warrantyMonths || defaultWarrantyMonths);
+    await markOrderDone(
+      database,
+      order.id,
+      getSuggestedWarrantyMonths(order, defaultWarrantyMonths),
+    );
     showStatusFeedback('done');
   }
 

@@ -12,9 +12,10 @@ import type { Part } from '../../domain/records';
 import { useForm } from '../useForm';
 import { useFormat } from '../useFormat';
 
-/** Edits `part`, or creates a part when it is null. */
+/** Edits `part`, or creates a part, starting from `initialName`, when it is null. */
 export function usePartForm(
   part: Part | null,
+  initialName: string,
   onSaved: () => void,
 ): FormikContextType<PartFormValues> {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function usePartForm(
 
   return useForm({
     initialValues: {
-      name: original?.name ?? '',
+      name: original?.name ?? initialName,
       sku: original?.sku ?? '',
       category: original?.category ?? '',
       purchasePriceMinor: original ? formatAmountInput(original.purchasePriceMinor) : '',

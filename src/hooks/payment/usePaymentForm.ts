@@ -21,6 +21,7 @@ import { useUserId } from '../account/useUserId';
 import { useForm } from '../useForm';
 import { useFormat } from '../useFormat';
 import { usePreferences, useUpdatePreferences } from '../usePreferences';
+import { useSuggestedAmount } from './useSuggestedAmount';
 
 interface PaymentFormOptions {
   order: OrderRow;
@@ -30,18 +31,12 @@ interface PaymentFormOptions {
   onSaved: () => void;
 }
 
-interface PaymentForm {
-  form: FormikContextType<PaymentFormValues>;
-  /** Also prefills the amount for `kind`. */
-  changeKind: (kind: PaymentKind) => void;
-}
-
 export function usePaymentForm({
   order,
   payment,
   initialKind,
   onSaved,
-}: PaymentFormOptions): PaymentForm {
+}: PaymentFormOptions): FormikContextType<PaymentFormValues> {
   const { t } = useTranslation();
   const database = useDatabase();
   const userId = useUserId();
@@ -81,10 +76,7 @@ export function usePaymentForm({
     },
   });
 
-  function changeKind(kind: PaymentKind): void {
-    if (kind === form.values.kind) return;
-    void form.setValues({ ...form.values, kind, amountMinor: getAmountText(kind) });
-  }
+  useSuggestedAmount(form, getAmountText(form.values.kind));
 
-  return { form, changeKind };
+  return form;
 }

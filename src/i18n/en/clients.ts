@@ -34,7 +34,6 @@ export const clients = {
     saved: 'Client saved',
   },
   card: {
-    newOrder: 'New order',
     history: 'History',
     paid: '{{amount}} paid',
     noOrders: 'No orders yet',
@@ -43,6 +42,8 @@ export const clients = {
     delete: 'Delete client',
     deleteHint: 'Their orders and payments stay',
     deleted: 'Client deleted',
+    deletedTitle: 'This client has been deleted',
+    restore: 'Restore client',
   },
   appliance: {
     section: 'Appliances',

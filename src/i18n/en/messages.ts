@@ -3,6 +3,7 @@ export const messages = {
   route: 'Route',
   message: 'Message',
   notAvailable: 'Not available on this device',
+  needsAddress: 'There is no address yet. Add one to get a route.',
   title: 'Message the client',
   text: 'Message text',
   otherApp: 'Other app',

@@ -36,7 +36,6 @@ export const clients = {
     saved: 'Клиент сохранён',
   },
   card: {
-    newOrder: 'Новый заказ',
     history: 'История',
     paid: 'оплачено {{amount}}',
     noOrders: 'Заказов пока нет',
@@ -45,6 +44,8 @@ export const clients = {
     delete: 'Удалить клиента',
     deleteHint: 'Заказы и оплаты останутся',
     deleted: 'Клиент удалён',
+    deletedTitle: 'Этот клиент удалён',
+    restore: 'Восстановить клиента',
   },
   appliance: {
     section: 'Техника',

@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ApplianceSheet } from '../../components/appliance/ApplianceSheet';
 import { AppliancesSection } from '../../components/appliance/AppliancesSection';
+import { ClientActionBar } from '../../components/client/ClientActionBar';
 import { ClientDetails } from '../../components/client/ClientDetails';
 import { ClientHeader } from '../../components/client/ClientHeader';
 import { ClientHistory } from '../../components/client/ClientHistory';
 import { ClientMenu } from '../../components/client/ClientMenu';
-import { Button } from '../../components/ui/Button';
-import { ActionBar } from '../../components/ui/layout/ActionBar';
 import { GradientHeader } from '../../components/ui/layout/GradientHeader';
 import { Screen } from '../../components/ui/layout/Screen';
 import { QueryView } from '../../components/ui/state/QueryView';
@@ -22,7 +20,6 @@ export function ClientCardScreen({
   navigation,
   route,
 }: StackScreenProps<'ClientCard'>): ReactElement {
-  const { t } = useTranslation();
   const { clientId } = route.params;
   const query = useClientSummaryQuery(clientId);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
@@ -47,18 +44,9 @@ export function ClientCardScreen({
       onOpenMenu={() => setOverlay({ kind: 'menu' })}
     />
   );
-  const footer = (
-    <ActionBar>
-      <Button
-        icon="plus"
-        label={t('clients.card.newOrder')}
-        onPress={() => navigation.navigate('OrderEditor', { clientId })}
-      />
-    </ActionBar>
-  );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={<ClientActionBar client={client} />}>
       <ClientHistory client={client}>
         <ClientDetails client={client} />
         <AppliancesSection

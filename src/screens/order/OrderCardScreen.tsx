@@ -67,7 +67,7 @@ function OrderCard({ details }: OrderCardProps): ReactElement {
         <MarginSection details={details} />
         {!order.deleted && <RepairHistorySection details={details} />}
         {!order.deleted && <OrderPhotosSection orderId={order.id} />}
-        {!order.deleted && <OrderCertificatesSection details={details} />}
+        <OrderCertificatesSection details={details} />
         <DetailsSection details={details} />
         <PreviousOrdersSection details={details} />
       </ScrollContent>

@@ -11,10 +11,10 @@ import { usePartQuery } from '../../store/queries/partQueries';
 
 export function PartEditorScreen({ route }: StackScreenProps<'PartEditor'>): ReactElement {
   const { t } = useTranslation();
-  const partId = route.params?.partId;
+  const { partId, initialName } = route.params ?? {};
   const partQuery = usePartQuery(partId ?? skipToken);
 
-  if (partId === undefined) return <PartForm part={null} />;
+  if (partId === undefined) return <PartForm part={null} initialName={initialName} />;
   if (partQuery.data) return <PartForm part={partQuery.data} />;
   return (
     <Screen header={<StackHeader backKind="close" title={t('parts.editor.editTitle')} />}>
