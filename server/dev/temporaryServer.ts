@@ -8,7 +8,7 @@
  * the database and exits. With --attach it is a second instance on another one's database.
  *
  *   GET  /dev/mail?to=ADDRESS   the mails sent, oldest first
- *   GET  /dev/statistics        { statementCount, rssBytes, peakRssBytes }
+ *   GET  /dev/statistics        { statementCount, rssBytes }
  *   POST /dev/backup            dumps the database
  *   POST /dev/restore           restores the last dump and starts a new sync epoch
  */
@@ -37,8 +37,6 @@ import { createFakeLanguageModel } from './fakeLanguageModel.js';
 import { createRecordingMailer } from './fakeMailers.js';
 import { createTestConfig, getClusterUrl } from './testConfig.js';
 
-const BYTES_PER_KILOBYTE = 1024;
-
 const mailer = createRecordingMailer();
 // Listening from the start ensures that an early stop still drops the database.
 const stopRequest = Promise.race([waitForShutdownSignal(), once(process.stdin.resume(), 'end')]);
@@ -53,8 +51,7 @@ function createDevRouter({ database, config }: Dependencies, dumpPath: string): 
   });
 
   router.get('/dev/statistics', (_request, response) => {
-    const peakRssBytes = process.resourceUsage().maxRSS * BYTES_PER_KILOBYTE;
-    response.json({ statementCount, rssBytes: process.memoryUsage.rss(), peakRssBytes });
+    response.json({ statementCount, rssBytes: process.memoryUsage.rss() });
   });
 
   router.post('/dev/backup', async (_request, response) => {
