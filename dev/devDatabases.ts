@@ -4,10 +4,13 @@ import type { SqliteConnection } from '../src/database/connection';
 import { createExpoSqliteConnection } from '../src/services/device/sqliteConnection';
 import { instrumentConnection } from './browser/instrumentConnection';
 
+// A phone defaults to this option; the browser does not.
+const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: true };
+
 const openDatabases = new Map<string, SQLiteDatabase>();
 
 async function getDatabase(name: string): Promise<SQLiteDatabase> {
-  const database = openDatabases.get(name) ?? (await openDatabaseAsync(name));
+  const database = openDatabases.get(name) ?? (await openDatabaseAsync(name, OPEN_OPTIONS));
   openDatabases.set(name, database);
   return database;
 }

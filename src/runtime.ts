@@ -27,7 +27,7 @@ export async function createRuntime(
     clock,
     createId: services.random.createUuid,
   });
-  const store = createStore({ database, logger: services.logger });
+  const store = createStore();
   const apiClient = createApiClient(services.httpConfig, {
     readToken: () => readToken(services),
     renewToken: () => renewSession(context),

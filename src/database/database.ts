@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { uniq } from 'es-toolkit';
 
 import type { SyncedTableName } from '../domain/records';
 import type { Clock } from './clock';
@@ -22,6 +23,10 @@ export interface Database {
   ) => Promise<Result>;
   /** Calls `listener` after each commit that changed a table. Returns the unsubscribe function. */
   addChangeListener: (listener: ChangeListener) => () => void;
+  /** Reports the commits made through the handle that `operation` receives once, when it ends. */
+  deferChangeEvents: <Result>(
+    operation: (database: Database) => Promise<Result>,
+  ) => Promise<Result>;
 }
 
 export interface Transaction extends Database {
@@ -52,32 +57,45 @@ export function createDatabase({ connection, clock, createId }: DatabaseOptions)
   const transactionOrm = createOrm((sql, parameters) =>
     connection.executeStatement(sql, parameters),
   );
+  const orm = createOrm((sql, parameters) =>
+    mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
+  );
 
-  const database: Database = {
-    orm: createOrm((sql, parameters) =>
-      mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
-    ),
-    clock,
-    createId,
-    async runTransaction(operation) {
-      const changedTableNames = new Set<TableName>();
-      const transaction: Transaction = {
-        ...database,
-        orm: transactionOrm,
-        runTransaction: (nestedOperation) => nestedOperation(transaction),
-        markChanged: (tableName) => changedTableNames.add(tableName),
-      };
-      const result = await mutex.runExclusive(() =>
-        transactionOrm.transaction(() => operation(transaction)),
-      );
-      if (changedTableNames.size > 0)
-        listeners.forEach((listener) => listener([...changedTableNames]));
-      return result;
-    },
-    addChangeListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-  return database;
+  function notifyListeners(tableNames: TableName[]): void {
+    if (tableNames.length > 0) listeners.forEach((listener) => listener(tableNames));
+  }
+
+  function createHandle(reportChanges: ChangeListener): Database {
+    const database: Database = {
+      orm,
+      clock,
+      createId,
+      async runTransaction(operation) {
+        const changedTableNames = new Set<TableName>();
+        const transaction: Transaction = {
+          ...database,
+          orm: transactionOrm,
+          runTransaction: (nestedOperation) => nestedOperation(transaction),
+          markChanged: (tableName) => changedTableNames.add(tableName),
+        };
+        const result = await mutex.runExclusive(() =>
+          transactionOrm.transaction(() => operation(transaction)),
+        );
+        reportChanges([...changedTableNames]);
+        return result;
+      },
+      addChangeListener(listener) {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+      },
+      deferChangeEvents(operation) {
+        const changedTableNames: TableName[] = [];
+        const handle = createHandle((tableNames) => changedTableNames.push(...tableNames));
+        return operation(handle).finally(() => reportChanges(uniq(changedTableNames)));
+      },
+    };
+    return database;
+  }
+
+  return createHandle(notifyListeners);
 }

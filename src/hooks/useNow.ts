@@ -1,20 +1,29 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { isSameMinute } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
-/** Returns the current time, renewed every minute and when the app returns to the foreground. */
+/** Returns the current time, renewed every minute for as long as the screen is visible. */
 export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
 
-  useEffect(() => {
-    const updateNow = (): void => setNow(new Date());
-    const timer = setInterval(updateNow, millisecondsInMinute);
-    const subscription = AppState.addEventListener('change', updateNow);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
-  }, []);
+  useFocusEffect(
+    useCallback(() => {
+      function updateNow(): void {
+        const nextNow = new Date();
+        setNow((previousNow) => (isSameMinute(previousNow, nextNow) ? previousNow : nextNow));
+      }
+
+      updateNow();
+      const timer = setInterval(updateNow, millisecondsInMinute);
+      const subscription = AppState.addEventListener('change', updateNow);
+      return () => {
+        clearInterval(timer);
+        subscription.remove();
+      };
+    }, []),
+  );
 
   return now;
 }

@@ -7,6 +7,7 @@ import { SignInScreen } from '../screens/account/SignInScreen';
 import { WorkspaceSetupScreen } from '../screens/account/WorkspaceSetupScreen';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import type { AccountStage } from '../store/accountSlice';
+import { renderScreenLayout } from './screenLayout';
 
 type Stage = Exclude<AccountStage, 'ready'>;
 
@@ -27,7 +28,10 @@ const Stack = createNativeStackNavigator<Record<Stage, undefined>>();
 /** The screens outside a workspace. The account's state selects one; none navigates to another. */
 export function AccountStack({ stage }: AccountStackProps): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, animation: 'fade' }}
+    >
       <Stack.Screen name={stage} component={SCREEN_BY_STAGE[stage]} />
     </Stack.Navigator>
   );

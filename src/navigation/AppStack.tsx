@@ -28,13 +28,14 @@ import { SyncScreen } from '../screens/sync/SyncScreen';
 import { AppTabs } from './AppTabs';
 import { loadExportScreen, loadImportScreen } from './lazyScreens';
 import type { StackParamList } from './routes';
+import { renderScreenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
 /** The screens of a user who has a workspace. Each screen draws its own header. */
 export function AppStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={AppTabs} />
       <Stack.Screen name="OrderCard" component={OrderCardScreen} />
       <Stack.Screen name="Certificate" component={CertificateScreen} />

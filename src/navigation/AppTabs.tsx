@@ -7,13 +7,18 @@ import { OrdersScreen } from '../screens/order/OrdersScreen';
 import { PartsScreen } from '../screens/part/PartsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from './routes';
+import { renderScreenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function AppTabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Orders" component={OrdersScreen} />
       <Tab.Screen name="Clients" component={ClientsScreen} />

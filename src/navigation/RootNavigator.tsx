@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ReminderScheduler } from '../components/reminder/ReminderScheduler';
+import { QueryCacheProvider } from '../context/QueryCacheProvider';
 import { useAutomaticSync } from '../hooks/sync/useAutomaticSync';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { selectAccountStage } from '../store/accountSlice';
@@ -26,7 +27,9 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer key="workspace" ref={navigationRef} theme={theme}>
       <AppStack />
-      <ReminderScheduler />
+      <QueryCacheProvider>
+        <ReminderScheduler />
+      </QueryCacheProvider>
     </NavigationContainer>
   );
 }

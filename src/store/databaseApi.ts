@@ -1,11 +1,23 @@
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import {
+  buildCreateApi,
+  coreModule,
+  reactHooksModule,
+  type BaseQueryFn,
+} from '@reduxjs/toolkit/query/react';
+import { createContext } from 'react';
+import {
+  createDispatchHook,
+  createSelectorHook,
+  createStoreHook,
+  type ReactReduxContextValue,
+} from 'react-redux';
 
 import type { Database, TableName } from '../database/database';
 import { FIRST_PAGE, type Page } from '../database/paging';
 import { SYNCED_TABLE_NAMES } from '../database/syncedTables';
 import type { Logger } from '../services/device/types';
 
-export interface StoreDependencies {
+export interface QueryDependencies {
   database: Database;
   logger: Logger;
 }
@@ -16,8 +28,8 @@ const runDatabaseRead: BaseQueryFn<DatabaseRead, unknown, string> = async (
   read,
   { endpoint, extra },
 ) => {
-  // RTK Query types the thunk's extra argument as `unknown`; `createStore` sets it.
-  const { database, logger } = extra as StoreDependencies;
+  // RTK Query types the thunk's extra argument as `unknown`; `createQueryCache` sets it.
+  const { database, logger } = extra as QueryDependencies;
   try {
     return { data: await read(database) };
   } catch (error) {
@@ -28,8 +40,22 @@ const runDatabaseRead: BaseQueryFn<DatabaseRead, unknown, string> = async (
 
 const TABLE_NAMES: TableName[] = [...SYNCED_TABLE_NAMES, 'pendingChanges', 'aiMessages'];
 
+/** Query hooks use the store of their screen's `QueryCache`, not the app's store. */
+export const QueryStoreContext = createContext<ReactReduxContextValue | null>(null);
+
+const createApi = buildCreateApi(
+  coreModule(),
+  reactHooksModule({
+    hooks: {
+      useDispatch: createDispatchHook(QueryStoreContext),
+      useSelector: createSelectorHook(QueryStoreContext),
+      useStore: createStoreHook(QueryStoreContext),
+    },
+  }),
+);
+
 /**
- * The cache of database reads. Each file in `queries/` injects its endpoints, whose `providesTags`
+ * The database's queries. Each file in `queries/` injects its endpoints, whose `providesTags`
  * name the tables that they read. A commit invalidates the tables that it changed, so screens
  * follow local edits and pulls alike.
  */

@@ -98,6 +98,18 @@ describe('createExpoSqliteConnection', () => {
     expect(await connection.executeStatement('select ?, ?', ['a', null])).toEqual([['a', null]]);
   });
 
+  it('prepares a repeated statement once', async () => {
+    mockStatement.executeForRawResultAsync.mockResolvedValue({ getAllAsync: async () => [] });
+    const database = await openDatabaseAsync('test.db');
+    const prepareAsync = jest.spyOn(database, 'prepareAsync');
+    const connection = createExpoSqliteConnection(database);
+
+    await connection.executeStatement('select ?', [1]);
+    await connection.executeStatement('select ?', [2]);
+
+    expect(prepareAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('finalizes a statement that fails', async () => {
     mockStatement.executeForRawResultAsync.mockRejectedValueOnce(new Error('disk full'));
     const connection = createExpoSqliteConnection(await openDatabaseAsync('test.db'));

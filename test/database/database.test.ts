@@ -50,6 +50,43 @@ describe('transactions', () => {
   });
 });
 
+describe('deferChangeEvents', () => {
+  const listener = jest.fn();
+
+  beforeEach(() => {
+    listener.mockClear();
+    database.addChangeListener(listener);
+  });
+
+  it('reports several commits once', async () => {
+    await database.deferChangeEvents(async (handle) => {
+      await createTestClient(handle);
+      await createTestClient(handle);
+    });
+
+    expect(listener.mock.calls).toEqual([[['clients', 'pendingChanges']]]);
+  });
+
+  it('reports the commits made before a failure', async () => {
+    const operation = database.deferChangeEvents(async (handle) => {
+      await createTestClient(handle);
+      throw new Error('Connection lost');
+    });
+
+    await expect(operation).rejects.toThrow('Connection lost');
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not delay a commit of another handle', async () => {
+    const callCount = await database.deferChangeEvents(async () => {
+      await createTestClient(database);
+      return listener.mock.calls.length;
+    });
+
+    expect(callCount).toBe(1);
+  });
+});
+
 describe('migrateDatabase', () => {
   it('applies only the new migration and keeps the stored rows', async () => {
     await createTestClient(database, { name: 'Anna' });

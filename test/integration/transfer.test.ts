@@ -57,6 +57,17 @@ describe('push', () => {
     expect(await listRows(device, 'orders')).toMatchObject([{ number: 1, paidMinor: 315_000 }]);
   });
 
+  it('reports no changed record when the pull returns the pushed change', async () => {
+    const device = await createOwnerDevice();
+    await createTestClient(device.database);
+    const listener = jest.fn();
+    device.database.addChangeListener(listener);
+
+    await syncDevices(device);
+
+    expect(listener.mock.calls).toEqual([[['pendingChanges']]]);
+  });
+
   it('splits a queue of fewer than 1,000 changes that exceeds 5 MB', async () => {
     const device = await createOwnerDevice();
     await insertClients(device, 400, '€'.repeat(5000));

@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addWeeks } from 'date-fns';
 
+import * as calendarRepository from '../../src/database/repositories/calendar';
 import { changeOrderStatus } from '../../src/database/repositories/orders';
 import { addTestPayment, createTestClient, createTestOrder } from '../support/factories';
 import {
   answerDatePicker,
   createTestDevice,
+  openRoute,
   pressButton,
   renderApp,
   type TestDevice,
@@ -86,5 +88,30 @@ describe('Orders', () => {
     await pressButton('Show all orders');
 
     expect(await screen.findByText('Oleg Smirnov')).toBeOnTheScreen();
+  });
+});
+
+describe('a hidden tab', () => {
+  beforeEach(async () => {
+    await renderApp(device);
+    await screen.findByRole('button', { name: 'Create order' });
+    await openRoute('Tabs', { screen: 'Clients' });
+  });
+
+  it('repeats no query after a write', async () => {
+    const listCalendarVisits = jest.spyOn(calendarRepository, 'listCalendarVisits');
+
+    await createTestOrder(device.database, TODAY_VISIT);
+    await screen.findByText('Anna Ivanova');
+
+    expect(listCalendarVisits).not.toHaveBeenCalled();
+  });
+
+  it('shows the write when it is opened again', async () => {
+    await addTestPayment(device.database, { amountMinor: 240_000 });
+
+    await openRoute('Tabs', { screen: 'Today' });
+
+    expect(await screen.findByText('2,400 ₽ taken')).toBeOnTheScreen();
   });
 });

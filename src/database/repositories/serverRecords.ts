@@ -1,6 +1,7 @@
-import { eq, gt } from 'drizzle-orm';
-import { groupBy, keyBy, pickBy } from 'es-toolkit';
+import { eq, gt, sql } from 'drizzle-orm';
+import { groupBy, keyBy, partition, pickBy } from 'es-toolkit';
 
+import { getChangedFields } from '../../domain/changedFields';
 import type { RecordByTable, SyncedRecord, SyncedTableName } from '../../domain/records';
 import type { Database, Transaction } from '../database';
 import { refreshOrderAggregates } from '../orderAggregates';
@@ -26,6 +27,27 @@ function keepUnsyncedFields<Entity extends SyncedRecord>(
   return { ...serverRecord, ...pickBy(localRecord, (_, key) => editedKeys.has(key)) };
 }
 
+/** Marks no table as changed, because no screen shows a version. */
+async function storeVersions(
+  transaction: Transaction,
+  tableName: SyncedTableName,
+  records: SyncedRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  const table = SYNCED_TABLES[tableName];
+  const versions = records.map(({ id, version }) => [id, version]);
+  await transaction.orm
+    .update(table)
+    .set({ version: sql`value ->> 1` })
+    .from(sql`json_each(${JSON.stringify(versions)})`)
+    .where(eq(table.id, sql`value ->> 0`));
+}
+
+function differsOnlyInVersion(record: SyncedRecord, localRecord?: SyncedRecord): boolean {
+  if (!localRecord) return false;
+  return Object.keys(getChangedFields(localRecord, record)).every((key) => key === 'version');
+}
+
 /** Stores the server's versions. A field with an unsynced change keeps its local value. */
 export async function storeServerRecords<Name extends SyncedTableName>(
   transaction: Transaction,
@@ -33,23 +55,27 @@ export async function storeServerRecords<Name extends SyncedTableName>(
   serverRecords: RecordByTable[Name][],
 ): Promise<void> {
   if (serverRecords.length === 0) return;
-  const edits = await listUnsyncedEdits(
-    transaction,
-    serverRecords.map(({ id }) => id),
-  );
-  if (edits.length === 0) return storeRecords(transaction, tableName, serverRecords);
+  const recordIds = serverRecords.map(({ id }) => id);
+  const localRecords = await findRecords(transaction, tableName, recordIds);
+  if (localRecords.length === 0) return storeRecords(transaction, tableName, serverRecords);
 
-  const editsByRecordId = groupBy(edits, (edit) => edit.recordId);
-  const localRecords = await findRecords(transaction, tableName, Object.keys(editsByRecordId));
   const localRecordsById = keyBy(localRecords, (record): string => record.id);
-  const mergedRecords = serverRecords.map((record) =>
-    keepUnsyncedFields(
-      record,
-      localRecordsById[record.id] ?? record,
-      editsByRecordId[record.id] ?? [],
-    ),
+  const edits = await listUnsyncedEdits(transaction, recordIds);
+  const editsByRecordId = groupBy(edits, (edit) => edit.recordId);
+  const mergedRecords = serverRecords.map((record) => {
+    const localRecord = localRecordsById[record.id];
+    const recordEdits = editsByRecordId[record.id];
+    return localRecord && recordEdits
+      ? keepUnsyncedFields(record, localRecord, recordEdits)
+      : record;
+  });
+
+  // Each pushed change comes back in the next pull, usually with nothing new but its version.
+  const [unchangedRecords, changedRecords] = partition(mergedRecords, (record) =>
+    differsOnlyInVersion(record, localRecordsById[record.id]),
   );
-  await storeRecords(transaction, tableName, mergedRecords);
+  await storeVersions(transaction, tableName, unchangedRecords);
+  await storeRecords(transaction, tableName, changedRecords);
 }
 
 /** Includes deleted records. Orders come by number, so a callback follows its original order. */

@@ -3,7 +3,6 @@ import { isEqual, pickBy } from 'es-toolkit';
 import { defineLocalValue } from '../../database/repositories/localValues';
 import { deleteWorkspaceData } from '../../database/repositories/workspaceData';
 import { setAccountState, SIGNED_OUT_STATE, type AccountState } from '../../store/accountSlice';
-import { databaseApi } from '../../store/databaseApi';
 import { setSyncStatus, UNSYNCED_STATUS } from '../../store/syncSlice';
 import { FILES_DIRECTORY } from '../file/recordFiles';
 import type { ServiceContext } from '../serviceContext';
@@ -48,5 +47,4 @@ export async function resetDeviceData(
   });
   store.dispatch(setAccountState(nextState));
   store.dispatch(setSyncStatus(UNSYNCED_STATUS));
-  store.dispatch(databaseApi.util.resetApiState());
 }

@@ -62,17 +62,24 @@ async function storePageAndFetchNext(
   return nextPage;
 }
 
-/**
- * Pulls all pages after `cursor`, or from the start without one. If the server was restored since
- * the cursor was issued, it stops and returns the version of the backup.
- */
-export async function pullRecords(
-  context: SyncContext,
-  cursor?: string,
-): Promise<PullResponse['restore']> {
+async function pullPages(context: SyncContext, cursor?: string): Promise<PullResponse['restore']> {
   let page = await fetchPage(context, cursor);
   while (page.hasMore) page = await storePageAndFetchNext(context, page);
   // An idle poll returns the cursor that it was given.
   if (!page.restore && page.cursor !== cursor) await storePage(context, page);
   return page.restore;
+}
+
+/**
+ * Pulls all pages after `cursor`, or from the start without one. If the server was restored since
+ * the cursor was issued, it stops and returns the version of the backup.
+ */
+export function pullRecords(
+  context: SyncContext,
+  cursor?: string,
+): Promise<PullResponse['restore']> {
+  // The visible screen repeats its queries once, not after each page.
+  return context.database.deferChangeEvents((database) =>
+    pullPages({ ...context, database }, cursor),
+  );
 }
