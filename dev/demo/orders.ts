@@ -53,7 +53,7 @@ export const ORDERS = {
     ],
     status: 'in_progress',
     errorCode: 'F18',
-    notes: ['Door code 52K. Call 20 minutes ahead.', 'Домофон 52К. Позвонить за 20 минут.'],
+    notes: ['Call 20 minutes ahead.', 'Позвонить за 20 минут.'],
     visit: [0, 11, 30],
     work: ['pump'],
     parts: ['drainPump'],

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { noop } from 'es-toolkit';
+
+import { expect } from '../support/fixtures';
 import { readMailCode } from '../support/mail';
 import type { Scene, SceneContext } from '../support/scene';
 import { editClientNotes } from '../support/sceneSteps';
@@ -72,6 +75,16 @@ export const scenes: Scene[] = [
       });
       await device.openRoute('Devices');
       await page.getByText(t('account.devices.current')).waitFor();
+    },
+  },
+  {
+    name: 'devices-loading',
+    start: 'emptyWorkspace',
+    open: async ({ device, page }) => {
+      // A route without a response keeps the request pending.
+      await page.route('**/account', noop);
+      await device.openRoute('Devices');
+      await expect(page.getByRole('progressbar')).toHaveCSS('opacity', '1');
     },
   },
   {

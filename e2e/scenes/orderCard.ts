@@ -35,7 +35,19 @@ async function openPartPicker({ t, tap }: DemoSceneContext) {
 export const scenes: Scene[] = [
   createOrderScene('in-progress', 'inProgress'),
   createOrderScene('waiting-for-parts', 'waitingParts'),
+  createOrderScene('new', 'new'),
+  createOrderScene('cancelled', 'cancelled'),
   createOrderScene('deleted', 'deleted'),
+  {
+    name: 'read-failed',
+    open: async ({ device, demo }) => {
+      await device.setFailingServices(['database']);
+      await device.openRoute('OrderCard', { orderId: demo.orders.inProgress.id });
+    },
+  },
+  createOrderScene('items', 'inProgress', (context) =>
+    scrollToHeading(context, context.t('lineItems.title')),
+  ),
   createOrderScene('refund-and-margin', 'refunded', async (context) => {
     await context.tap(context.t('orderCard.margin.title'));
     await scrollToHeading(context, context.t('payments.title'));

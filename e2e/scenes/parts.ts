@@ -8,6 +8,15 @@ export const scenes: Scene[] = [
     open: ({ device }) => device.openRoute('Tabs', { screen: 'Parts' }),
   },
   {
+    name: 'no-results',
+    start: 'emptyWorkspace',
+    open: async ({ device, page, t }) => {
+      await device.openRoute('Tabs', { screen: 'Parts' });
+      await page.getByRole('searchbox').fill('Askoll');
+      await page.getByText(t('common.noResults.title')).waitFor();
+    },
+  },
+  {
     name: 'to-buy',
     open: async ({ device, t, tap }) => {
       await device.openRoute('Tabs', { screen: 'Parts' });
@@ -17,6 +26,17 @@ export const scenes: Scene[] = [
   {
     name: 'card',
     open: ({ device, demo }) => device.openRoute('PartCard', { partId: demo.parts.drainPump.id }),
+  },
+  {
+    name: 'card-deleted',
+    open: async ({ device, demo, page, t, tap }) => {
+      const partId = demo.parts.drainPump.id;
+      await device.openRoute('PartCard', { partId });
+      await tap(t('parts.card.delete'));
+      await tap(t('common.delete'));
+      await page.getByRole('button', { name: t('common.undo') }).waitFor();
+      await device.openRoute('PartCard', { partId });
+    },
   },
   {
     name: 'receive-sheet',

@@ -1,4 +1,14 @@
-import type { Scene } from '../support/scene';
+import type { Scene, SceneContext } from '../support/scene';
+
+async function openCurrencySheet({ device, tap }: SceneContext) {
+  await device.openRoute('WorkspaceSettings');
+  await tap(/RUB|₽/);
+}
+
+async function openMemberMenu({ device, t, tap }: SceneContext) {
+  await device.openRoute('Members');
+  await tap(new RegExp(`${t('settings.members.role.member')}$`));
+}
 
 export const scenes: Scene[] = [
   { name: 'main', open: ({ device }) => device.openRoute('Settings') },
@@ -25,13 +35,21 @@ export const scenes: Scene[] = [
     open: ({ device }) => device.openRoute('WorkspaceSettings'),
   },
   {
-    name: 'currency-confirmation',
+    name: 'language-sheet',
     start: 'emptyWorkspace',
     open: async ({ device, t, tap }) => {
-      await device.openRoute('WorkspaceSettings');
-      await tap(/RUB|₽/);
-      await tap(/USD/, 'radio');
-      await tap(t('common.save'));
+      await device.openRoute('Settings');
+      await tap(new RegExp(t('settings.device.language')));
+    },
+  },
+  { name: 'currency-sheet', start: 'emptyWorkspace', open: openCurrencySheet },
+  {
+    name: 'currency-confirmation',
+    start: 'emptyWorkspace',
+    open: async (context) => {
+      await openCurrencySheet(context);
+      await context.tap(/USD/, 'radio');
+      await context.tap(context.t('common.save'));
     },
   },
   {
@@ -41,6 +59,7 @@ export const scenes: Scene[] = [
   },
   { name: 'certificate-header', open: ({ device }) => device.openRoute('CertificateHeader') },
   { name: 'members', open: ({ device }) => device.openRoute('Members') },
+  { name: 'members-read-only', start: 'member', open: ({ device }) => device.openRoute('Members') },
   {
     name: 'members-review-expired-code',
     start: 'emptyWorkspace',
@@ -57,12 +76,12 @@ export const scenes: Scene[] = [
       await page.getByText(t('settings.invite.expired')).waitFor();
     },
   },
+  { name: 'member-menu', open: openMemberMenu },
   {
     name: 'remove-member',
-    open: async ({ device, t, tap }) => {
-      await device.openRoute('Members');
-      await tap(new RegExp(`${t('settings.members.role.member')}$`));
-      await tap(t('settings.members.removeMember.action'));
+    open: async (context: SceneContext) => {
+      await openMemberMenu(context);
+      await context.tap(context.t('settings.members.removeMember.action'));
     },
   },
   {

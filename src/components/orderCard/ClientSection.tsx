@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { OrderDetails } from '../../database/repositories/orderDetails';
 import { formatPhoneNumber } from '../../domain/phone';
-import { joinText } from '../../domain/text';
 import { spacing } from '../../theme/tokens';
 import { ContactActions } from '../client/ContactActions';
 import { Avatar } from '../ui/Avatar';
@@ -25,16 +24,17 @@ export function ClientSection({ details: { order, client } }: ClientSectionProps
   const phones = compact([client.phone, client.altPhone]).map(formatPhoneNumber);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.titleRow}>
         <ListRow
           hasChevron
           leading={<Avatar name={client.name} />}
           title={client.name}
-          subtitle={joinText([address, ...phones], '\n')}
+          subtitle={phones.join('\n')}
           onPress={() => navigation.navigate('ClientCard', { clientId: client.id })}
         />
       </View>
+      {address ? <IconText icon="map-marker-outline" text={address} /> : null}
       {client.notes !== null && (
         <IconText
           icon="information-outline"
@@ -48,5 +48,6 @@ export function ClientSection({ details: { order, client } }: ClientSectionProps
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
   titleRow: { marginVertical: -spacing.md },
 });

@@ -69,5 +69,5 @@ export function WeekStrip({ calendar }: WeekStripProps): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', marginHorizontal: -spacing.lg },
-  arrow: { width: 28, alignItems: 'center', justifyContent: 'center' },
+  arrow: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

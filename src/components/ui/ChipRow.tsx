@@ -41,7 +41,12 @@ export function ChipRow({ wrap = false, children }: ChipRowProps): ReactElement 
     [rowWidth, isMotionReduced],
   );
 
-  if (wrap) return <Row wrap>{children}</Row>;
+  if (wrap)
+    return (
+      <Row wrap style={styles.wrapped}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       ref={scrollRef}
@@ -70,6 +75,7 @@ export function useScrollIntoChipRow(isSelected: boolean): (event: LayoutChangeE
 }
 
 const styles = StyleSheet.create({
+  wrapped: { columnGap: 6 },
   // A scroll view clips its children's hitSlop, so it is padded by the same amount.
   scroll: {
     flexGrow: 0,

@@ -70,6 +70,9 @@ export function Notice({
   );
 }
 
+/** An action that would leave the text less than this width wraps under it. */
+const MIN_TEXT_WIDTH = 176;
+
 const styles = StyleSheet.create({
   notice: {
     minHeight: size.touchTarget,
@@ -80,5 +83,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '65%' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
 });

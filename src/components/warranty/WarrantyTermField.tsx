@@ -3,9 +3,7 @@ import { useField } from 'formik';
 import type { ReactElement } from 'react';
 
 import { useWarrantyLabel } from '../../hooks/order/useWarrantyLabel';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
-import { Field } from '../ui/form/Field';
+import { ChipField } from '../ui/form/ChipField';
 
 interface WarrantyTermFieldProps {
   /** The form value, in months. */
@@ -15,23 +13,13 @@ interface WarrantyTermFieldProps {
 
 const COMMON_TERMS_MONTHS = [0, 1, 3, 6, 12];
 
-/** Unlike `ChipField` it stays on one line, which keeps the signature pad below it in view. */
 export function WarrantyTermField({ name, hint }: WarrantyTermFieldProps): ReactElement {
   const getWarrantyLabel = useWarrantyLabel();
-  const [{ value }, { initialValue = 0 }, { setValue }] = useField<number>(name);
+  const [, { initialValue = 0 }] = useField<number>(name);
+  const options = union(COMMON_TERMS_MONTHS, [initialValue]).map((months) => ({
+    value: months,
+    label: getWarrantyLabel(months),
+  }));
 
-  return (
-    <Field name={name} hint={hint}>
-      <ChipRow>
-        {union(COMMON_TERMS_MONTHS, [initialValue]).map((months) => (
-          <Chip
-            key={months}
-            label={getWarrantyLabel(months)}
-            isSelected={months === value}
-            onPress={() => setValue(months)}
-          />
-        ))}
-      </ChipRow>
-    </Field>
-  );
+  return <ChipField name={name} hint={hint} options={options} />;
 }

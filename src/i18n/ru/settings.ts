@@ -34,7 +34,7 @@ export const settings = {
     hint: 'Печатается в новых актах и сметах.',
     preview: 'Как это выглядит',
   },
-  priceList: { title: 'Прайс-лист', description: 'Типовые работы и цены' },
+  priceList: { title: 'Прайс', description: 'Типовые работы и цены' },
   members: {
     title: 'Сотрудники',
     withInviteCode: 'Сотрудники и приглашения',
@@ -103,7 +103,7 @@ export const settings = {
     title: 'Данные',
     import: 'Импорт',
     importDescription: 'Из файла Excel или CSV',
-    importKind: { clients: 'Клиенты', parts: 'Запчасти', priceList: 'Прайс-лист' },
+    importKind: { clients: 'Клиенты', parts: 'Запчасти', priceList: 'Прайс' },
     export: 'Экспорт',
     exportDescription: 'Всё или за период, в Excel',
   },

@@ -45,16 +45,18 @@ export function StackHeader({
       {backKind !== 'none' && <BackButton kind={backKind} onPress={onBack} />}
       <Row gap="xs" justify="space-between" wrap style={styles.body}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
+          <Row wrap style={styles.titleLine}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {badge}
+          </Row>
           {subtitle ? (
             <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </AppText>
           ) : null}
         </View>
-        {badge}
         {action && <LinkButton {...action} />}
       </Row>
       {trailing}
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
   withoutBack: { paddingLeft: spacing.lg },
   withoutTrailing: { paddingRight: spacing.lg },
   body: { flex: 1 },
-  titles: { flexShrink: 1 },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  titleLine: { rowGap: 0 },
 });

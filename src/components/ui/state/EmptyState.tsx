@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Tone, TONE_COLORS } from '../../../theme/colors';
 import { radius, spacing } from '../../../theme/tokens';
@@ -20,6 +20,9 @@ interface EmptyStateProps {
   isCompact?: boolean;
 }
 
+/** In a shorter window the full-size icon and title would push the actions out of view. */
+const MIN_FULL_SIZE_HEIGHT = 720;
+
 export function EmptyState({
   icon,
   title,
@@ -31,7 +34,9 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
-  const diameter = isCompact ? 72 : 120;
+  const { height, fontScale } = useWindowDimensions();
+  const isFullSize = !isCompact && height / fontScale >= MIN_FULL_SIZE_HEIGHT;
+  const diameter = isFullSize ? 120 : 72;
 
   return (
     <View style={[styles.container, !isCompact && styles.expanded]}>
@@ -45,14 +50,19 @@ export function EmptyState({
       </View>
       <AppText
         role="heading"
-        variant={isCompact ? 'heading' : 'title'}
+        variant={isFullSize ? 'title' : 'heading'}
         align="center"
         style={styles.text}
       >
         {title}
       </AppText>
       {message ? (
-        <AppText color="textSecondary" align="center" style={styles.text}>
+        <AppText
+          variant={isFullSize ? 'body' : 'secondary'}
+          color="textSecondary"
+          align="center"
+          style={styles.text}
+        >
           {message}
         </AppText>
       ) : null}
