@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 
+import { hasDebt } from './orderProgress';
 import { isActiveStatus } from './orderStatus';
 import type { Order } from './records';
 
@@ -12,7 +13,7 @@ const ON_MY_WAY_WINDOW_MS = 2 * 60 * 60 * 1000;
 
 function selectLikelyTemplate(order: MessageOrder, now: Date): MessageTemplate {
   if (order.status === 'waiting_parts') return 'partArrived';
-  if (order.status === 'done' && order.balanceMinor > 0) return 'paymentReminder';
+  if (hasDebt(order)) return 'paymentReminder';
   if (!isActiveStatus(order.status) || order.visitStart === null) return 'greeting';
   const isVisitSoon = Date.parse(order.visitStart) - now.getTime() <= ON_MY_WAY_WINDOW_MS;
   return isVisitSoon ? 'onMyWay' : 'visitConfirmation';

@@ -22,6 +22,11 @@ export function getBalanceState({ status, balanceMinor }: OrderBalance): Balance
   return status === 'done' ? 'overpaid' : 'prepaid';
 }
 
+/** A client owes money only for an order that is done. */
+export function hasDebt({ status, balanceMinor }: OrderBalance): boolean {
+  return status === 'done' && balanceMinor > 0;
+}
+
 /** Returns null for an order that is done and settled. */
 export function getNextStep(
   order: OrderBalance & Pick<Order, 'deleted' | 'visitStart'>,

@@ -12,7 +12,7 @@ import { ValidationError, type Schema } from 'yup';
 
 import { validation } from '../i18n/en/validation';
 
-interface FormOptions<Values, Output> {
+export interface FormOptions<Values, Output> {
   /** What the inputs hold; amounts and quantities are text. */
   initialValues: Values;
   /** Validates the values and casts them to `Output`; see `domain/forms/fields`. */

@@ -7,7 +7,7 @@ import type { Formatter } from './formatter';
 
 export type ChangeAction = keyof typeof sync.actions;
 
-export interface ChangeDescription {
+interface ChangeDescription {
   action: ChangeAction;
   /** `Payment · #142` */
   title: string;

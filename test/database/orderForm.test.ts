@@ -14,7 +14,7 @@ import {
 import { updateOrder } from '../../src/database/repositories/orders';
 import { pendingChanges } from '../../src/database/schema/device';
 import {
-  createOrderFormSchema,
+  createOrderSchema,
   EMPTY_ORDER_FORM,
   type OrderFormValues,
 } from '../../src/domain/forms/orderForm';
@@ -49,7 +49,7 @@ beforeEach(async () => {
 });
 
 function validateValues(values: Partial<OrderFormValues> = {}) {
-  return createOrderFormSchema('RU').validateSync({
+  return createOrderSchema('RU').validateSync({
     ...EMPTY_ORDER_FORM,
     fault: 'Leaks',
     ...values,

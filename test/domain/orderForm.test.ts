@@ -1,4 +1,4 @@
-import { createOrderFormSchema, EMPTY_ORDER_FORM } from '../../src/domain/forms/orderForm';
+import { createOrderSchema, EMPTY_ORDER_FORM } from '../../src/domain/forms/orderForm';
 import {
   appendFault,
   deselectClient,
@@ -18,7 +18,7 @@ const WASHER = {
 } as const;
 
 describe('order form schema', () => {
-  const schema = createOrderFormSchema('RU');
+  const schema = createOrderSchema('RU');
   const validValues = { ...EMPTY_ORDER_FORM, clientId: 'client', fault: 'Leaks' };
 
   it('requires only the client and the fault', () => {

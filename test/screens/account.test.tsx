@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer, createFakeSession } from '../../dev/fakeServer/fakeServer';
 import { findRecord } from '../../src/database/recordStorage';
@@ -166,6 +166,22 @@ describe('account settings', () => {
     await press('Sign out');
 
     await expectText('2 changes have not synced');
+  });
+
+  it('shares the unsynced changes again when the share promise never settles', async () => {
+    const device = await createTestDevice();
+    const { shareText } = device.services.sharing;
+    shareText.mockReturnValue(new Promise(() => {}));
+    await renderApp(device, 'Settings');
+    await setOnline(device, false);
+    await createTestOrder(device.database);
+    await press('Sign out');
+    await press('Share as text');
+    await waitFor(() => expect(shareText).toHaveBeenCalled());
+
+    await press('Share as text');
+
+    await waitFor(() => expect(shareText).toHaveBeenCalledTimes(2));
   });
 
   it('asks an owner with members for a new owner before leaving', async () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../context/ToastContext';
-import { emailCodeFormSchema } from '../../domain/forms/accountForms';
+import { emailCodeSchema } from '../../domain/forms/accountForms';
 import { useAccountForm } from '../../hooks/account/useAccountForm';
 import { useSendEmailCode } from '../../hooks/account/useSendEmailCode';
 import type { EmailCodePrompt } from '../../hooks/account/useWorkspaceCreation';
@@ -18,7 +18,7 @@ export function EmailCodeSheet({ email, onConfirm, onClose }: EmailCodePrompt): 
   const sendEmailCode = useSendEmailCode();
   const form = useAccountForm({
     initialValues: { code: '' },
-    schema: emailCodeFormSchema,
+    schema: emailCodeSchema,
     onSubmit: ({ code }) => onConfirm({ email, code }),
   });
   const resend = useAsyncAction(async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
-import { joinWorkspaceFormSchema } from '../../domain/forms/accountForms';
+import { joinRequestSchema } from '../../domain/forms/accountForms';
 import { useAccountForm } from '../../hooks/account/useAccountForm';
 import { useIsOwner } from '../../hooks/account/useIsOwner';
 import { useUserId } from '../../hooks/account/useUserId';
@@ -44,7 +44,7 @@ export function RejoinSheet({ onClose }: RejoinSheetProps): ReactElement {
   );
   const form = useAccountForm({
     initialValues: { inviteCode: '', displayName },
-    schema: joinWorkspaceFormSchema,
+    schema: joinRequestSchema,
     onSubmit: (request) => rejoinWorkspace(runtime, request).then(handleRejoined),
   });
 

@@ -3,17 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useDatabase } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
-import {
-  deleteRecord,
-  insertRecord,
-  restoreRecord,
-  updateRecord,
-} from '../../database/recordWrites';
+import { insertRecord, updateRecord } from '../../database/recordWrites';
 import { getChangedFields } from '../../domain/changedFields';
 import { applianceSchema, toApplianceFormValues } from '../../domain/forms/applianceForm';
 import type { Appliance } from '../../domain/records';
 import { useForm } from '../../hooks/useForm';
-import { useUndoableRemoval } from '../../hooks/useUndoableRemoval';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { FormSheet } from '../ui/form/FormSheet';
 import { ApplianceFields } from './ApplianceFields';
 
@@ -32,7 +27,10 @@ export function ApplianceSheet({
   const { t } = useTranslation();
   const database = useDatabase();
   const { showToast } = useToast();
-  const removeWithUndo = useUndoableRemoval();
+  const deleteAppliance = useRecordDeletion('appliances', {
+    message: t('clients.appliance.deleted'),
+    onDeleted: onClose,
+  });
 
   const form = useForm({
     initialValues: toApplianceFormValues(appliance),
@@ -52,15 +50,6 @@ export function ApplianceSheet({
       onClose();
     },
   });
-
-  async function deleteAppliance(applianceId: string): Promise<void> {
-    await removeWithUndo({
-      message: t('clients.appliance.deleted'),
-      remove: () => deleteRecord(database, 'appliances', applianceId),
-      restore: () => restoreRecord(database, 'appliances', applianceId),
-      onRemoved: onClose,
-    });
-  }
 
   return (
     <FormSheet

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDatabase } from '../../context/RuntimeContext';
-import { deleteRecord, restoreRecord } from '../../database/recordWrites';
 import type { Client } from '../../domain/records';
-import { useUndoableRemoval } from '../../hooks/useUndoableRemoval';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { ActionMenu } from '../ui/overlay/ActionMenu';
 
 interface ClientMenuProps {
@@ -17,17 +15,10 @@ interface ClientMenuProps {
 export function ClientMenu({ client, onAddAppliance, onClose }: ClientMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const database = useDatabase();
-  const removeWithUndo = useUndoableRemoval();
-
-  function deleteClient(): Promise<void> {
-    return removeWithUndo({
-      message: t('clients.card.deleted'),
-      remove: () => deleteRecord(database, 'clients', client.id),
-      restore: () => restoreRecord(database, 'clients', client.id),
-      onRemoved: () => navigation.goBack(),
-    });
-  }
+  const deleteClient = useRecordDeletion('clients', {
+    message: t('clients.card.deleted'),
+    onDeleted: navigation.goBack,
+  });
 
   return (
     <ActionMenu
@@ -39,7 +30,7 @@ export function ClientMenu({ client, onAddAppliance, onClose }: ClientMenuProps)
           description: t('clients.card.deleteHint'),
           icon: 'delete-outline',
           isDestructive: true,
-          onPress: deleteClient,
+          onPress: () => deleteClient(client.id),
         },
       ]}
       onClose={onClose}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryOrder } from '../../database/repositories/clientHistory';
+import { hasDebt } from '../../domain/orderProgress';
 import { MILLI_PER_UNIT } from '../../domain/quantity';
 import type { LineItem } from '../../domain/records';
 import { joinText } from '../../domain/text';
@@ -71,7 +72,7 @@ export function HistoryOrderCard({ order, onPress }: HistoryOrderCardProps): Rea
             label={t('clients.warrantyUntil', { date: format.formatShortDate(warrantyUntil) })}
           />
         )}
-        {isDone && order.balanceMinor > 0 && <DebtBadge owedMinor={order.balanceMinor} />}
+        {hasDebt(order) && <DebtBadge owedMinor={order.balanceMinor} />}
       </Row>
     </Card>
   );

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDatabase } from '../../context/RuntimeContext';
-import { deleteRecord, restoreRecord } from '../../database/recordWrites';
 import { EXPENSE_CATEGORIES } from '../../domain/enumerations';
 import { useExpenseForm, type ExpenseFormOptions } from '../../hooks/finance/useExpenseForm';
-import { useUndoableRemoval } from '../../hooks/useUndoableRemoval';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { AmountField } from '../ui/form/AmountField';
@@ -18,19 +16,16 @@ import { OrderLinkField } from './OrderLinkField';
 
 export function ExpenseForm({ expense, orderId, onClose }: ExpenseFormOptions): ReactElement {
   const { t } = useTranslation();
-  const database = useDatabase();
   const form = useExpenseForm({ expense, orderId, onClose });
-  const removeWithUndo = useUndoableRemoval();
+  const deleteExpense = useRecordDeletion('expenses', {
+    message: t('finances.expense.deleted'),
+    onDeleted: onClose,
+  });
 
-  function deleteExpense(expenseId: string): Promise<void> {
+  function handleDelete(expenseId: string): Promise<void> {
     // Leaving after a deletion must not ask about unsaved edits.
     form.resetForm();
-    return removeWithUndo({
-      remove: () => deleteRecord(database, 'expenses', expenseId),
-      restore: () => restoreRecord(database, 'expenses', expenseId),
-      message: t('finances.expense.deleted'),
-      onRemoved: onClose,
-    });
+    return deleteExpense(expenseId);
   }
 
   return (
@@ -65,7 +60,7 @@ export function ExpenseForm({ expense, orderId, onClose }: ExpenseFormOptions): 
           variant="danger"
           icon="trash-can-outline"
           label={t('finances.expense.delete')}
-          onPress={() => deleteExpense(expense.id)}
+          onPress={() => handleDelete(expense.id)}
         />
       )}
     </FormScreen>

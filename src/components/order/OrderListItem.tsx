@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { OrderSummary } from '../../database/repositories/orderSummary';
+import { hasDebt } from '../../domain/orderProgress';
 import { isActiveStatus } from '../../domain/orderStatus';
 import { useOrderDescription } from '../../hooks/order/useOrderDescription';
 import { useFormat } from '../../hooks/useFormat';
@@ -27,7 +28,6 @@ export function OrderListItem({ order }: OrderListItemProps): ReactElement {
   const { formatMoney, formatOrderNumber } = useFormat();
   const description = useOrderDescription(order);
   const timeText = useOrderTimeText(order);
-  const isUnpaid = order.status === 'done' && order.balanceMinor > 0;
 
   return (
     <Card
@@ -60,7 +60,7 @@ export function OrderListItem({ order }: OrderListItemProps): ReactElement {
           ) : (
             <StatusPill status={order.status} />
           )}
-          {isUnpaid && (
+          {hasDebt(order) && (
             <Pill
               tone="danger"
               label={t('orderList.owes', { amount: formatMoney(order.balanceMinor) })}

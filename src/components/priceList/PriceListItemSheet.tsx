@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDatabase } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
-import { deleteRecord, restoreRecord, updateRecord } from '../../database/recordWrites';
+import { updateRecord } from '../../database/recordWrites';
 import { upsertPriceListItem } from '../../database/repositories/priceList';
 import { getChangedFields } from '../../domain/changedFields';
 import { APPLIANCE_CATEGORIES, type ApplianceCategory } from '../../domain/enumerations';
@@ -11,7 +11,7 @@ import { priceListItemSchema } from '../../domain/forms/priceListItemForm';
 import type { PriceListItem } from '../../domain/records';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { useUndoableRemoval } from '../../hooks/useUndoableRemoval';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { AmountField } from '../ui/form/AmountField';
 import { FormSheet } from '../ui/form/FormSheet';
 import { SelectField } from '../ui/form/SelectField';
@@ -33,7 +33,10 @@ export function PriceListItemSheet({
   const database = useDatabase();
   const { formatAmountInput } = useFormat();
   const { showToast } = useToast();
-  const removeWithUndo = useUndoableRemoval();
+  const deleteItem = useRecordDeletion('priceListItems', {
+    message: t('priceList.deleted'),
+    onDeleted: onClose,
+  });
 
   const form = useForm({
     initialValues: {
@@ -53,15 +56,6 @@ export function PriceListItemSheet({
     },
   });
 
-  function handleDelete({ id }: PriceListItem): Promise<void> {
-    return removeWithUndo({
-      remove: () => deleteRecord(database, 'priceListItems', id),
-      restore: () => restoreRecord(database, 'priceListItems', id),
-      message: t('priceList.deleted'),
-      onRemoved: onClose,
-    });
-  }
-
   const categoryOptions = [null, ...APPLIANCE_CATEGORIES].map((value) => ({
     value,
     label: value ? t(`labels.applianceCategory.${value}`) : t('priceList.anyCategory'),
@@ -71,7 +65,7 @@ export function PriceListItemSheet({
     <FormSheet
       form={form}
       title={item ? t('priceList.edit') : t('priceList.new')}
-      destructiveAction={item && { label: t('common.delete'), onPress: () => handleDelete(item) }}
+      destructiveAction={item && { label: t('common.delete'), onPress: () => deleteItem(item.id) }}
       onClose={onClose}
     >
       <TextField

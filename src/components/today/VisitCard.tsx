@@ -8,6 +8,7 @@ import { useUserId } from '../../hooks/account/useUserId';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useOrderDescription } from '../../hooks/order/useOrderDescription';
 import { useFormat } from '../../hooks/useFormat';
+import { useMemberName } from '../../hooks/useMemberName';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
 import { ContactActions } from '../client/ContactActions';
@@ -93,14 +94,14 @@ function AssigneeLine({ assignedTo }: AssigneeLineProps): ReactElement | null {
   const { t } = useTranslation();
   const userId = useUserId();
   const { members } = useWorkspace();
+  const getMemberName = useMemberName();
   if (members.length === 1 || assignedTo === userId) return null;
 
-  const assignee = members.find((member) => member.userId === assignedTo);
   return (
     <IconText
       icon="account-wrench-outline"
       color="textSecondary"
-      text={assignee?.displayName ?? t('visit.unassigned')}
+      text={assignedTo === null ? t('visit.unassigned') : getMemberName(assignedTo)}
     />
   );
 }

@@ -19,24 +19,24 @@ const codeSchema = string()
   .transform((text: string) => text.replace(/[\s-]/g, ''))
   .defined();
 
-export const emailFormSchema = object({ email: optionalEmailSchema.required('required') });
+export const recoveryEmailSchema = object({ email: optionalEmailSchema.required('required') });
 
-export const emailCodeFormSchema = object({
+export const emailCodeSchema = object({
   code: codeSchema.matches(/^\d{6}$/, 'email_code_invalid'),
 });
 
 // One form holds the fields of both schemas; `noUnknown` strips those of the other.
-export const createWorkspaceFormSchema = object({
+export const newWorkspaceSchema = object({
   name: nameSchema,
   displayName: nameSchema,
   currency: string().oneOf(CURRENCIES).required('required'),
   email: optionalEmailSchema,
 }).noUnknown();
 
-export const joinWorkspaceFormSchema = object({
+export const joinRequestSchema = object({
   inviteCode: codeSchema.length(6, 'invite_code_invalid'),
   displayName: nameSchema,
 }).noUnknown();
 
-export type CreateWorkspaceOutput = InferType<typeof createWorkspaceFormSchema>;
-export type JoinWorkspaceOutput = InferType<typeof joinWorkspaceFormSchema>;
+export type CreateWorkspaceOutput = InferType<typeof newWorkspaceSchema>;
+export type JoinWorkspaceOutput = InferType<typeof joinRequestSchema>;

@@ -13,7 +13,7 @@ export interface ExpenseFormValues {
   orderId: string | null;
 }
 
-export const expenseFormSchema: ObjectSchema<Fields<Expense>> = object({
+export const expenseSchema: ObjectSchema<Fields<Expense>> = object({
   amountMinor: createPositiveAmountSchema(),
   category: mixed<ExpenseCategory>().oneOf(EXPENSE_CATEGORIES).required('required'),
   spentAt: string().required('required'),

@@ -14,7 +14,7 @@ import {
 } from './fields';
 
 const LINE_ITEM_SOURCES = ['work', 'stockPart', 'freeFormPart'] as const;
-export type LineItemSource = (typeof LINE_ITEM_SOURCES)[number];
+type LineItemSource = (typeof LINE_ITEM_SOURCES)[number];
 
 type LineItemFields = Pick<LineItem, 'name' | 'qtyMilli' | 'unitPriceMinor' | 'unitCostMinor'>;
 
@@ -32,7 +32,7 @@ interface NewLineItemOptions {
   shouldAddToPriceList: boolean;
 }
 
-export type NewLineItemFormOutput = LineItemFormOutput & NewLineItemOptions;
+type NewLineItemFormOutput = LineItemFormOutput & NewLineItemOptions;
 export type NewLineItemFormValues = LineItemFormValues & NewLineItemOptions;
 
 export const NEW_LINE_ITEM_VALUES: NewLineItemFormValues = {

@@ -82,7 +82,7 @@ export const EMPTY_ORDER_FORM: OrderFormValues = {
 
 const optionalIdSchema = string().nullable().defined();
 
-export function createOrderFormSchema(defaultCountry: string): Schema<OrderFormOutput> {
+export function createOrderSchema(defaultCountry: string): Schema<OrderFormOutput> {
   return optionalVisitSchema.shape({
     clientId: optionalIdSchema.test(
       'client',

@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH } from '../limits';
 import type { Order } from '../records';
 import { createOptionalTextSchema, createRequiredAmountSchema } from './fields';
 
-export interface DiagnosticFeeFormOutput {
+interface DiagnosticFeeFormOutput {
   feeMinor: number;
   isPaid: boolean;
   method: PaymentMethod;

@@ -11,7 +11,7 @@ import {
   createRequiredTextSchema,
 } from './fields';
 
-export interface PartFormOutput extends Fields<Part> {
+interface PartFormOutput extends Fields<Part> {
   openingStockMilli: number;
 }
 

@@ -2,11 +2,7 @@ import type { FormikContextType, FormikValues } from 'formik';
 
 import { ApiError, type ApiErrorCode } from '../../services/api/apiError';
 import { useErrorMessage } from '../useErrorMessage';
-import { useForm } from '../useForm';
-
-type FormOptions<Values extends FormikValues, Output> = Parameters<
-  typeof useForm<Values, Output>
->[0];
+import { useForm, type FormOptions } from '../useForm';
 
 const FIELD_NAME_BY_ERROR_CODE: Partial<Record<ApiErrorCode, string>> = {
   invalid_email_code: 'code',

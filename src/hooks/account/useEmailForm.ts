@@ -1,7 +1,7 @@
 import type { FormikContextType } from 'formik';
 import { useState } from 'react';
 
-import { emailFormSchema } from '../../domain/forms/accountForms';
+import { recoveryEmailSchema } from '../../domain/forms/accountForms';
 import { useForm } from '../useForm';
 import { useSendEmailCode } from './useSendEmailCode';
 
@@ -18,7 +18,7 @@ export function useEmailForm(initialEmail = ''): EmailForm {
   const [pendingEmail, setPendingEmail] = useState<string | null>(null);
   const form = useForm({
     initialValues: { email: initialEmail },
-    schema: emailFormSchema,
+    schema: recoveryEmailSchema,
     onSubmit: async ({ email }) => {
       await sendEmailCode(email);
       setPendingEmail(email);

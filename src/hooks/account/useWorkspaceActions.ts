@@ -5,7 +5,7 @@ import { ApiError } from '../../services/api/apiError';
 import type { UpdateWorkspaceRequest, Workspace } from '../../services/api/types';
 import * as workspaceApi from '../../services/api/workspaceApi';
 
-export interface WorkspaceActions {
+interface WorkspaceActions {
   updateWorkspace: (settings: UpdateWorkspaceRequest) => Promise<void>;
   updateDisplayName: (displayName: string) => Promise<void>;
   renewInviteCode: () => Promise<void>;

@@ -13,7 +13,7 @@ interface CandidatesResult {
   isError: boolean;
 }
 
-export interface CandidatesQuery extends CandidatesResult {
+interface CandidatesQuery extends CandidatesResult {
   refetch: () => void;
 }
 

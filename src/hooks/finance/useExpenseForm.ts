@@ -7,7 +7,7 @@ import { useToast } from '../../context/ToastContext';
 import { insertRecord, updateRecord } from '../../database/recordWrites';
 import { getChangedFields } from '../../domain/changedFields';
 import { toCalendarDate } from '../../domain/dates';
-import { expenseFormSchema, type ExpenseFormValues } from '../../domain/forms/expenseForm';
+import { expenseSchema, type ExpenseFormValues } from '../../domain/forms/expenseForm';
 import type { Expense } from '../../domain/records';
 import { useForm } from '../useForm';
 import { useFormat } from '../useFormat';
@@ -39,14 +39,14 @@ export function useExpenseForm({
 
   return useForm({
     initialValues,
-    schema: expenseFormSchema,
+    schema: expenseSchema,
     onSubmit: async (fields) => {
       if (expense) {
         await updateRecord(
           database,
           'expenses',
           expense.id,
-          getChangedFields(expenseFormSchema.cast(initialValues), fields),
+          getChangedFields(expenseSchema.cast(initialValues), fields),
         );
       } else {
         await insertRecord(database, 'expenses', fields);

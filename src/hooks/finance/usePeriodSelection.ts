@@ -4,7 +4,7 @@ import { getMonthPeriod, toCalendarDate, type Period } from '../../domain/dates'
 import { getPreviousPeriod } from '../../domain/financePeriods';
 
 export const PERIOD_KINDS = ['thisMonth', 'lastMonth', 'custom'] as const;
-export type PeriodKind = (typeof PERIOD_KINDS)[number];
+type PeriodKind = (typeof PERIOD_KINDS)[number];
 
 export interface PeriodSelection {
   kind: PeriodKind;

@@ -12,7 +12,7 @@ import {
   updateOrderFromForm,
 } from '../../database/repositories/orderFormWrites';
 import {
-  createOrderFormSchema,
+  createOrderSchema,
   type OrderFormOutput,
   type OrderFormValues,
 } from '../../domain/forms/orderForm';
@@ -50,7 +50,7 @@ export function useOrderForm({
   const database = useDatabase();
   const { country } = useWorkspace();
   const confirmDiscard = useConfirmDiscard();
-  const schema = useMemo(() => createOrderFormSchema(country), [country]);
+  const schema = useMemo(() => createOrderSchema(country), [country]);
   const [isRestored, setIsRestored] = useState(initialForm.restoredValues !== null);
   const unfinishedOrder = useUnfinishedOrder(isRestored);
 

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../context/RuntimeContext';
-import { deleteRecord, restoreRecord } from '../../database/recordWrites';
 import { toCalendarDate } from '../../domain/dates';
 import type { Photo } from '../../domain/records';
 import { FILE_FORMATS, readRecordFile } from '../../services/file/recordFiles';
 import { useAsyncAction } from '../useAsyncAction';
+import { useRecordDeletion } from '../useRecordDeletion';
 import { useShare } from '../useShare';
-import { useUndoableRemoval } from '../useUndoableRemoval';
 
 interface PhotoActions {
   sharePhoto: () => Promise<void>;
@@ -18,7 +17,7 @@ export function usePhotoActions(photo: Photo, onDeleted: () => void): PhotoActio
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { shareFile } = useShare();
-  const removeWithUndo = useUndoableRemoval();
+  const deletePhoto = useRecordDeletion('photos', { message: t('photos.deleted'), onDeleted });
 
   const sharePhoto = useAsyncAction(async () => {
     const { extension, mimeType } = FILE_FORMATS.photos;
@@ -27,14 +26,5 @@ export function usePhotoActions(photo: Photo, onDeleted: () => void): PhotoActio
     shareFile({ fileName, mimeType, bytes });
   });
 
-  function deletePhoto(): Promise<void> {
-    return removeWithUndo({
-      remove: () => deleteRecord(runtime.database, 'photos', photo.id),
-      restore: () => restoreRecord(runtime.database, 'photos', photo.id),
-      message: t('photos.deleted'),
-      onRemoved: onDeleted,
-    });
-  }
-
-  return { sharePhoto: sharePhoto.run, deletePhoto };
+  return { sharePhoto: sharePhoto.run, deletePhoto: () => deletePhoto(photo.id) };
 }

@@ -7,7 +7,7 @@ import type { Runtime } from '../../runtime';
 import { getFilePath, readRecordFile } from '../../services/file/recordFiles';
 import { useIsOnline } from '../sync/useIsOnline';
 
-export interface PhotoFile {
+interface PhotoFile {
   /** Null while the file loads, and after a failure. */
   uri: string | null;
   hasFailed: boolean;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRuntime } from '../../context/RuntimeContext';
+import { useDatabase } from '../../context/RuntimeContext';
 import { listChangeDetails, type ChangeDetails } from '../../database/repositories/changeDetails';
 import { getQueueSummary } from '../../database/repositories/pendingChanges';
 import { joinText } from '../../domain/text';
@@ -8,13 +8,15 @@ import { describeChange } from '../../i18n/changeFormatter';
 import { useWorkspace } from '../account/useWorkspace';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useFormat } from '../useFormat';
+import { useShare } from '../useShare';
 
 // Android passes shared text through a buffer of 1 MB.
 const MAX_SHARED_CHANGE_COUNT = 500;
 
 export function useShareUnsyncedChanges(): AsyncAction {
   const { t } = useTranslation();
-  const { services, database } = useRuntime();
+  const database = useDatabase();
+  const { shareText } = useShare();
   const format = useFormat();
   const { name } = useWorkspace();
 
@@ -34,6 +36,6 @@ export function useShareUnsyncedChanges(): AsyncAction {
       ...changes.map(formatChange),
       omittedCount > 0 ? t('sync.report.more', { count: omittedCount }) : null,
     ];
-    await services.sharing.shareText(joinText(paragraphs, '\n\n'));
+    shareText(joinText(paragraphs, '\n\n'));
   });
 }

@@ -13,7 +13,7 @@ import { useUserId } from '../account/useUserId';
 import { useWorkspace } from '../account/useWorkspace';
 import { usePreferences } from '../usePreferences';
 
-export type CalendarView = 'day' | 'week';
+type CalendarView = 'day' | 'week';
 
 export interface Calendar {
   today: string;

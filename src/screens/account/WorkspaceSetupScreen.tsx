@@ -13,8 +13,8 @@ import { JoinWorkspaceFields } from '../../components/workspace/JoinWorkspaceFie
 import { useRuntime } from '../../context/RuntimeContext';
 import { DEFAULT_CURRENCY } from '../../domain/currencies';
 import {
-  createWorkspaceFormSchema,
-  joinWorkspaceFormSchema,
+  newWorkspaceSchema,
+  joinRequestSchema,
   type CreateWorkspaceOutput,
   type JoinWorkspaceOutput,
 } from '../../domain/forms/accountForms';
@@ -44,7 +44,7 @@ export function WorkspaceSetupScreen(): ReactElement {
 
   const form = useAccountForm<typeof INITIAL_VALUES, CreateWorkspaceOutput | JoinWorkspaceOutput>({
     initialValues: INITIAL_VALUES,
-    schema: mode === 'create' ? createWorkspaceFormSchema : joinWorkspaceFormSchema,
+    schema: mode === 'create' ? newWorkspaceSchema : joinRequestSchema,
     onSubmit: (output) =>
       'inviteCode' in output ? joinWorkspace(runtime, output) : startCreation(output),
   });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { ApplianceSheet } from '../../components/appliance/ApplianceSheet';
@@ -9,33 +10,36 @@ import { ClientHistory } from '../../components/client/ClientHistory';
 import { ClientMenu } from '../../components/client/ClientMenu';
 import { GradientHeader } from '../../components/ui/layout/GradientHeader';
 import { Screen } from '../../components/ui/layout/Screen';
-import { QueryView } from '../../components/ui/state/QueryView';
+import { QueryScreen } from '../../components/ui/state/QueryScreen';
+import type { ClientSummary } from '../../database/repositories/clients';
 import type { Appliance } from '../../domain/records';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useClientSummaryQuery } from '../../store/queries/clientQueries';
 
 type Overlay = { kind: 'menu' } | { kind: 'appliance'; appliance: Appliance | null };
 
-export function ClientCardScreen({
-  navigation,
-  route,
-}: StackScreenProps<'ClientCard'>): ReactElement {
-  const { clientId } = route.params;
-  const query = useClientSummaryQuery(clientId);
+interface ClientCardProps {
+  client: ClientSummary;
+}
+
+export function ClientCardScreen({ route }: StackScreenProps<'ClientCard'>): ReactElement {
+  const query = useClientSummaryQuery(route.params.clientId);
+
+  return (
+    <QueryScreen query={query} header={<GradientHeader hasBackButton />}>
+      {(client) => <ClientCard client={client} />}
+    </QueryScreen>
+  );
+}
+
+function ClientCard({ client }: ClientCardProps): ReactElement {
+  const navigation = useNavigation();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
-  const client = query.data;
+  const clientId = client.id;
 
   const closeOverlay = (): void => setOverlay(null);
   const openApplianceSheet = (appliance: Appliance | null): void =>
     setOverlay({ kind: 'appliance', appliance });
-
-  if (!client) {
-    return (
-      <Screen header={<GradientHeader hasBackButton />}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
 
   const header = (
     <ClientHeader

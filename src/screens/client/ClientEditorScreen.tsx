@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClientForm } from '../../components/client/ClientForm';
-import { Screen } from '../../components/ui/layout/Screen';
 import { StackHeader } from '../../components/ui/layout/StackHeader';
-import { QueryView } from '../../components/ui/state/QueryView';
+import { QueryScreen } from '../../components/ui/state/QueryScreen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useClientSummaryQuery } from '../../store/queries/clientQueries';
 
@@ -25,10 +24,12 @@ export function ClientEditorScreen({
       />
     );
   }
-  if (query.data) return <ClientForm client={query.data} onSaved={() => navigation.goBack()} />;
   return (
-    <Screen header={<StackHeader backKind="close" title={t('clients.editor.editTitle')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen
+      query={query}
+      header={<StackHeader backKind="close" title={t('clients.editor.editTitle')} />}
+    >
+      {(client) => <ClientForm client={client} onSaved={() => navigation.goBack()} />}
+    </QueryScreen>
   );
 }

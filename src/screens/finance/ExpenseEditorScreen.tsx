@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseForm } from '../../components/finance/ExpenseForm';
-import { Screen } from '../../components/ui/layout/Screen';
 import { StackHeader } from '../../components/ui/layout/StackHeader';
-import { QueryView } from '../../components/ui/state/QueryView';
+import { QueryScreen } from '../../components/ui/state/QueryScreen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useExpenseQuery } from '../../store/queries/financeQueries';
 
@@ -18,11 +17,13 @@ export function ExpenseEditorScreen({
   const expenseQuery = useExpenseQuery(expenseId ?? skipToken);
 
   if (expenseId === undefined) return <ExpenseForm orderId={orderId} onClose={navigation.goBack} />;
-  if (expenseQuery.data)
-    return <ExpenseForm expense={expenseQuery.data} onClose={navigation.goBack} />;
+
   return (
-    <Screen header={<StackHeader backKind="close" title={t('finances.expense.editTitle')} />}>
-      <QueryView query={expenseQuery}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen
+      query={expenseQuery}
+      header={<StackHeader backKind="close" title={t('finances.expense.editTitle')} />}
+    >
+      {(expense) => <ExpenseForm expense={expense} onClose={navigation.goBack} />}
+    </QueryScreen>
   );
 }

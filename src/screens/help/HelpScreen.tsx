@@ -7,10 +7,8 @@ import { OfflineNotice } from '../../components/settings/OfflineNotice';
 import { Card } from '../../components/ui/Card';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { TextField } from '../../components/ui/form/TextField';
-import { Screen } from '../../components/ui/layout/Screen';
 import { StackHeader } from '../../components/ui/layout/StackHeader';
-import { ErrorState } from '../../components/ui/state/ErrorState';
-import { Skeleton } from '../../components/ui/state/Skeleton';
+import { QueryScreen } from '../../components/ui/state/QueryScreen';
 import { useFeedbackForm } from '../../hooks/help/useFeedbackForm';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useFeedbackDraftQuery } from '../../store/queries/feedbackQueries';
@@ -21,13 +19,12 @@ interface HelpFormProps {
 
 export function HelpScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: draftText, isError, refetch } = useFeedbackDraftQuery();
+  const query = useFeedbackDraftQuery();
 
-  if (draftText !== undefined) return <HelpForm draftText={draftText} />;
   return (
-    <Screen header={<StackHeader title={t('help.title')} />}>
-      {isError ? <ErrorState onRetry={refetch} /> : <Skeleton />}
-    </Screen>
+    <QueryScreen query={query} header={<StackHeader title={t('help.title')} />}>
+      {(draftText) => <HelpForm draftText={draftText} />}
+    </QueryScreen>
   );
 }
 

@@ -18,7 +18,7 @@ import { OrderPhotosSection } from '../../components/photo/OrderPhotosSection';
 import { Screen } from '../../components/ui/layout/Screen';
 import { ScrollContent } from '../../components/ui/layout/ScrollContent';
 import { StackHeader } from '../../components/ui/layout/StackHeader';
-import { QueryView } from '../../components/ui/state/QueryView';
+import { QueryScreen } from '../../components/ui/state/QueryScreen';
 import type { OrderWithRelations } from '../../database/repositories/orderRelations';
 import { getNextStep } from '../../domain/orderProgress';
 import type { OrderSheet } from '../../hooks/orderCard/orderSheet';
@@ -33,16 +33,13 @@ interface OrderCardProps {
 
 export function OrderCardScreen({ route }: StackScreenProps<'OrderCard'>): ReactElement {
   const { t } = useTranslation();
-  const { orderId } = route.params;
-  const query = useOrderWithRelationsQuery(orderId);
-  const details = query.isError ? undefined : query.currentData;
+  const query = useOrderWithRelationsQuery(route.params.orderId);
 
-  // The key closes an open sheet when a reminder switches this screen to another order.
-  if (details) return <OrderCard key={orderId} details={details} />;
+  // The key closes an open sheet when the route's `orderId` changes.
   return (
-    <Screen header={<StackHeader title={t('orderCard.loadingTitle')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen query={query} header={<StackHeader title={t('orderCard.loadingTitle')} />}>
+      {(details) => <OrderCard key={details.order.id} details={details} />}
+    </QueryScreen>
   );
 }
 

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OrderForm } from '../../components/orderEditor/OrderForm';
-import { Screen } from '../../components/ui/layout/Screen';
 import { StackHeader } from '../../components/ui/layout/StackHeader';
-import { QueryView } from '../../components/ui/state/QueryView';
+import { QueryScreen } from '../../components/ui/state/QueryScreen';
 import { useToast } from '../../context/ToastContext';
 import { useUserId } from '../../hooks/account/useUserId';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -27,23 +26,22 @@ export function OrderEditorScreen({
     else navigation.replace('OrderCard', { orderId });
   }
 
-  if (query.data)
-    return (
-      <OrderForm
-        title={title}
-        orderId={editedOrderId}
-        reservedOrderId={route.params?.draft?.orderId}
-        initialForm={query.data}
-        onSaved={handleSaved}
-      />
-    );
   return (
-    <Screen
+    <QueryScreen
+      query={query}
       header={
         <StackHeader backKind="close" title={query.isLoading ? t('common.loading') : title} />
       }
     >
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+      {(initialForm) => (
+        <OrderForm
+          title={title}
+          orderId={editedOrderId}
+          reservedOrderId={route.params?.draft?.orderId}
+          initialForm={initialForm}
+          onSaved={handleSaved}
+        />
+      )}
+    </QueryScreen>
   );
 }

@@ -12,20 +12,20 @@ import { EmptyState } from '../../components/ui/state/EmptyState';
 import { PagedList } from '../../components/ui/state/PagedList';
 import { QueryView } from '../../components/ui/state/QueryView';
 import { useConfirm } from '../../context/DialogContext';
-import { useDatabase } from '../../context/RuntimeContext';
-import { deleteRecord, restoreRecord } from '../../database/recordWrites';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
-import { useUndoableRemoval } from '../../hooks/useUndoableRemoval';
+import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import type { StackScreenProps } from '../../navigation/routes';
 import { usePartQuery, useStockLogInfiniteQuery } from '../../store/queries/partQueries';
 
 export function PartCardScreen({ route, navigation }: StackScreenProps<'PartCard'>): ReactElement {
   const { partId } = route.params;
   const { t } = useTranslation();
-  const database = useDatabase();
   const refresh = useSyncRefresh();
   const confirm = useConfirm();
-  const removeWithUndo = useUndoableRemoval();
+  const deletePart = useRecordDeletion('parts', {
+    message: t('parts.card.deletedToast'),
+    onDeleted: navigation.goBack,
+  });
   const partQuery = usePartQuery(partId);
   const stockLogQuery = useStockLogInfiniteQuery(partId);
 
@@ -36,13 +36,7 @@ export function PartCardScreen({ route, navigation }: StackScreenProps<'PartCard
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await removeWithUndo({
-      remove: () => deleteRecord(database, 'parts', partId),
-      restore: () => restoreRecord(database, 'parts', partId),
-      message: t('parts.card.deletedToast'),
-      onRemoved: navigation.goBack,
-    });
+    if (isConfirmed) await deletePart(partId);
   }
 
   const headerButtons = partQuery.data?.deleted === false && (

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PartForm } from '../../components/part/PartForm';
-import { Screen } from '../../components/ui/layout/Screen';
 import { StackHeader } from '../../components/ui/layout/StackHeader';
-import { QueryView } from '../../components/ui/state/QueryView';
+import { QueryScreen } from '../../components/ui/state/QueryScreen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { usePartQuery } from '../../store/queries/partQueries';
 
@@ -15,10 +14,13 @@ export function PartEditorScreen({ route }: StackScreenProps<'PartEditor'>): Rea
   const partQuery = usePartQuery(partId ?? skipToken);
 
   if (partId === undefined) return <PartForm part={null} initialName={initialName} />;
-  if (partQuery.data) return <PartForm part={partQuery.data} />;
+
   return (
-    <Screen header={<StackHeader backKind="close" title={t('parts.editor.editTitle')} />}>
-      <QueryView query={partQuery}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen
+      query={partQuery}
+      header={<StackHeader backKind="close" title={t('parts.editor.editTitle')} />}
+    >
+      {(part) => <PartForm part={part} />}
+    </QueryScreen>
   );
 }

@@ -12,6 +12,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { EmptyState } from '../../components/ui/state/EmptyState';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useRetrySync } from '../../hooks/sync/useRetrySync';
 import { useSyncErrorMessage } from '../../hooks/sync/useSyncErrorMessage';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -41,7 +42,7 @@ function ProgressCard(): ReactElement {
 
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useAppSelector((state) => state.sync.isOnline);
+  const isOnline = useIsOnline();
   const errorMessage = useSyncErrorMessage();
   const retry = useRetrySync();
   const signOut = useSignOut();
