@@ -25,6 +25,19 @@ export const scenes: Scene[] = [
     open: ({ device, demo }) => device.openRoute('FinishJob', { orderId: demo.orders.unpaid.id }),
   },
   {
+    name: 'finish-job-prepaid',
+    open: ({ device, demo }) =>
+      device.openRoute('FinishJob', { orderId: demo.orders.waitingParts.id }),
+  },
+  {
+    name: 'finish-job-unpaid-dialog',
+    open: async ({ device, demo, t, tap }) => {
+      await device.openRoute('FinishJob', { orderId: demo.orders.inProgress.id });
+      await tap(t('finishJob.payLater'));
+      await tap(t('finishJob.submit'));
+    },
+  },
+  {
     name: 'finish-job-no-items',
     open: ({ device, demo }) => device.openRoute('FinishJob', { orderId: demo.orders.new.id }),
   },
@@ -60,6 +73,18 @@ export const scenes: Scene[] = [
       await device.setOffline(true);
       await device.openRoute('Certificate', { orderId, certificateId: id });
       await page.getByText(t('certificate.viewer.offline')).waitFor();
+    },
+  },
+  {
+    name: 'viewer-failed',
+    open: async ({ device, demo, page, t }) => {
+      const [{ id, orderId }] = demo.records.certificates;
+      device.allowConsoleError(/Rendering the PDF failed/);
+      await page.route('**/certificates/*/file', async (route) =>
+        route.fulfill({ response: await route.fetch(), body: '%PDF-1.4 truncated' }),
+      );
+      await device.openRoute('Certificate', { orderId, certificateId: id });
+      await page.getByText(t('certificate.viewer.renderFailed')).waitFor();
     },
   },
   {
