@@ -9,45 +9,45 @@ export const scenes: Scene[] = [
   {
     name: 'finish-job',
     open: async ({ device, demo, page, t }) => {
-      await device.openRoute('FinishJob', { orderId: demo.orders.inProgress.id });
-      await drawSignature(page.getByRole('img', { name: t('finishJob.signature.pad') }));
+      await device.openRoute('FinishOrder', { orderId: demo.orders.inProgress.id });
+      await drawSignature(page.getByRole('img', { name: t('finishOrder.signature.pad') }));
     },
   },
   {
     name: 'finish-job-pay-later',
     open: async ({ device, demo, t, tap }) => {
-      await device.openRoute('FinishJob', { orderId: demo.orders.inProgress.id });
-      await tap(t('finishJob.payLater'));
+      await device.openRoute('FinishOrder', { orderId: demo.orders.inProgress.id });
+      await tap(t('finishOrder.payLater'));
     },
   },
   {
     name: 'finish-job-already-done',
-    open: ({ device, demo }) => device.openRoute('FinishJob', { orderId: demo.orders.unpaid.id }),
+    open: ({ device, demo }) => device.openRoute('FinishOrder', { orderId: demo.orders.unpaid.id }),
   },
   {
     name: 'finish-job-prepaid',
     open: ({ device, demo }) =>
-      device.openRoute('FinishJob', { orderId: demo.orders.waitingParts.id }),
+      device.openRoute('FinishOrder', { orderId: demo.orders.waitingParts.id }),
   },
   {
     name: 'finish-job-unpaid-dialog',
     open: async ({ device, demo, t, tap }) => {
-      await device.openRoute('FinishJob', { orderId: demo.orders.inProgress.id });
-      await tap(t('finishJob.payLater'));
-      await tap(t('finishJob.submit'));
+      await device.openRoute('FinishOrder', { orderId: demo.orders.inProgress.id });
+      await tap(t('finishOrder.payLater'));
+      await tap(t('finishOrder.submit'));
     },
   },
   {
     name: 'finish-job-no-items',
-    open: ({ device, demo }) => device.openRoute('FinishJob', { orderId: demo.orders.new.id }),
+    open: ({ device, demo }) => device.openRoute('FinishOrder', { orderId: demo.orders.new.id }),
   },
   {
     name: 'finish-job-print-failed',
     open: async ({ device, demo, page, t, tap }) => {
       await device.setFailingServices(['printer']);
-      await device.openRoute('FinishJob', { orderId: demo.orders.inProgress.id });
-      await tap(t('finishJob.submit'));
-      await page.getByText(t('finishJob.issue.failedTitle')).waitFor();
+      await device.openRoute('FinishOrder', { orderId: demo.orders.inProgress.id });
+      await tap(t('finishOrder.submit'));
+      await page.getByText(t('finishOrder.issue.failedTitle')).waitFor();
     },
   },
   {

@@ -12,7 +12,7 @@ export const scenes: Scene[] = [
     start: 'emptyWorkspace',
     open: async ({ t, tap }) => {
       await tap(t('labels.tab.Clients'), 'tab');
-      await tap(t('clients.import.action'));
+      await tap(t('dataTransfer.import.title'));
     },
   },
   {
@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
     open: async ({ device, demo, page, t, tap }) => {
       await device.openRoute('ClientEditor');
       await page
-        .getByLabel(t('clients.editor.phone'), { exact: true })
+        .getByLabel(t('labels.field.phone'), { exact: true })
         .fill(demo.clients.ivanova.phone);
       await tap(t('common.save'));
     },

@@ -16,7 +16,7 @@ export const scenes: Scene[] = [
     open: async ({ page, demo, t, tap }) => {
       await tap(t('orderEditor.newTitle'));
       await page.getByRole('searchbox').fill(demo.clients.ivanova.phone);
-      await tap(t('orderEditor.client.new'));
+      await tap(t('clients.editor.newTitle'));
       await tap(t('common.save'));
     },
   },

@@ -4,7 +4,7 @@ import type { DemoSceneContext } from './scene';
 export async function editClientNotes({ device, page, demo, t, tap }: DemoSceneContext) {
   await device.openRoute('ClientEditor', { clientId: demo.clients.ivanova.id });
   await page
-    .getByRole('textbox', { name: t('clients.editor.notes') })
+    .getByRole('textbox', { name: t('labels.field.notes') })
     .fill(t('clients.editor.notesPlaceholder'));
   await tap(t('common.save'));
   await page.getByRole('button', { name: t('sync.badge.waiting', { count: 1 }) }).waitFor();

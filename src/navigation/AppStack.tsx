@@ -13,7 +13,7 @@ import { ErrorCodeScreen } from '../screens/errorCode/ErrorCodeScreen';
 import { DebtsScreen } from '../screens/finance/DebtsScreen';
 import { ExpenseEditorScreen } from '../screens/finance/ExpenseEditorScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
-import { FinishJobScreen } from '../screens/order/FinishJobScreen';
+import { FinishOrderScreen } from '../screens/order/FinishOrderScreen';
 import { OrderCardScreen } from '../screens/order/OrderCardScreen';
 import { OrderEditorScreen } from '../screens/order/OrderEditorScreen';
 import { PartCardScreen } from '../screens/part/PartCardScreen';
@@ -61,7 +61,7 @@ export function AppStack(): ReactElement {
       {/* Not `presentation: 'modal'`: on iOS it would cover the toasts and dialogs at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
-        <Stack.Screen name="FinishJob" component={FinishJobScreen} />
+        <Stack.Screen name="FinishOrder" component={FinishOrderScreen} />
         <Stack.Screen name="ClientEditor" component={ClientEditorScreen} />
         <Stack.Screen name="PartEditor" component={PartEditorScreen} />
         <Stack.Screen name="ExpenseEditor" component={ExpenseEditorScreen} />

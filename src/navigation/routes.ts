@@ -28,7 +28,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   OrderCard: { orderId: string };
   OrderEditor: OrderEditorParams | undefined;
-  FinishJob: { orderId: string };
+  FinishOrder: { orderId: string };
   /** Without `certificateId` it previews a new version. */
   Certificate: { orderId: string; certificateId?: string };
   Estimate: { orderId: string };

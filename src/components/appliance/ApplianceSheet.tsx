@@ -10,7 +10,9 @@ import type { Appliance } from '../../domain/records';
 import { useForm } from '../../hooks/useForm';
 import { useRecordDeletion } from '../../hooks/useRecordDeletion';
 import { FormSheet } from '../ui/form/FormSheet';
-import { ApplianceFields } from './ApplianceFields';
+import { IdentifierField } from '../ui/form/IdentifierField';
+import { ApplianceCategoryField } from './ApplianceCategoryField';
+import { BrandAndModelFields } from './BrandAndModelFields';
 
 interface ApplianceSheetProps {
   clientId: string;
@@ -62,7 +64,9 @@ export function ApplianceSheet({
       }
       onClose={onClose}
     >
-      <ApplianceFields />
+      <ApplianceCategoryField />
+      <BrandAndModelFields />
+      <IdentifierField name="serial" label={t('labels.field.serial')} />
     </FormSheet>
   );
 }

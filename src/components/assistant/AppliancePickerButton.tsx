@@ -5,13 +5,11 @@ import type { DiagnosedAppliance } from '../../domain/assistant';
 import { applianceSchema } from '../../domain/forms/applianceForm';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { ApplianceCategoryPicker } from '../ui/ApplianceCategoryPicker';
+import { ApplianceCategoryField } from '../appliance/ApplianceCategoryField';
+import { BrandAndModelFields } from '../appliance/BrandAndModelFields';
 import { getApplianceIcon } from '../ui/applianceIcon';
-import { Field } from '../ui/form/Field';
-import { FieldRow } from '../ui/form/FieldRow';
 import { FormSheet } from '../ui/form/FormSheet';
 import { PickerButton } from '../ui/form/PickerButton';
-import { TextField } from '../ui/form/TextField';
 
 interface AppliancePickerButtonProps {
   appliance: DiagnosedAppliance | null;
@@ -36,7 +34,7 @@ export function AppliancePickerButton({
     <>
       <PickerButton
         icon={getApplianceIcon(appliance?.category)}
-        label={t('assistant.appliance.title')}
+        label={t('labels.field.appliance')}
         value={appliance && formatApplianceName(appliance)}
         placeholder={t('assistant.appliance.placeholder')}
         onPress={() => setIsSheetOpen(true)}
@@ -74,30 +72,12 @@ function AppliancePickerSheet({
   return (
     <FormSheet
       form={form}
-      title={t('assistant.appliance.title')}
+      title={t('labels.field.appliance')}
       submitLabel={t('common.done')}
       onClose={onClose}
     >
-      <Field name="category" label={t('assistant.appliance.category')}>
-        <ApplianceCategoryPicker
-          value={form.values.category}
-          onChange={(category) => form.setFieldValue('category', category)}
-        />
-      </Field>
-      <FieldRow>
-        <TextField
-          name="brand"
-          label={t('assistant.appliance.brand')}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <TextField
-          name="model"
-          label={t('assistant.appliance.model')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </FieldRow>
+      <ApplianceCategoryField />
+      <BrandAndModelFields />
     </FormSheet>
   );
 }

@@ -53,11 +53,11 @@ export function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
         </Row>
         <TextField
           name="name"
-          label={t('clients.editor.name')}
+          label={t('labels.field.clientName')}
           icon="account-outline"
           autoCapitalize="words"
         />
-        <PhoneField name="phone" label={t('clients.editor.phone')} />
+        <PhoneField name="phone" label={t('labels.field.phone')} />
         {client === null && (
           <KnownPhoneNotice
             phoneText={form.values.phone}
@@ -68,10 +68,10 @@ export function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
         <PhoneField name="altPhone" label={t('clients.editor.altPhone')} />
       </Card>
       <Card>
-        <TextField name="address" label={t('clients.editor.address')} icon="map-marker-outline" />
+        <TextField name="address" label={t('labels.field.address')} icon="map-marker-outline" />
         <TextField
           name="notes"
-          label={t('clients.editor.notes')}
+          label={t('labels.field.notes')}
           placeholder={t('clients.editor.notesPlaceholder')}
           multiline
         />

@@ -5,5 +5,5 @@ import { Pill } from '../ui/Pill';
 
 export function WarrantyBadge(): ReactElement {
   const { t } = useTranslation();
-  return <Pill tone="success" icon="shield-check" label={t('clients.warranty')} />;
+  return <Pill tone="success" icon="shield-check" label={t('labels.field.warranty')} />;
 }

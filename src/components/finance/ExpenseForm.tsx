@@ -36,7 +36,7 @@ export function ExpenseForm({ expense, orderId, onClose }: ExpenseFormOptions): 
       <Card>
         <AmountField
           name="amountMinor"
-          label={t('finances.expense.amount')}
+          label={t('labels.field.amount')}
           isLarge
           autoFocus={!expense}
         />
@@ -49,7 +49,7 @@ export function ExpenseForm({ expense, orderId, onClose }: ExpenseFormOptions): 
             icon: EXPENSE_CATEGORY_ICONS[value],
           }))}
         />
-        <DateField name="spentAt" label={t('finances.expense.date')} />
+        <DateField name="spentAt" label={t('labels.field.date')} />
       </Card>
       <Card>
         <TextField name="note" label={t('finances.expense.note')} multiline />

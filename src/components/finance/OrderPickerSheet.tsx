@@ -34,7 +34,7 @@ export function OrderPickerSheet({
   return (
     <Sheet title={t('finances.expense.pickOrder')} onClose={onClose}>
       <SearchField
-        placeholder={t('finances.expense.searchOrders')}
+        placeholder={t('orderList.search')}
         value={searchText}
         onChangeText={setSearchText}
       />

@@ -40,7 +40,7 @@ export function EditLineItemSheet({ lineItem, onClose }: EditLineItemSheetProps)
       destructiveAction={{ label: t('common.remove'), onPress: handleRemove }}
       onClose={onClose}
     >
-      <TextField name="name" label={t('lineItems.name')} />
+      <TextField name="name" label={t('labels.field.name')} />
       <QuantityAndPriceFields />
       {partId !== null && <StockShortageNotice partId={partId} usedMilli={qtyMilli} />}
       {kind === 'part' && partId === null && (

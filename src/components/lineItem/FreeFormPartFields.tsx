@@ -14,7 +14,7 @@ export function FreeFormPartFields(): ReactElement {
 
   return (
     <>
-      <TextField name="name" label={t('lineItems.name')} />
+      <TextField name="name" label={t('labels.field.name')} />
       <LinkButton
         icon="magnify"
         label={t('lineItems.pickFromStock')}

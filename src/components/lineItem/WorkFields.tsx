@@ -49,7 +49,7 @@ export function WorkFields({ category }: WorkFieldsProps): ReactElement {
     <>
       <TextField
         name="name"
-        label={t('lineItems.name')}
+        label={t('labels.field.name')}
         placeholder={t('lineItems.workPlaceholder')}
         onChangeText={handleNameChange}
       />

@@ -20,7 +20,7 @@ export function InviteCodeCard({
   const styles = useStyles();
 
   return (
-    <Card title={t('settings.invite.title')}>
+    <Card title={t('account.fields.inviteCode')}>
       <View style={styles.panel}>
         <AppText
           selectable

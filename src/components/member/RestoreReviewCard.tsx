@@ -23,7 +23,7 @@ export function RestoreReviewCard(): ReactElement {
       <Notice
         tone="warning"
         icon="shield-alert-outline"
-        title={t('settings.review.title')}
+        title={t('account.notices.review.title')}
         message={t('settings.review.message')}
       />
       <ButtonRow>

@@ -63,7 +63,7 @@ export function OrderListItem({ order }: OrderListItemProps): ReactElement {
           {hasDebt(order) && (
             <Pill
               tone="danger"
-              label={t('orderList.owes', { amount: formatMoney(order.balanceMinor) })}
+              label={t('clients.owes', { amount: formatMoney(order.balanceMinor) })}
             />
           )}
         </Row>

@@ -33,10 +33,8 @@ export function DetailsSection({
       <SectionHeader title={t('orderCard.details.title')} />
       <Card>
         <SummaryRow
-          label={t('orderCard.details.assignee')}
-          value={
-            assignedTo === null ? t('orderCard.details.unassigned') : getMemberName(assignedTo)
-          }
+          label={t('labels.field.assignee')}
+          value={assignedTo === null ? t('visit.unassigned') : getMemberName(assignedTo)}
         />
         <SummaryRow label={t('orderCard.details.received')} value={formatDateTime(createdAt)} />
         {earlierVisits.map((visit) => (
@@ -58,9 +56,9 @@ export function DetailsSection({
             value={formatDateTime(statusChangedAt)}
           />
         )}
-        {isDone && <SummaryRow label={t('orderCard.warranty.title')} value={warrantyText} />}
+        {isDone && <SummaryRow label={t('labels.field.warranty')} value={warrantyText} />}
         {appliance?.serial ? (
-          <SummaryRow label={t('orderCard.details.serial')} value={appliance.serial} />
+          <SummaryRow label={t('labels.field.serial')} value={appliance.serial} />
         ) : null}
       </Card>
     </>

@@ -27,7 +27,7 @@ export function OrderMenu({ order, onOpenSheet, onClose }: OrderMenuProps): Reac
   const actions = compact<MenuAction | false>([
     {
       icon: 'pencil-outline',
-      label: t('orderCard.menu.edit'),
+      label: t('orderEditor.editTitle'),
       onPress: () => navigation.navigate('OrderEditor', { orderId }),
     },
     status !== 'cancelled' && {
@@ -37,7 +37,7 @@ export function OrderMenu({ order, onOpenSheet, onClose }: OrderMenuProps): Reac
     },
     hasActiveVisit && {
       icon: 'calendar-edit',
-      label: t('orderCard.menu.reschedule'),
+      label: t('visit.title.reschedule'),
       onPress: () => onOpenSheet({ name: 'visit', mode: 'reschedule' }),
     },
     hasActiveVisit && {
@@ -52,7 +52,7 @@ export function OrderMenu({ order, onOpenSheet, onClose }: OrderMenuProps): Reac
     },
     isActive && {
       icon: 'file-document-edit-outline',
-      label: t('orderCard.menu.estimate'),
+      label: t('certificate.estimate.title'),
       onPress: () => navigation.navigate('Estimate', { orderId }),
     },
     isActive && {
@@ -63,7 +63,7 @@ export function OrderMenu({ order, onOpenSheet, onClose }: OrderMenuProps): Reac
     status === 'done' && {
       icon: 'draw',
       label: t('orderCard.menu.warrantyAndSignature'),
-      onPress: () => navigation.navigate('FinishJob', { orderId }),
+      onPress: () => navigation.navigate('FinishOrder', { orderId }),
     },
     status === 'done' && {
       icon: 'shield-refresh-outline',

@@ -42,7 +42,7 @@ export function ClientSearchCard(): ReactElement {
       <Field name="clientId">
         <SearchField
           autoFocus
-          placeholder={t('orderEditor.client.search')}
+          placeholder={t('clients.search')}
           value={values.clientSearch}
           isInvalid={error !== undefined}
           autoCapitalize="words"
@@ -53,7 +53,7 @@ export function ClientSearchCard(): ReactElement {
       <Row justify="space-between" wrap style={styles.links}>
         <LinkButton
           icon="plus"
-          label={t('orderEditor.client.new')}
+          label={t('clients.editor.newTitle')}
           onPress={() => setValues(startNewClient(values, country))}
         />
         <PickContactButton onPick={handleContact} />

@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderFormValues } from '../../domain/forms/orderForm';
+import { BrandAndModelFields } from '../appliance/BrandAndModelFields';
 import { FieldRow } from '../ui/form/FieldRow';
-import { TextField } from '../ui/form/TextField';
+import { IdentifierField } from '../ui/form/IdentifierField';
 import { LinkButton } from '../ui/LinkButton';
 
 export function NameplateFields(): ReactElement {
@@ -27,33 +28,10 @@ export function NameplateFields(): ReactElement {
     );
   return (
     <>
+      <BrandAndModelFields />
       <FieldRow>
-        <TextField
-          name="brand"
-          label={t('orderEditor.brand')}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <TextField
-          name="model"
-          label={t('orderEditor.model')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </FieldRow>
-      <FieldRow>
-        <TextField
-          name="serial"
-          label={t('orderEditor.serial')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <TextField
-          name="errorCode"
-          label={t('orderEditor.errorCode')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <IdentifierField name="serial" label={t('labels.field.serial')} />
+        <IdentifierField name="errorCode" label={t('orderEditor.errorCode')} />
       </FieldRow>
     </>
   );

@@ -20,7 +20,7 @@ export function NewClientCard({ newClient }: NewClientCardProps): ReactElement {
 
   return (
     <Card
-      title={t('orderEditor.client.new')}
+      title={t('clients.editor.newTitle')}
       action={{
         label: t('orderEditor.client.findExisting'),
         onPress: () => setFieldValue('newClient', null),
@@ -28,7 +28,7 @@ export function NewClientCard({ newClient }: NewClientCardProps): ReactElement {
     >
       <TextField
         name="newClient.name"
-        label={t('orderEditor.client.name')}
+        label={t('labels.field.clientName')}
         icon="account-outline"
         autoCapitalize="words"
         autoCorrect={false}
@@ -36,7 +36,7 @@ export function NewClientCard({ newClient }: NewClientCardProps): ReactElement {
       />
       <PhoneField
         name="newClient.phone"
-        label={t('orderEditor.client.phone')}
+        label={t('labels.field.phone')}
         autoFocus={newClient.name !== '' && newClient.phone === ''}
       />
       <KnownPhoneNotice

@@ -49,7 +49,7 @@ export function OrderForm({ title, ...options }: OrderFormProps): ReactElement {
         <Card>
           <TextField
             name="notes"
-            label={t('orderEditor.notes.label')}
+            label={t('labels.field.notes')}
             placeholder={t('orderEditor.notes.placeholder')}
             hint={t('orderEditor.notes.hint')}
             multiline

@@ -36,12 +36,12 @@ export function VisitSection({ orderId }: VisitSectionProps): ReactElement {
       <VisitFields assignedTo={values.assignedTo} orderId={orderId} />
       <TextField
         name="address"
-        label={t('orderEditor.address.label')}
+        label={t('labels.field.address')}
         placeholder={t('orderEditor.address.placeholder')}
         icon="map-marker-outline"
       />
       {members.length > 1 && (
-        <ChipField name="assignedTo" label={t('orderEditor.assignee')} options={assigneeOptions} />
+        <ChipField name="assignedTo" label={t('labels.field.assignee')} options={assigneeOptions} />
       )}
     </Card>
   );

@@ -41,7 +41,7 @@ export function WarrantyCallbackField({
   return (
     <View style={styles.container}>
       <CheckboxRow
-        title={t('orderEditor.warranty.callback')}
+        title={t('orderCard.menu.warrantyCallback')}
         subtitle={warrantyText}
         isChecked={values.callbackOfOrderId !== null}
         onChange={(isChecked) =>

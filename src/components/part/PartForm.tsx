@@ -8,6 +8,7 @@ import { Card } from '../ui/Card';
 import { AmountField } from '../ui/form/AmountField';
 import { FieldRow } from '../ui/form/FieldRow';
 import { FormScreen } from '../ui/form/FormScreen';
+import { IdentifierField } from '../ui/form/IdentifierField';
 import { QuantityField } from '../ui/form/QuantityField';
 import { TextField } from '../ui/form/TextField';
 import { Notice } from '../ui/Notice';
@@ -29,14 +30,9 @@ export function PartForm({ part, initialName = '' }: PartFormProps): ReactElemen
         <Notice tone="danger" icon="delete-outline" title={t('parts.card.deletedTitle')} />
       )}
       <Card>
-        <TextField name="name" label={t('parts.field.name')} autoFocus={part === null} />
+        <TextField name="name" label={t('labels.field.name')} autoFocus={part === null} />
         <FieldRow>
-          <TextField
-            name="sku"
-            label={t('parts.field.sku')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
+          <IdentifierField name="sku" label={t('parts.field.sku')} />
           <TextField
             name="category"
             label={t('parts.field.category')}

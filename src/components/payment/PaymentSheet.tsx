@@ -90,14 +90,14 @@ function PaymentFormSheet({
       <AmountField
         isLarge
         name="amountMinor"
-        label={t('payments.amount')}
+        label={t('labels.field.amount')}
         hint={t('payments.amountHint', {
           total: formatMoney(order.totalMinor),
           paid: formatMoney(order.paidMinor),
         })}
       />
       <PaymentMethodField />
-      <DateField name="paidDate" label={t('payments.date')} />
+      <DateField name="paidDate" label={t('labels.field.date')} />
     </FormSheet>
   );
 }

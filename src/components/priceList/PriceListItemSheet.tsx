@@ -70,11 +70,11 @@ export function PriceListItemSheet({
     >
       <TextField
         name="name"
-        label={t('priceList.name')}
+        label={t('labels.field.name')}
         placeholder={t('priceList.namePlaceholder')}
       />
-      <SelectField name="category" label={t('priceList.category')} options={categoryOptions} />
-      <AmountField name="priceMinor" label={t('priceList.price')} />
+      <SelectField name="category" label={t('labels.field.appliance')} options={categoryOptions} />
+      <AmountField name="priceMinor" label={t('lineItems.price')} />
     </FormSheet>
   );
 }

@@ -7,7 +7,7 @@ import { useWorkspaceActions } from '../../hooks/account/useWorkspaceActions';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useForm } from '../../hooks/useForm';
 import { FormSheet } from '../ui/form/FormSheet';
-import { TextField } from '../ui/form/TextField';
+import { DisplayNameField } from '../workspace/DisplayNameField';
 import { OfflineNotice } from './OfflineNotice';
 
 interface ProfileSheetProps {
@@ -38,13 +38,7 @@ export function ProfileSheet({ displayName, onClose }: ProfileSheetProps): React
       onClose={onClose}
     >
       <OfflineNotice />
-      <TextField
-        name="displayName"
-        label={t('settings.profile.name')}
-        hint={t('settings.profile.nameHint')}
-        autoCapitalize="words"
-        autoComplete="name"
-      />
+      <DisplayNameField hint={t('settings.profile.nameHint')} />
     </FormSheet>
   );
 }

@@ -51,7 +51,7 @@ export function WorkspaceSection(): ReactElement {
         <ListRow
           hasChevron
           icon="tag-outline"
-          title={t('settings.priceList.title')}
+          title={t('priceList.title')}
           subtitle={t('settings.priceList.description')}
           onPress={() => navigation.navigate('PriceList')}
         />

@@ -25,13 +25,13 @@ export function TodayHeader({ calendar }: TodayHeaderProps): ReactElement {
         <IconButton
           variant="onGradient"
           icon="creation"
-          label={t('today.assistant')}
+          label={t('assistant.title')}
           onPress={() => navigation.navigate('Assistant')}
         />
         <IconButton
           variant="onGradient"
           icon="cog-outline"
-          label={t('today.settings')}
+          label={t('settings.title')}
           onPress={() => navigation.navigate('Settings')}
         />
       </Row>

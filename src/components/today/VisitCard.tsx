@@ -54,7 +54,7 @@ export function VisitCard({ visit, isCurrent }: VisitCardProps): ReactElement {
           <Row gap="xs" justify="space-between" wrap>
             <AppText variant="bodyStrong">{order.clientName}</AppText>
             {visit.isEarlierVisit ? (
-              <Pill icon="history" label={t('today.earlierVisit')} />
+              <Pill icon="history" label={t('orderCard.details.earlierVisit')} />
             ) : (
               <StatusPill status={order.status} />
             )}

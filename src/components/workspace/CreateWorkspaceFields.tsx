@@ -20,7 +20,7 @@ export function CreateWorkspaceFields(): ReactElement {
         hint={t('account.fields.workspaceNameHint')}
       />
       <DisplayNameField />
-      <CurrencyField name="currency" />
+      <CurrencyField />
       {confirmedEmail === null ? (
         <EmailField hint={t('account.fields.emailHint')} />
       ) : (

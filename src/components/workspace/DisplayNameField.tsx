@@ -3,12 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../ui/form/TextField';
 
-export function DisplayNameField(): ReactElement {
+interface DisplayNameFieldProps {
+  hint?: string;
+}
+
+export function DisplayNameField({ hint }: DisplayNameFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
       name="displayName"
       label={t('account.fields.displayName')}
+      hint={hint}
       autoComplete="name"
       autoCapitalize="words"
     />

@@ -46,7 +46,7 @@ export function useCertificateIssue(): CertificateIssue {
         buildCertificateHtml(createDocumentInput(details), signature),
       );
       await saveCertificate({ details, bytes, signed: signature !== null });
-      showToast(t('finishJob.finished'));
+      showToast(t('finishOrder.finished'));
       // The user may have left while the PDF was printing.
       if (!navigation.isFocused()) return;
       navigation.goBack();

@@ -12,9 +12,9 @@ export function useConfirmUnpaid(): (balanceMinor: number) => Promise<boolean> {
   return async (balanceMinor) => {
     if (balanceMinor <= 0) return true;
     return confirm({
-      title: t('finishJob.unpaid.title', { amount: formatMoney(balanceMinor) }),
-      message: t('finishJob.unpaid.message'),
-      confirmLabel: t('finishJob.unpaid.confirm'),
+      title: t('finishOrder.unpaid.title', { amount: formatMoney(balanceMinor) }),
+      message: t('finishOrder.unpaid.message'),
+      confirmLabel: t('finishOrder.unpaid.confirm'),
     });
   };
 }

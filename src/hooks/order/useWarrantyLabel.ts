@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 export function useWarrantyLabel(): (warrantyMonths: number) => string {
   const { t } = useTranslation();
   return (warrantyMonths) => {
-    if (warrantyMonths === 0) return t('finishJob.warranty.none');
+    if (warrantyMonths === 0) return t('finishOrder.warranty.none');
     if (warrantyMonths % monthsInYear !== 0)
-      return t('finishJob.warranty.months', { months: warrantyMonths });
-    return t('finishJob.warranty.years', { count: warrantyMonths / monthsInYear });
+      return t('finishOrder.warranty.months', { months: warrantyMonths });
+    return t('finishOrder.warranty.years', { count: warrantyMonths / monthsInYear });
   };
 }

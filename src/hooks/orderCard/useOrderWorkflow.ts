@@ -84,7 +84,7 @@ export function useOrderWorkflow(
         return openSheet({ name: 'visit', mode: 'returnVisit' });
       case 'finishOrder':
         if (lineItems.length === 0) return reportMissingLineItems();
-        return navigation.navigate('FinishJob', { orderId: order.id });
+        return navigation.navigate('FinishOrder', { orderId: order.id });
       case 'takePayment':
         return openSheet({ name: 'payment' });
       case 'refundOverpayment':

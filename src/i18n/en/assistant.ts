@@ -48,11 +48,7 @@ export const assistant = {
     disclaimer: 'Advice only, based on totals without client details.',
   },
   appliance: {
-    title: 'Appliance',
     placeholder: 'Choose the appliance',
-    category: 'Type',
-    brand: 'Brand',
-    model: 'Model',
   },
   draft: {
     title: 'Draft order',

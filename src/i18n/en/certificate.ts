@@ -11,7 +11,6 @@ export const certificate = {
   history: {
     title: 'Certificates',
     generate: 'Generate certificate',
-    empty: 'No certificates yet.',
     version: 'Version {{version}}',
     signed: 'signed',
   },
@@ -29,7 +28,7 @@ export const certificate = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     printFailed: 'Could not make the PDF',
-    printFailedMessage: 'The order is safe. Please try again.',
+    printFailedMessage: 'The order is safe. Try again.',
     downloadFailed: 'Could not open the certificate',
     downloadFailedMessage:
       'The phone that made it may not have sent it yet. Try again in a moment.',

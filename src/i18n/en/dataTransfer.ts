@@ -147,10 +147,9 @@ export const dataTransfer = {
     },
     reference: {
       title: 'Clients, parts and prices',
-      description: 'A small file to import into another workshop',
+      description: 'A small file to import into another workspace',
       fileName: 'Fixday clients and parts {{dates}}',
     },
-    periodLabel: 'Period',
     hint: 'You get one Excel workbook (XLSX), made on this phone. It contains your clients’ names and phones, so send it only to people you trust.',
     submit: 'Export and share',
   },

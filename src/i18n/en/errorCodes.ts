@@ -22,8 +22,7 @@ export const errorCodes = {
   brandRequired: {
     title: 'Which brand is it?',
     message:
-      'A code means different things on different appliances. Add the type and the brand to look it up.',
-    action: 'Edit the order',
+      'A code means different things on different appliances. Add the category and the brand to look it up.',
   },
   source: {
     manufacturer:

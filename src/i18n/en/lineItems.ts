@@ -9,7 +9,6 @@ export const lineItems = {
   removed: 'Item removed',
   returned: 'Part returned to stock',
   kind: 'Work or part',
-  name: 'Name',
   workPlaceholder: 'What did you do?',
   quantity: 'Quantity',
   price: 'Price',

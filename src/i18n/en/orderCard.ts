@@ -22,9 +22,6 @@ export const orderCard = {
     restoreOrder: 'Restore order',
   },
   menu: {
-    edit: 'Edit order',
-    reschedule: 'Reschedule',
-    estimate: 'Estimate',
     warrantyAndSignature: 'Warranty and signature',
     warrantyCallback: 'Warranty callback',
     addExpense: 'Add expense',
@@ -42,7 +39,6 @@ export const orderCard = {
     empty: 'Note which part is needed',
   },
   warranty: {
-    title: 'Warranty',
     none: 'No warranty',
     active: 'Under warranty until {{date}}',
     term_one: '{{count}} month, until {{date}}',
@@ -54,10 +50,7 @@ export const orderCard = {
     title: 'Details',
     visit: 'Visit',
     earlierVisit: 'Earlier visit',
-    assignee: 'Technician',
-    unassigned: 'Not assigned',
     received: 'Received',
-    serial: 'Serial number',
     completed: 'Completed',
   },
   margin: {

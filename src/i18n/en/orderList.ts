@@ -16,7 +16,6 @@ export const orderList = {
     deleted: 'Deleted',
   },
   deleted: 'Deleted',
-  owes: 'Owes {{amount}}',
   noVisit: 'No visit yet',
   sinceToday: 'Since today',
   dayCount_one: '{{count}} day',

@@ -33,7 +33,6 @@ export const parts = {
     lowStockPart: '• {{name}}: {{stock}} in stock, minimum {{minimum}}',
   },
   field: {
-    name: 'Name',
     sku: 'SKU',
     category: 'Category',
     categoryPlaceholder: 'Pumps, heaters',

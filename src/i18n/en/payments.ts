@@ -6,10 +6,8 @@ export const payments = {
   saved: { payment: 'Payment saved', refund: 'Refund saved' },
   deleted: { payment: 'Payment deleted', refund: 'Refund deleted' },
   kind: 'Payment or refund',
-  amount: 'Amount',
   amountHint: 'Order total {{total}} · paid {{paid}}',
   method: 'Method',
-  date: 'Date',
   paid: 'Paid',
   balance: {
     due: 'Balance due',

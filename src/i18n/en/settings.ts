@@ -5,15 +5,12 @@ export const settings = {
   readOnly: 'Only the owner, {{name}}, can change this.',
   profile: {
     title: 'Profile',
-    name: 'Your name',
     nameHint: 'Colleagues see it on orders, and clients on certificates.',
   },
   workspace: {
     title: 'Workspace',
     nameAndCurrency: 'Name and currency',
-    name: 'Workspace name',
     nameHint: 'Printed at the top of each certificate.',
-    currency: 'Currency',
     country: 'Country for phone numbers',
     countryHint: 'A number typed without a country code gets this one.',
     defaultWarranty: 'Default warranty',
@@ -34,7 +31,7 @@ export const settings = {
     hint: 'Printed on new certificates and estimates.',
     preview: 'Preview',
   },
-  priceList: { title: 'Price list', description: 'Common work and what it costs' },
+  priceList: { description: 'Common work and what it costs' },
   members: {
     title: 'Members',
     withInviteCode: 'Members and invite code',
@@ -62,7 +59,6 @@ export const settings = {
     },
   },
   invite: {
-    title: 'Invite code',
     description:
       'A colleague installs Fixday, chooses “Join with code” and enters it. They will see all orders, clients and finances.',
     validUntil: 'Valid until {{expiry}}',
@@ -79,7 +75,6 @@ export const settings = {
     },
   },
   review: {
-    title: 'The server was restored from a backup',
     message:
       'People and phones that you removed recently may have access again. Check the members below and your phones.',
     devices: 'Check phones',
@@ -99,10 +94,7 @@ export const settings = {
   },
   data: {
     title: 'Data',
-    import: 'Import',
     importDescription: 'From an Excel or CSV file',
-    importKind: { clients: 'Clients', parts: 'Parts', priceList: 'Price list' },
-    export: 'Export',
     exportDescription: 'Everything or one period, to Excel',
   },
   countries: {

@@ -1,6 +1,4 @@
 export const today = {
-  assistant: 'Assistant',
-  settings: 'Settings',
   pickDateHint: 'Opens the calendar',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
@@ -8,7 +6,6 @@ export const today = {
   visitCount_one: '{{count}} visit',
   visitCount_other: '{{count}} visits',
   received: '{{amount}} taken',
-  earlierVisit: 'Earlier visit',
   view: { label: 'Calendar view', day: 'Day', week: 'Week' },
   scope: { label: 'Whose visits', mine: 'Mine', everyone: 'Everyone' },
   empty: {
@@ -18,12 +15,9 @@ export const today = {
   unfinishedOrder: 'You have an unfinished order',
   attention: {
     title: 'Needs attention',
-    overdue_one: '{{count}} overdue',
-    overdue_other: '{{count}} overdue',
+    overdue: '{{count}} overdue',
     unscheduled: '{{count}} unscheduled',
-    unpaid_one: '{{count}} unpaid',
-    unpaid_other: '{{count}} unpaid',
-    waiting_parts_one: '{{count}} waiting for parts',
-    waiting_parts_other: '{{count}} waiting for parts',
+    unpaid: '{{count}} unpaid',
+    waiting_parts: '{{count}} waiting for parts',
   },
 };

@@ -47,11 +47,7 @@ export const assistant = {
     disclaimer: 'Это только совет по итогам, без данных клиентов.',
   },
   appliance: {
-    title: 'Техника',
     placeholder: 'Укажите технику',
-    category: 'Вид техники',
-    brand: 'Марка',
-    model: 'Модель',
   },
   draft: {
     title: 'Черновик',

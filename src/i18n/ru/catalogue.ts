@@ -7,7 +7,7 @@ import { dataTransfer } from './dataTransfer';
 import { errorCodes } from './errorCodes';
 import { errors } from './errors';
 import { finances } from './finances';
-import { finishJob } from './finishJob';
+import { finishOrder } from './finishOrder';
 import { help } from './help';
 import { labels } from './labels';
 import { lineItems } from './lineItems';
@@ -37,7 +37,7 @@ export const ru = {
   errorCodes,
   errors,
   finances,
-  finishJob,
+  finishOrder,
   help,
   labels,
   lineItems,

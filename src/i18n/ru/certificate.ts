@@ -11,7 +11,6 @@ export const certificate = {
   history: {
     title: 'Акты',
     generate: 'Сформировать акт',
-    empty: 'Актов пока нет.',
     version: 'Версия {{version}}',
     signed: 'подписан',
   },

@@ -9,7 +9,6 @@ export const lineItems = {
   removed: 'Позиция убрана',
   returned: 'Запчасть вернулась на склад',
   kind: 'Работа или запчасть',
-  name: 'Название',
   workPlaceholder: 'Что сделали?',
   quantity: 'Количество',
   price: 'Цена',

@@ -24,9 +24,6 @@ export const orderCard = {
     restoreOrder: 'Восстановить заказ',
   },
   menu: {
-    edit: 'Изменить заказ',
-    reschedule: 'Перенести выезд',
-    estimate: 'Смета',
     warrantyAndSignature: 'Гарантия и подпись',
     warrantyCallback: 'Вызов по гарантии',
     addExpense: 'Добавить расход',
@@ -44,7 +41,6 @@ export const orderCard = {
     empty: 'Запишите, какая нужна запчасть',
   },
   warranty: {
-    title: 'Гарантия',
     none: 'Без гарантии',
     active: 'На гарантии до {{date}}',
     term_one: '{{count}} месяц, до {{date}}',
@@ -58,11 +54,8 @@ export const orderCard = {
     title: 'Подробности',
     visit: 'Выезд',
     earlierVisit: 'Прошлый выезд',
-    assignee: 'Мастер',
-    unassigned: 'Не назначен',
     received: 'Принят',
-    serial: 'Серийный номер',
-    completed: 'Завершён',
+    completed: 'Выполнен',
   },
   margin: {
     title: 'Прибыль и расходы',

@@ -33,7 +33,6 @@ export const parts = {
     lowStockPart: '• {{name}}: остаток {{stock}}, минимум {{minimum}}',
   },
   field: {
-    name: 'Название',
     sku: 'Артикул',
     category: 'Группа',
     categoryPlaceholder: 'Насосы, ТЭНы',

@@ -6,10 +6,8 @@ export const payments = {
   saved: { payment: 'Оплата сохранена', refund: 'Возврат сохранён' },
   deleted: { payment: 'Оплата удалена', refund: 'Возврат удалён' },
   kind: 'Оплата или возврат',
-  amount: 'Сумма',
   amountHint: 'Заказ на {{total}} · оплачено {{paid}}',
   method: 'Способ',
-  date: 'Дата',
   paid: 'Оплачено',
   balance: {
     due: 'К оплате',

@@ -5,15 +5,12 @@ export const settings = {
   readOnly: 'Изменить это может только владелец — {{name}}.',
   profile: {
     title: 'Профиль',
-    name: 'Ваше имя',
     nameHint: 'Коллеги видят его в заказах, а клиенты — в актах.',
   },
   workspace: {
     title: 'Мастерская',
     nameAndCurrency: 'Название и валюта',
-    name: 'Название мастерской',
     nameHint: 'Печатается вверху каждого акта.',
-    currency: 'Валюта',
     country: 'Страна для номеров',
     countryHint: 'Её код добавится к телефону, набранному без кода.',
     defaultWarranty: 'Гарантия по умолчанию',
@@ -34,7 +31,7 @@ export const settings = {
     hint: 'Печатается в новых актах и сметах.',
     preview: 'Как это выглядит',
   },
-  priceList: { title: 'Прайс', description: 'Типовые работы и цены' },
+  priceList: { description: 'Типовые работы и цены' },
   members: {
     title: 'Сотрудники',
     withInviteCode: 'Сотрудники и приглашения',
@@ -64,7 +61,6 @@ export const settings = {
     },
   },
   invite: {
-    title: 'Код приглашения',
     description:
       'Коллега устанавливает Fixday, выбирает «Войти по коду» и вводит его. Ему будут видны все заказы, клиенты и финансы.',
     validUntil: 'Действует до {{expiry}}',
@@ -81,7 +77,6 @@ export const settings = {
     },
   },
   review: {
-    title: 'Сервер восстановлен из резервной копии',
     message:
       'У недавно удалённых сотрудников и телефонов мог снова появиться доступ. Проверьте список ниже и свои телефоны.',
     devices: 'Мои телефоны',
@@ -101,10 +96,7 @@ export const settings = {
   },
   data: {
     title: 'Данные',
-    import: 'Импорт',
     importDescription: 'Из файла Excel или CSV',
-    importKind: { clients: 'Клиенты', parts: 'Запчасти', priceList: 'Прайс' },
-    export: 'Экспорт',
     exportDescription: 'Всё или за период, в Excel',
   },
   countries: {
@@ -149,7 +141,7 @@ export const settings = {
     TJ: 'Таджикистан',
     TR: 'Турция',
     UA: 'Украина',
-    US: 'Соединенные Штаты',
+    US: 'США',
     UZ: 'Узбекистан',
   },
 };

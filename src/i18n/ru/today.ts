@@ -1,6 +1,4 @@
 export const today = {
-  assistant: 'Помощник',
-  settings: 'Настройки',
   pickDateHint: 'Открывает календарь',
   previousWeek: 'Предыдущая неделя',
   nextWeek: 'Следующая неделя',
@@ -10,7 +8,6 @@ export const today = {
   visitCount_many: '{{count}} выездов',
   visitCount_other: '{{count}} выезда',
   received: 'получено {{amount}}',
-  earlierVisit: 'Прошлый выезд',
   view: { label: 'Вид календаря', day: 'День', week: 'Неделя' },
   scope: { label: 'Чьи выезды', mine: 'Мои', everyone: 'Все' },
   empty: {

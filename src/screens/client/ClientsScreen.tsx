@@ -32,7 +32,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>): ReactE
   const header = (
     <TabHeader
       title={t('labels.tab.Clients')}
-      action={{ label: t('clients.import.action'), onPress: openImportMenu }}
+      action={{ label: t('dataTransfer.import.title'), onPress: openImportMenu }}
     >
       <SearchField
         placeholder={t('clients.search')}

@@ -56,10 +56,7 @@ export function ExportScreen(): ReactElement {
         </RowGroup>
         {scopeKind === 'period' && (
           <>
-            <SectionHeader
-              title={t('dataTransfer.export.periodLabel')}
-              detail={formatPeriod(period)}
-            />
+            <SectionHeader title={t('finances.period.label')} detail={formatPeriod(period)} />
             <PeriodPicker selection={periodSelection} />
           </>
         )}

@@ -76,7 +76,7 @@ function BrandRequiredCard({ orderId }: BrandRequiredCardProps): ReactElement {
         title={t('errorCodes.brandRequired.title')}
         message={t('errorCodes.brandRequired.message')}
         secondaryAction={{
-          label: t('errorCodes.brandRequired.action'),
+          label: t('orderEditor.editTitle'),
           icon: 'pencil-outline',
           onPress: () => navigation.navigate('OrderEditor', { orderId }),
         }}

@@ -42,10 +42,10 @@ function WorkspaceEditor(): ReactElement {
       <Card>
         <TextField
           name="name"
-          label={t('settings.workspace.name')}
+          label={t('account.fields.workspaceName')}
           hint={t('settings.workspace.nameHint')}
         />
-        <CurrencyField name="currency" />
+        <CurrencyField />
         <SelectField
           name="country"
           label={t('settings.workspace.country')}
@@ -74,8 +74,12 @@ function WorkspaceSummary(): ReactElement {
       <ScrollContent>
         <ReadOnlyNotice />
         <RowGroup>
-          <ListRow icon="storefront-outline" title={t('settings.workspace.name')} subtitle={name} />
-          <ListRow icon="cash" title={t('settings.workspace.currency')} subtitle={currency} />
+          <ListRow
+            icon="storefront-outline"
+            title={t('account.fields.workspaceName')}
+            subtitle={name}
+          />
+          <ListRow icon="cash" title={t('account.fields.currency')} subtitle={currency} />
           <ListRow
             icon="phone-outline"
             title={t('settings.workspace.country')}

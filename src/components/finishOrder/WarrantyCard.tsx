@@ -19,11 +19,11 @@ export function WarrantyCard({ order }: WarrantyCardProps): ReactElement {
   const [{ value: warrantyMonths }] = useField<number>('warrantyMonths');
   const { warrantyUntil } = calculateWarranty(getCompletionDate(order, new Date()), warrantyMonths);
   const detail = warrantyUntil
-    ? t('finishJob.warranty.until', { date: formatLongDate(warrantyUntil) })
+    ? t('finishOrder.warranty.until', { date: formatLongDate(warrantyUntil) })
     : undefined;
 
   return (
-    <Card title={t('finishJob.warranty.title')} detail={detail}>
+    <Card title={t('labels.field.warranty')} detail={detail}>
       <WarrantyTermField name="warrantyMonths" />
     </Card>
   );

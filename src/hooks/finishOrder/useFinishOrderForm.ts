@@ -6,33 +6,33 @@ import { finishOrder } from '../../database/repositories/orderCompletion';
 import type { OrderDetails } from '../../database/repositories/orderDetails';
 import type { OrderRow } from '../../database/schema/orders';
 import {
-  type FinishJobOutput,
-  finishJobSchema,
-  type FinishJobValues,
-} from '../../domain/forms/finishJobForm';
+  type FinishOrderOutput,
+  finishOrderSchema,
+  type FinishOrderValues,
+} from '../../domain/forms/finishOrderForm';
 import { parseAmount } from '../../domain/money';
 import { getSuggestedWarrantyMonths } from '../../domain/warranty';
 import { useUserId } from '../account/useUserId';
 import { useWorkspace } from '../account/useWorkspace';
+import { useConfirmUnpaid } from '../order/useConfirmUnpaid';
 import { useSuggestedAmount } from '../payment/useSuggestedAmount';
 import { useForm } from '../useForm';
 import { useFormat } from '../useFormat';
 import { useHaptics } from '../useHaptics';
 import { usePreferences, useUpdatePreferences } from '../usePreferences';
-import { useConfirmUnpaid } from './useConfirmUnpaid';
 
-interface FinishJobForm {
-  form: FormikContextType<FinishJobValues>;
+interface FinishOrderForm {
+  form: FormikContextType<FinishOrderValues>;
   /** The amount as typed so far; 0 while it is blank or invalid. */
   paymentMinor: number;
   /** The balance after that payment; negative for an overpayment. */
   remainingMinor: number;
 }
 
-export function useFinishJobForm(
+export function useFinishOrderForm(
   order: OrderRow,
   onFinished: (details: OrderDetails) => void,
-): FinishJobForm {
+): FinishOrderForm {
   const database = useDatabase();
   const { playSuccess } = useHaptics();
   const userId = useUserId();
@@ -48,7 +48,7 @@ export function useFinishJobForm(
     method,
     warrantyMonths,
     ...output
-  }: FinishJobOutput): Promise<void> {
+  }: FinishOrderOutput): Promise<void> {
     const amountMinor = output.amountMinor ?? 0;
     if (!isDone && !(await confirmUnpaid(order.balanceMinor - amountMinor))) return;
 
@@ -59,7 +59,7 @@ export function useFinishJobForm(
     playSuccess();
   }
 
-  const form = useForm<FinishJobValues, FinishJobOutput>({
+  const form = useForm<FinishOrderValues, FinishOrderOutput>({
     initialValues: {
       // A done order is opened for its warranty or signature, which must not record its debt as paid.
       amountMinor: isDone ? '' : balanceText,
@@ -67,7 +67,7 @@ export function useFinishJobForm(
       method: lastPaymentMethod,
       warrantyMonths: getSuggestedWarrantyMonths(order, defaultWarrantyMonths),
     },
-    schema: finishJobSchema,
+    schema: finishOrderSchema,
     onSubmit: handleSubmit,
   });
   const { values, setFieldValue } = form;

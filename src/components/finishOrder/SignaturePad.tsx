@@ -50,7 +50,7 @@ export function SignaturePad({ strokes, onStrokeEnd }: SignaturePadProps): React
       <View
         accessible
         role="img"
-        aria-label={t('finishJob.signature.pad')}
+        aria-label={t('finishOrder.signature.pad')}
         collapsable={false}
         style={styles.pad}
       >
@@ -58,7 +58,7 @@ export function SignaturePad({ strokes, onStrokeEnd }: SignaturePadProps): React
           <View style={styles.placeholder}>
             <Icon name="draw" size={28} color="textSecondary" />
             <AppText variant="secondary" color="textSecondary" align="center">
-              {t('finishJob.signature.placeholder')}
+              {t('finishOrder.signature.placeholder')}
             </AppText>
           </View>
         ) : (

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderDetails } from '../../database/repositories/orderDetails';
 import type { CertificateDraft } from '../../hooks/certificate/useCertificateIssue';
-import { useClientSignature } from '../../hooks/order/useClientSignature';
-import { useFinishJobForm } from '../../hooks/order/useFinishJobForm';
+import { useClientSignature } from '../../hooks/finishOrder/useClientSignature';
+import { useFinishOrderForm } from '../../hooks/finishOrder/useFinishOrderForm';
 import { useFormat } from '../../hooks/useFormat';
 import { FormScreen } from '../ui/form/FormScreen';
 import { FinishPaymentCard } from './FinishPaymentCard';
@@ -12,18 +12,18 @@ import { FinishSummary } from './FinishSummary';
 import { SignatureCard } from './SignatureCard';
 import { WarrantyCard } from './WarrantyCard';
 
-interface FinishJobFormProps {
+interface FinishOrderFormProps {
   details: OrderDetails;
   /** Called once the status, the warranty and the payment are stored. */
   onFinished: (draft: CertificateDraft) => void;
 }
 
-export function FinishJobForm({ details, onFinished }: FinishJobFormProps): ReactElement {
+export function FinishOrderForm({ details, onFinished }: FinishOrderFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatOrderNumber } = useFormat();
   const { order, client } = details;
   const signature = useClientSignature(details);
-  const { form, paymentMinor, remainingMinor } = useFinishJobForm(order, (finishedDetails) =>
+  const { form, paymentMinor, remainingMinor } = useFinishOrderForm(order, (finishedDetails) =>
     onFinished({
       details: finishedDetails,
       signature: signature.findSignatureFor(finishedDetails),
@@ -33,12 +33,12 @@ export function FinishJobForm({ details, onFinished }: FinishJobFormProps): Reac
   return (
     <FormScreen
       form={form}
-      title={t('finishJob.title')}
+      title={t('finishOrder.title')}
       subtitle={t('certificate.orderSubtitle', {
         number: formatOrderNumber(order),
         client: client.name,
       })}
-      submitLabel={t('finishJob.submit')}
+      submitLabel={t('finishOrder.submit')}
       submitIcon="share-variant"
       hasUnsavedChanges={form.dirty || signature.strokes.length > 0}
     >

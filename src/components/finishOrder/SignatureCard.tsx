@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ClientSignature } from '../../hooks/order/useClientSignature';
+import type { ClientSignature } from '../../hooks/finishOrder/useClientSignature';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { SignaturePad } from './SignaturePad';
@@ -15,13 +15,13 @@ export function SignatureCard({ signature }: SignatureCardProps): ReactElement {
   const hasStrokes = signature.strokes.length > 0;
   return (
     <Card
-      title={t('finishJob.signature.title')}
-      detail={hasStrokes ? undefined : t('finishJob.signature.optional')}
+      title={t('finishOrder.signature.title')}
+      detail={hasStrokes ? undefined : t('finishOrder.signature.optional')}
       action={hasStrokes ? { label: t('common.clear'), onPress: signature.clear } : undefined}
     >
       <SignaturePad strokes={signature.strokes} onStrokeEnd={signature.addStroke} />
       {signature.isOutdated && (
-        <Notice tone="warning" icon="alert-outline" message={t('finishJob.signature.outdated')} />
+        <Notice tone="warning" icon="alert-outline" message={t('finishOrder.signature.outdated')} />
       )}
     </Card>
   );

@@ -17,7 +17,7 @@ export function FinishSummary({ paymentMinor, remainingMinor }: FinishSummaryPro
   if (remainingMinor === 0) {
     const outcome = paymentMinor > 0 ? 'withPayment' : 'withoutPayment';
     return (
-      <Notice tone="success" icon="check-circle" message={t(`finishJob.summary.${outcome}`)} />
+      <Notice tone="success" icon="check-circle" message={t(`finishOrder.summary.${outcome}`)} />
     );
   }
   const outcome = remainingMinor > 0 ? 'unpaid' : 'overpaid';
@@ -26,7 +26,7 @@ export function FinishSummary({ paymentMinor, remainingMinor }: FinishSummaryPro
     <Notice
       tone="warning"
       icon="alert-outline"
-      message={t(`finishJob.summary.${outcome}`, { amount })}
+      message={t(`finishOrder.summary.${outcome}`, { amount })}
     />
   );
 }

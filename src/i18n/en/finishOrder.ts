@@ -1,11 +1,10 @@
-export const finishJob = {
+export const finishOrder = {
   title: 'Finish job',
   submit: 'Finish and share certificate',
   finished: 'Job finished, certificate saved',
   payLater: 'Pay later',
   payNow: 'Pay now',
   warranty: {
-    title: 'Warranty',
     until: 'until {{date}}',
     none: 'None',
     months: '{{months}} mo',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderRow } from '../../database/schema/orders';
 import { PAYMENT_METHODS } from '../../domain/enumerations';
-import type { FinishJobValues } from '../../domain/forms/finishJobForm';
+import type { FinishOrderValues } from '../../domain/forms/finishOrderForm';
 import { useFormat } from '../../hooks/useFormat';
 import { Card } from '../ui/Card';
 import { AmountField } from '../ui/form/AmountField';
@@ -18,7 +18,7 @@ interface FinishPaymentCardProps {
 export function FinishPaymentCard({ order }: FinishPaymentCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { values, setFieldValue } = useFormikContext<FinishJobValues>();
+  const { values, setFieldValue } = useFormikContext<FinishOrderValues>();
   const title = t('labels.paymentKind.payment');
   const sums = t('payments.amountHint', {
     total: formatMoney(order.totalMinor),
@@ -37,7 +37,7 @@ export function FinishPaymentCard({ order }: FinishPaymentCardProps): ReactEleme
       <Card
         title={title}
         action={{
-          label: t('finishJob.payNow'),
+          label: t('finishOrder.payNow'),
           onPress: () => setFieldValue('isPayingLater', false),
         }}
       >
@@ -49,7 +49,7 @@ export function FinishPaymentCard({ order }: FinishPaymentCardProps): ReactEleme
     <Card
       title={title}
       action={{
-        label: t('finishJob.payLater'),
+        label: t('finishOrder.payLater'),
         onPress: () => setFieldValue('isPayingLater', true),
       }}
     >
@@ -57,7 +57,7 @@ export function FinishPaymentCard({ order }: FinishPaymentCardProps): ReactEleme
         isLarge
         name="amountMinor"
         label=""
-        aria-label={t('payments.amount')}
+        aria-label={t('labels.field.amount')}
         hint={order.paidMinor > 0 ? sums : undefined}
       />
       <SegmentedControl

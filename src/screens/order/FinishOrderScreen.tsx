@@ -2,8 +2,8 @@ import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoItemsState } from '../../components/certificate/NoItemsState';
-import { FinishJobForm } from '../../components/finishJob/FinishJobForm';
-import { IssueProgress } from '../../components/finishJob/IssueProgress';
+import { FinishOrderForm } from '../../components/finishOrder/FinishOrderForm';
+import { IssueProgress } from '../../components/finishOrder/IssueProgress';
 import { Screen } from '../../components/ui/layout/Screen';
 import { StackHeader } from '../../components/ui/layout/StackHeader';
 import { EmptyState } from '../../components/ui/state/EmptyState';
@@ -12,15 +12,15 @@ import { useCertificateIssue } from '../../hooks/certificate/useCertificateIssue
 import { useExistingOrderQuery } from '../../hooks/order/useExistingOrderQuery';
 import type { StackScreenProps } from '../../navigation/routes';
 
-export function FinishJobScreen({
+export function FinishOrderScreen({
   route,
   navigation,
-}: StackScreenProps<'FinishJob'>): ReactElement {
+}: StackScreenProps<'FinishOrder'>): ReactElement {
   const { t } = useTranslation();
   const query = useExistingOrderQuery(route.params.orderId);
   const { attempt, issueCertificate } = useCertificateIssue();
   const details = query.data;
-  const header = <StackHeader backKind="close" title={t('finishJob.title')} />;
+  const header = <StackHeader backKind="close" title={t('finishOrder.title')} />;
 
   // Since iOS 26 a swipe anywhere on the screen goes back, and a signature starts with such a swipe.
   useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
@@ -38,8 +38,8 @@ export function FinishJobScreen({
         <EmptyState
           icon="cancel"
           tone="neutral"
-          title={t('finishJob.cancelled.title')}
-          message={t('finishJob.cancelled.message')}
+          title={t('finishOrder.cancelled.title')}
+          message={t('finishOrder.cancelled.message')}
           action={{ label: t('certificate.backToOrder'), onPress: () => navigation.goBack() }}
         />
       </Screen>
@@ -54,5 +54,5 @@ export function FinishJobScreen({
       </Screen>
     );
   }
-  return <FinishJobForm details={details} onFinished={issueCertificate} />;
+  return <FinishOrderForm details={details} onFinished={issueCertificate} />;
 }

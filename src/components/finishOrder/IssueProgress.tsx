@@ -22,8 +22,8 @@ export function IssueProgress({ attempt, onRetry }: IssueProgressProps): ReactEl
       <EmptyState
         icon="check"
         tone="success"
-        title={t('finishJob.issue.title')}
-        message={t('finishJob.issue.message')}
+        title={t('finishOrder.issue.title')}
+        message={t('finishOrder.issue.message')}
       />
     );
   }
@@ -31,8 +31,8 @@ export function IssueProgress({ attempt, onRetry }: IssueProgressProps): ReactEl
     <EmptyState
       icon="file-document-alert-outline"
       tone="warning"
-      title={t('finishJob.issue.failedTitle')}
-      message={t('finishJob.issue.failedMessage')}
+      title={t('finishOrder.issue.failedTitle')}
+      message={t('finishOrder.issue.failedMessage')}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
       secondaryAction={{ label: t('certificate.backToOrder'), onPress: () => navigation.goBack() }}
     />

@@ -1,11 +1,10 @@
-export const finishJob = {
+export const finishOrder = {
   title: 'Завершение заказа',
   submit: 'Завершить и отправить акт',
   finished: 'Заказ выполнен, акт сохранён',
   payLater: 'Оплатит позже',
   payNow: 'Принять оплату',
   warranty: {
-    title: 'Гарантия',
     until: 'до {{date}}',
     none: 'Нет',
     months: '{{months}} мес',
@@ -29,7 +28,7 @@ export const finishJob = {
   },
   unpaid: {
     title: 'Не оплачено: {{amount}}',
-    message: 'Заказ будет выполнен и останется в долгах, пока клиент не заплатит.',
+    message: 'Заказ будет выполнен, а за клиентом останется долг.',
     confirm: 'Всё равно завершить',
   },
   issue: {
@@ -40,6 +39,6 @@ export const finishJob = {
   },
   cancelled: {
     title: 'Заказ отменён',
-    message: 'Чтобы завершить заказ, сначала верните его в работу.',
+    message: 'Чтобы завершить заказ, сначала возобновите его.',
   },
 };

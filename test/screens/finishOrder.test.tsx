@@ -24,12 +24,12 @@ beforeEach(async () => {
   ({ orderId } = await addTestLineItem(device.database, { unitPriceMinor: 315_000 }));
 });
 
-async function openFinishJob() {
-  await renderApp(device, 'FinishJob', { orderId });
+async function openFinishOrder() {
+  await renderApp(device, 'FinishOrder', { orderId });
   await screen.findByText(FINISH_LABEL);
 }
 
-async function finishJob() {
+async function finishOrder() {
   await press(FINISH_LABEL);
   return waitForSharedHtml(device);
 }
@@ -51,9 +51,9 @@ function getOrder() {
 
 describe('one press', () => {
   it('marks the order done with the default warranty', async () => {
-    await openFinishJob();
+    await openFinishOrder();
 
-    await finishJob();
+    await finishOrder();
 
     expect(await getOrder()).toMatchObject({ status: 'done', warrantyMonths: 6 });
   });
@@ -61,9 +61,9 @@ describe('one press', () => {
   it('records the balance, paid by the last method', async () => {
     await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
     await updatePreferences(device.database, { lastPaymentMethod: 'card' });
-    await openFinishJob();
+    await openFinishOrder();
 
-    await finishJob();
+    await finishOrder();
 
     expect(await listPayments(device.database, orderId)).toMatchObject([
       { amountMinor: 100_000 },
@@ -73,23 +73,23 @@ describe('one press', () => {
 
   it('shares the certificate although the vibration fails', async () => {
     device.services.haptics.playSuccess.mockRejectedValue(new Error('No vibrator service'));
-    await openFinishJob();
+    await openFinishOrder();
 
-    expect(await finishJob()).toContain('Completion certificate');
+    expect(await finishOrder()).toContain('Completion certificate');
   });
 
   it('prints the chosen payment method and warranty', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     await press('Transfer', 'radio');
     await press('1 yr', 'radio');
 
-    expect(await finishJob()).toMatch(/Paid by transfer.*Warranty: 12 months/s);
+    expect(await finishOrder()).toMatch(/Paid by transfer.*Warranty: 12 months/s);
   });
 });
 
 describe('payment', () => {
   it('is recorded once after a double tap', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     const button = screen.getByRole('button', { name: FINISH_LABEL });
 
     await act(async () => [button, button].forEach((target) => fireEvent.press(target)));
@@ -99,17 +99,17 @@ describe('payment', () => {
   });
 
   it('is not taken again after a colleague has recorded it', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     await addTestPayment(device.database, { orderId, amountMinor: 315_000 });
     await screen.findByText('The order will be marked done and the certificate saved.');
 
-    await finishJob();
+    await finishOrder();
 
     expect((await getOrder()).paidMinor).toBe(315_000);
   });
 
   it('keeps a typed amount when a colleague changes the total', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     await fillField('Amount', '1000');
 
     await addTestLineItem(device.database, { orderId, unitPriceMinor: 50_000 });
@@ -118,27 +118,27 @@ describe('payment', () => {
   });
 
   it('drops a typed amount when a colleague records the whole balance', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     await fillField('Amount', '1000');
     await addTestPayment(device.database, { orderId, amountMinor: 315_000 });
     await screen.findByText('The order will be marked done and the certificate saved.');
 
-    await finishJob();
+    await finishOrder();
 
     expect((await getOrder()).paidMinor).toBe(315_000);
   });
 
   it('is not recorded by default for an order that is already done', async () => {
     await changeOrderStatus(device.database, orderId, 'done');
-    await openFinishJob();
+    await openFinishOrder();
 
-    await finishJob();
+    await finishOrder();
 
     expect((await getOrder()).paidMinor).toBe(0);
   });
 
   it('warns about the unpaid remainder before anything is saved', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     fireEvent.changeText(screen.getByLabelText('Amount'), '1 000');
 
     await press(FINISH_LABEL);
@@ -148,7 +148,7 @@ describe('payment', () => {
   });
 
   it('becomes a debt with Pay later', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     await press('Pay later');
     await press(FINISH_LABEL);
 
@@ -159,7 +159,7 @@ describe('payment', () => {
   });
 
   it('gets a message for an ambiguous amount', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     fireEvent.changeText(screen.getByLabelText('Amount'), '3,150');
 
     await press(FINISH_LABEL);
@@ -170,37 +170,37 @@ describe('payment', () => {
 
 describe('signature', () => {
   it('is printed on a version that is marked as signed', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     await drawSignature();
 
-    expect(await finishJob()).toContain('<path d="M20 90');
+    expect(await finishOrder()).toContain('<path d="M20 90');
     expect(await listCertificateVersions(device.database, orderId)).toMatchObject([
       { signed: true },
     ]);
   });
 
   it('is removed by Clear', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     await drawSignature();
 
     await press('Clear');
 
-    expect(await finishJob()).not.toContain('<path');
+    expect(await finishOrder()).not.toContain('<path');
   });
 
   it('is discarded when the order changes after it was signed', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     await drawSignature();
 
     await addTestLineItem(device.database, { orderId, unitPriceMinor: 50_000 });
     await screen.findByText(/Ask the client to sign again/);
     await screen.findByDisplayValue('3650');
 
-    expect(await finishJob()).not.toContain('<path');
+    expect(await finishOrder()).not.toContain('<path');
   });
 
   it('is not lost to the Close button without a question', async () => {
-    await openFinishJob();
+    await openFinishOrder();
     await drawSignature();
 
     await press('Close');
@@ -212,7 +212,7 @@ describe('signature', () => {
 describe('after the PDF fails', () => {
   beforeEach(async () => {
     device.services.printer.printPdf.mockRejectedValueOnce(new Error('Out of memory'));
-    await openFinishJob();
+    await openFinishOrder();
     await drawSignature();
     await press(FINISH_LABEL);
     await screen.findByText('Could not make the certificate');
@@ -237,13 +237,13 @@ describe('after the PDF fails', () => {
 it('blocks an order with no line items', async () => {
   const order = await createTestOrder(device.database);
 
-  await renderApp(device, 'FinishJob', { orderId: order.id });
+  await renderApp(device, 'FinishOrder', { orderId: order.id });
 
   expect(await screen.findByText(/has no work or parts/)).toBeOnTheScreen();
 });
 
 it('blocks an order that a colleague has just cancelled', async () => {
-  await openFinishJob();
+  await openFinishOrder();
 
   await changeOrderStatus(device.database, orderId, 'cancelled');
 

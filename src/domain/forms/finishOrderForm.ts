@@ -3,7 +3,7 @@ import { boolean, number, object, string, type ObjectSchema } from 'yup';
 import { PAYMENT_METHODS, type PaymentMethod } from '../enumerations';
 import { createOptionalAmountSchema } from './fields';
 
-export interface FinishJobOutput {
+export interface FinishOrderOutput {
   /** Null and 0 both mean that the client pays nothing now. */
   amountMinor: number | null;
   isPayingLater: boolean;
@@ -11,11 +11,11 @@ export interface FinishJobOutput {
   warrantyMonths: number;
 }
 
-export interface FinishJobValues extends Omit<FinishJobOutput, 'amountMinor'> {
+export interface FinishOrderValues extends Omit<FinishOrderOutput, 'amountMinor'> {
   amountMinor: string;
 }
 
-export const finishJobSchema: ObjectSchema<FinishJobOutput> = object({
+export const finishOrderSchema: ObjectSchema<FinishOrderOutput> = object({
   amountMinor: createOptionalAmountSchema(),
   isPayingLater: boolean().required(),
   method: string().oneOf(PAYMENT_METHODS).required(),
