@@ -42,6 +42,14 @@ describe('Today', () => {
     );
   });
 
+  it('does not let the Day and Week switch grow over the visit count', async () => {
+    await createTestOrder(device.database, TODAY_VISIT);
+
+    await renderApp(device);
+
+    expect(await screen.findByRole('radio', { name: 'Week' })).not.toHaveStyle({ flexGrow: 1 });
+  });
+
   it('shows the money taken today', async () => {
     await addTestPayment(device.database, { amountMinor: 240_000 });
     await renderApp(device);

@@ -23,6 +23,7 @@ export function CalendarToolbar({ calendar }: CalendarToolbarProps): ReactElemen
   const { members } = useWorkspace();
   const viewControl = (
     <SegmentedControl
+      isCompact
       label={t('today.view.label')}
       options={VIEWS.map((value) => ({ value, label: t(`today.view.${value}`) }))}
       value={calendar.view}
@@ -74,6 +75,7 @@ function ScopeControl(): ReactElement {
   const updatePreferences = useAsyncAction(useUpdatePreferences());
   return (
     <SegmentedControl
+      isCompact
       label={t('today.scope.label')}
       options={SCOPES.map((value) => ({ value, label: t(`today.scope.${value}`) }))}
       value={calendarScope}

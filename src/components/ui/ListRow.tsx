@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH },
+  // No flexShrink: Yoga ignores the flexBasis of a sole flexible child that grows and shrinks.
+  texts: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
 });

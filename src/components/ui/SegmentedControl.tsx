@@ -16,6 +16,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
+  /** For a control inside a row. Yoga, unlike CSS, widens it to the whole row if its segments grow. */
+  isCompact?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -23,6 +25,7 @@ export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
+  isCompact = false,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -37,7 +40,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: spacing.sm, bottom: spacing.sm }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, !isCompact && styles.stretched, isSelected && styles.selected]}
           >
             <AppText
               variant="secondaryStrong"
@@ -64,12 +67,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   segment: {
     minHeight: 36,
-    flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: spacing.xxs,
     borderRadius: radius.control - TRACK_PADDING,
   },
+  stretched: { flexGrow: 1 },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
 }));
