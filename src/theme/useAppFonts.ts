@@ -13,6 +13,8 @@ export function useAppFonts(): boolean {
     [fontFamily.medium]: Inter_500Medium,
     [fontFamily.semiBold]: Inter_600SemiBold,
     [fontFamily.bold]: Inter_700Bold,
+    // The icon library would load its font after the first frame, which then has no icons.
+    MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
   });
   return isLoaded || error !== null;
 }

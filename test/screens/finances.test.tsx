@@ -66,6 +66,25 @@ describe('Finances', () => {
   });
 });
 
+describe('the list of debts', () => {
+  it("drops a row's open message when the row is recycled for another order", async () => {
+    const { orderId } = await addTestLineItem(device.database);
+    const nextLineItem = await addTestLineItem(device.database, { unitPriceMinor: 70_000 });
+    await changeOrderStatus(device.database, orderId, 'done');
+    await renderApp(device, 'Debts');
+    fireEvent.press(await screen.findByRole('button', { name: 'Message' }));
+    await screen.findByLabelText('Message text');
+
+    await device.database.runTransaction(async (transaction) => {
+      await addTestPayment(transaction, { orderId });
+      await changeOrderStatus(transaction, nextLineItem.orderId, 'done');
+    });
+
+    await screen.findByText('700 ₽');
+    expect(screen.queryByLabelText('Message text')).not.toBeOnTheScreen();
+  });
+});
+
 describe('the expense editor', () => {
   it('links an expense to the picked order', async () => {
     const order = await createTestOrder(device.database);

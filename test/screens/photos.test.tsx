@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRecord, insertRecord } from '../../src/database/recordWrites';
 import { listPhotos } from '../../src/database/repositories/photos';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { ApiError } from '../../src/services/api/apiError';
 import { saveRecordWithFile } from '../../src/services/file/recordFiles';
 import { createTestOrder } from '../support/factories';
@@ -98,6 +99,12 @@ describe('the viewer', () => {
     fireEvent.press(await screen.findByRole('radio', { name: 'After' }));
 
     expect(await screen.findByRole('img', { name: 'After' })).toBeOnTheScreen();
+  });
+
+  it("turns off iOS's full-screen back swipe, which would take its own swipes", async () => {
+    await openOwnPhoto();
+
+    expect(navigationRef.getCurrentOptions()).toMatchObject({ fullScreenGestureEnabled: false });
   });
 
   it('shares the stored JPEG', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { changeOrderStatus, updateOrder } from '../../src/database/repositories/orders';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -111,6 +112,17 @@ describe('a tapped reminder', () => {
     });
   });
 
+  it('hides the sheet of the covered screen on Android, which cannot show it', async () => {
+    const { services, orderId } = await renderWithReminder('Settings');
+    await pressButton(/Visit reminders/);
+    await screen.findByRole('radio', { name: 'Off' });
+
+    await act(async () => services.notifications.openReminder(orderId));
+
+    const options = screen.queryAllByText('30 minutes before', { includeHiddenElements: true });
+    expect(options).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  });
+
   it('opens its order when it launches the app', async () => {
     const device = await createDeviceWithVisit();
     device.services.notifications.addOpenListener = (listener) => {
@@ -135,6 +147,18 @@ describe('Settings', () => {
     fireEvent.press(await screen.findByRole('radio', { name }));
 
     await expectReminderTimes(device, expected);
+  });
+
+  it('explains the exact alarm setting only on Android', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+
+    await renderWithReminder('Settings');
+
+    await waitFor(() =>
+      expect(screen.queryAllByText('Get reminders on time')).toHaveLength(
+        Platform.OS === 'android' ? 1 : 0,
+      ),
+    );
   });
 
   it("leads to the app's settings when notifications are refused", async () => {

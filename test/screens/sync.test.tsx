@@ -101,3 +101,15 @@ it('tells a revoked phone what happened', async () => {
 
   await expectText('This phone was removed from the account');
 });
+
+it('pauses the first sync while the server cannot be reached', async () => {
+  device = await createTestDevice({ isSignedIn: false });
+  device.server.setHandler('GET /sync/pull', () =>
+    Promise.reject(new ApiError('network_error', 'Refused by the test')),
+  );
+  await renderApp(device);
+
+  await press('Sign in');
+
+  expect(await screen.findByText('Loading is paused')).toBeOnTheScreen();
+});

@@ -24,7 +24,8 @@ export function DebtCard({ debt: { order, client }, onPress }: DebtCardProps): R
         valueColor="danger"
         onPress={onPress}
       />
-      <ContactActions client={client} address={order.address} orderId={order.id} />
+      {/* The key closes an open message when the list recycles this row for another order. */}
+      <ContactActions key={order.id} client={client} address={order.address} orderId={order.id} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { hoursToMinutes } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/RuntimeContext';
 import { useNotificationPermission } from '../../hooks/reminder/useNotificationPermission';
@@ -9,10 +9,17 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePreferences, useUpdatePreferences } from '../../hooks/usePreferences';
 import { spacing } from '../../theme/tokens';
 import { OptionRow } from '../settings/OptionRow';
+import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 
 const LEAD_MINUTES = [15, 30];
 const LEAD_HOURS = [1, 2];
+const ANDROID_14_API_LEVEL = 34;
+
+/** Since Android 14 only the user can allow exact alarms, and Expo cannot read that setting. */
+function needsExactAlarmConsent(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL;
+}
 
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +33,7 @@ export function ReminderSettings(): ReactElement {
     if (!(await requestPermission())) await links.openAppSettings();
   });
 
+  const openAppSettings = useAsyncAction(() => links.openAppSettings());
   const options = [
     ...LEAD_MINUTES.map((count) => ({
       value: count,
@@ -47,6 +55,15 @@ export function ReminderSettings(): ReactElement {
         value={reminderLeadMinutes}
         onChange={(value) => updatePreferences({ reminderLeadMinutes: value })}
       />
+      {isGranted && reminderLeadMinutes !== null && needsExactAlarmConsent() && (
+        <ListRow
+          hasChevron
+          icon="alarm"
+          title={t('reminders.exactTime.title')}
+          subtitle={t('reminders.exactTime.hint')}
+          onPress={openAppSettings.run}
+        />
+      )}
       {isGranted === false && reminderLeadMinutes !== null && (
         <View style={styles.notice}>
           <Notice

@@ -12,6 +12,7 @@ export const common = {
   increase: 'Increase',
   loading: 'Loading',
   more: 'More actions',
+  next: 'Next',
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',

@@ -8,4 +8,8 @@ export const reminders = {
   notificationTitle: 'Visit at {{time}} · {{client}}',
   blocked: 'Notifications are off for Fixday, so reminders will not appear.',
   allow: 'Allow notifications',
+  exactTime: {
+    title: 'Get reminders on time',
+    hint: 'Allow “Alarms & reminders” for Fixday, or Android may delay them.',
+  },
 };

@@ -12,6 +12,7 @@ export const common = {
   increase: 'Увеличить',
   loading: 'Загрузка',
   more: 'Другие действия',
+  next: 'Далее',
   remove: 'Убрать',
   retry: 'Повторить',
   save: 'Сохранить',

@@ -12,4 +12,8 @@ export const reminders = {
   notificationTitle: 'Выезд в {{time}} · {{client}}',
   blocked: 'Уведомления для Fixday выключены, поэтому напоминания не придут.',
   allow: 'Разрешить уведомления',
+  exactTime: {
+    title: 'Напоминать без опозданий',
+    hint: 'Разрешите Fixday «Будильники и напоминания», иначе Android может их задерживать.',
+  },
 };

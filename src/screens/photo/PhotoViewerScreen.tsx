@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -23,6 +23,9 @@ export function PhotoViewerScreen({
   const photos = photosQuery.data ?? [];
   const index = photos.findIndex(({ id }) => id === route.params.photoId);
   const photo = photos[index];
+
+  // Since iOS 26 a swipe anywhere on the screen goes back, and here it shows the previous photo.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   function showPhoto(photoId: string | undefined): void {
     if (photoId) navigation.setParams({ photoId });

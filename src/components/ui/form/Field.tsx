@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
 import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type TextInput, View } from 'react-native';
 
 import { useRequiredContext } from '../../../context/useRequiredContext';
 import { AppText } from '../AppText';
@@ -22,6 +22,11 @@ export function Field({ name, label, hint, inputRef, children }: FieldProps): Re
 
   useEffect(() => registerField({ name, containerRef, inputRef }), [registerField, name, inputRef]);
 
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View ref={containerRef} collapsable={false} style={styles.field}>
       {label ? (
@@ -31,7 +36,7 @@ export function Field({ name, label, hint, inputRef, children }: FieldProps): Re
       ) : null}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
+        <AppText role="alert" variant="secondary" color="danger">
           {error}
         </AppText>
       ) : null}

@@ -1,5 +1,6 @@
 import { useField } from 'formik';
 import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { useRequiredContext } from '../../../context/useRequiredContext';
@@ -21,6 +22,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
   const [{ value }, , { setValue, setTouched }] = useField<string>(name);
   const { focusNextField } = useRequiredContext(FieldRegistryContext, 'Form');
   const error = useFieldError(name);
@@ -28,6 +30,8 @@ export function TextField({
 
   const nextKeyProps: InputProps = {
     enterKeyHint: 'next',
+    // An iOS number pad has no such key, and React Native's substitute is in English by default.
+    inputAccessoryViewButtonLabel: t('common.next'),
     submitBehavior: 'submit',
     onSubmitEditing: () => focusNextField(name),
   };

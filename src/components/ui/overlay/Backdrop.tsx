@@ -12,6 +12,7 @@ export function Backdrop({ onPress }: BackdropProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Pressable
+      accessible={false}
       aria-hidden
       tabIndex={-1}
       onPress={onPress}

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { DialogContent } from '../../../context/DialogContext';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -19,29 +19,46 @@ export function Dialog({ dialog }: DialogProps): ReactElement {
   const styles = useStyles();
   const { title, message, buttons, cancelLabel = t('common.cancel'), onCancel } = dialog;
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  const content = (
+    <View style={styles.container}>
+      <Backdrop onPress={onCancel} />
+      <View onAccessibilityEscape={onCancel} style={styles.dialog}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {message ? <AppText color="textSecondary">{message}</AppText> : null}
+          <View style={styles.buttons}>
+            {buttons.map((button) => (
+              <Button key={button.label} {...button} />
+            ))}
+            <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+
+  // When a sheet unmounts with a second Modal over it, UIKit dismisses only the upper one and the
+  // sheet's keeps blocking touches. Android needs the Modal for its back button.
+  if (Platform.OS === 'ios') {
+    return (
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        {content}
+      </View>
+    );
+  }
   return (
     <ModalLayer label={title} onRequestClose={onCancel}>
-      <View style={styles.container}>
-        <Backdrop onPress={onCancel} />
-        <View onAccessibilityEscape={onCancel} style={styles.dialog}>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            {message ? <AppText color="textSecondary">{message}</AppText> : null}
-            <View style={styles.buttons}>
-              {buttons.map((button) => (
-                <Button key={button.label} {...button} />
-              ))}
-              <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
-            </View>
-          </ScrollView>
-        </View>
-      </View>
+      {content}
     </ModalLayer>
   );
 }

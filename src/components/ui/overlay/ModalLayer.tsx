@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import {
@@ -23,6 +23,8 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
   useLayoutEffect(() => recordModalDismissal, []);
 
   useEffect(() => {
+    // Otherwise the input under the modal gets its keyboard back when the modal closes.
+    Keyboard.dismiss();
     const showModal = (): void => setIsVisible(true);
     if (isModalDismissing()) void waitForModalDismissal().then(showModal);
     else showModal();

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, type ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ import { Row } from '../Row';
 import { Backdrop } from './Backdrop';
 import { ModalLayer } from './ModalLayer';
 import { OverlayHost } from './OverlayHost';
+import { SheetContent } from './SheetContent';
 import { useSheetAnimation } from './useSheetAnimation';
 
 interface SheetProps {
@@ -24,7 +26,7 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   /** Buttons pinned under the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onClose: () => void;
   children: ReactNode;
 }
@@ -38,10 +40,11 @@ export function Sheet({
   scrollRef,
   onClose,
   children,
-}: SheetProps): ReactElement {
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   const confirmDiscard = useConfirmDiscard();
   const { backdropStyle, panelStyle, dragGesture, animateExit } = useSheetAnimation(requestClose);
 
@@ -50,6 +53,10 @@ export function Sheet({
     await animateExit();
     onClose();
   }
+
+  // A tapped reminder can cover the sheet's screen. Android then hides the modal, and would hide
+  // the toasts and dialogs of the new screen inside it.
+  if (Platform.OS === 'android' && !isScreenFocused) return null;
 
   return (
     <ModalLayer label={title} onRequestClose={requestClose}>
@@ -76,14 +83,7 @@ export function Sheet({
               </Row>
             </View>
           </GestureDetector>
-          <ScrollView
-            ref={scrollRef}
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetContent scrollRef={scrollRef}>{children}</SheetContent>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
           <KeyboardSpacer />
         </Animated.View>
@@ -111,11 +111,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   titleBar: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   titles: { flex: 1, paddingVertical: spacing.sm },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,17 +28,20 @@ export function Toast({ toast, position }: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useEntranceProgress();
-  const entranceStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * spacing.lg }],
-  }));
-  // A failed save leaves the keyboard open, which would cover a toast at the bottom.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  // After a failed save the user edits the form, which a toast above the keyboard would cover.
   const isAtTop = position === 'top' || toast.isError;
+  const tabBarHeight = insets.bottom + size.tabBar;
+  const animatedStyle = useAnimatedStyle(() => {
+    const keyboardShift = isAtTop ? 0 : Math.min(0, keyboardOffset.value + tabBarHeight);
+    return { transform: [{ translateY: keyboardShift + (1 - progress.get()) * spacing.lg }] };
+  });
   const offset = isAtTop
     ? { top: insets.top + spacing.md }
     : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   return (
-    <Animated.View style={[styles.container, offset, entranceStyle]}>
+    <Animated.View style={[styles.container, offset, animatedStyle]}>
       <View role={toast.isError ? 'alert' : 'status'} style={styles.toast}>
         <Row style={styles.message}>
           <Icon
