@@ -18,6 +18,8 @@ const TRANSFORMED_PACKAGES = [
 const commonOptions = {
   roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/dev'],
   clearMocks: true,
+  // In Jest's sandbox each access to a global goes through a slow interceptor.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Reflect'],
 };
 
 function createNodeProject(displayName, directories) {

@@ -158,3 +158,14 @@ test('an order in progress is paid, done and shared in 2 taps', async ({ openDev
   await expect(findText(page, 'Nothing due')).toBeVisible();
   expect(tapCount).toBe(2);
 });
+
+test('an order that has not synced survives a restart', async ({ openDevice }) => {
+  const { page } = await openDevice({ login: 'owner', isPersistent: true });
+  await page.route('**/sync/**', (route) => route.abort());
+  await createOrderForNewClient(page);
+
+  await page.reload();
+
+  await tapControl(page, 'Orders', 'tab');
+  await expect(findControl(page, /Anna Ivanova/)).toContainText(/T-\w{4}/);
+});

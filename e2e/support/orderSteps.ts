@@ -53,10 +53,15 @@ export async function saveOrder(page: Page) {
   await expect(findControl(page, 'Add item')).toBeVisible();
 }
 
+async function submitLineItem(page: Page, name: string) {
+  await submitSheet(page, /^Add ·/);
+  await expect(findControl(page, new RegExp(`^${name}`))).toBeVisible();
+}
+
 export async function addWork(page: Page, name: string, price: string) {
   await tapControl(page, 'Add item');
   await fillFields(page, { Name: name, Price: price });
-  await submitSheet(page, /^Add ·/);
+  await submitLineItem(page, name);
 }
 
 export async function addFreeFormPart(page: Page, name: string, price: string) {
@@ -65,7 +70,7 @@ export async function addFreeFormPart(page: Page, name: string, price: string) {
   await findControl(page, 'Name or SKU', 'searchbox').fill(name);
   await tapControl(page, /without stock/);
   await fillFields(page, { Price: price });
-  await submitSheet(page, /^Add ·/);
+  await submitLineItem(page, name);
 }
 
 /** Adds work for 2000 and a part for 1500, and takes 10% off. */

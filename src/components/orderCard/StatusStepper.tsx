@@ -28,13 +28,9 @@ export function StatusStepper({ status, onPress }: StatusStepperProps): ReactEle
   const progressColor = PROGRESS_COLORS[status] ?? 'primary';
 
   return (
-    <Touchable
-      aria-label={t('orderCard.status.stepper', { status: t(`labels.orderStatus.${status}`) })}
-      onPress={onPress}
-      style={styles.stepper}
-    >
+    <View style={styles.stepper}>
       {STEPS.map((step, index) => (
-        <View key={step} style={styles.step}>
+        <View key={step} aria-hidden style={styles.step}>
           <View
             style={[
               styles.bar,
@@ -49,7 +45,12 @@ export function StatusStepper({ status, onPress }: StatusStepperProps): ReactEle
           </AppText>
         </View>
       ))}
-    </Touchable>
+      <Touchable
+        aria-label={t('orderCard.status.stepper', { status: t(`labels.orderStatus.${status}`) })}
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import { useDatabase } from '../../context/RuntimeContext';
 import { useToast } from '../../context/ToastContext';
 import { markOrderDone } from '../../database/repositories/orderCompletion';
 import type { OrderDetails } from '../../database/repositories/orderDetails';
+import { getRecord } from '../../database/recordStorage';
 import { changeOrderStatus, restoreOrder } from '../../database/repositories/orders';
 import type { OrderStatus } from '../../domain/enumerations';
 import type { NextStep } from '../../domain/orderProgress';
@@ -49,7 +50,9 @@ export function useOrderWorkflow(
 
   async function markDone(): Promise<void> {
     if (lineItems.length === 0) return reportMissingLineItems();
-    if (!(await confirmUnpaid(order.balanceMinor))) return;
+    // The card can be one read behind a payment that has just been saved.
+    const { balanceMinor } = await getRecord(database, 'orders', order.id);
+    if (!(await confirmUnpaid(balanceMinor))) return;
     await markOrderDone(
       database,
       order.id,
