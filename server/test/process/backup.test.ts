@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { omit, range } from 'es-toolkit';
-import { beforeAll, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { createTemporaryDatabase, dropDatabase, dumpDatabase } from '../../dev/databaseAdmin.js';
 import {
   applyChanges,
@@ -42,42 +42,45 @@ beforeAll(async () => {
   return () => rm(dumpDirectory, { recursive: true });
 });
 
-async function connectToRestoredServer() {
-  const databaseUrl = await createTemporaryDatabase(server.config.databaseUrl);
-  onTestFinished(() => dropDatabase(databaseUrl));
-  expect(await runCommand(databaseUrl, RESTORE_COMMAND, dumpPath)).toEqual({
-    exitCode: 0,
-    stderr: '',
-  });
-
-  const restoredServer = await startTestServer(databaseUrl);
-  onTestFinished(restoredServer.close);
-  return connectDevice(restoredServer, device);
-}
-
 function getRecordsById(pages) {
   const records = pages.flatMap((page) => Object.values(page.records).flat());
   return Object.fromEntries(records.map((record) => [record.id, omit(record, ['version'])]));
 }
 
-it('has all 50 orders again, with their numbers, once a device has sent its copies', async () => {
-  const deviceState = await pullPage(device);
-  const restoredDevice = await connectToRestoredServer();
-  expect(await pullOrderNumbers(restoredDevice)).toEqual(range(1, 41));
+describe('a database restored from the backup', () => {
+  let databaseUrl;
+  let restoredDevice;
 
-  const { restore } = await pullPage(restoredDevice, deviceState.cursor);
-  for (const [table, records] of Object.entries(deviceState.records)) {
-    const newerRecords = records.filter((record) => record.version > restore.backupVersion);
-    await restoreRecords(restoredDevice, table, newerRecords.reverse());
-  }
+  beforeAll(async () => {
+    databaseUrl = await createTemporaryDatabase(server.config.databaseUrl);
+    return () => dropDatabase(databaseUrl);
+  });
 
-  expect(getRecordsById(await pullPages(restoredDevice))).toEqual(getRecordsById([deviceState]));
-});
+  beforeAll(async () => {
+    const result = await runCommand(databaseUrl, RESTORE_COMMAND, dumpPath);
+    expect(result).toEqual({ exitCode: 0, stderr: '' });
 
-it('restores the files of the backup', async () => {
-  const restoredDevice = await connectToRestoredServer();
+    const restoredServer = await startTestServer(databaseUrl);
+    restoredDevice = connectDevice(restoredServer, device);
+    return restoredServer.close;
+  });
 
-  expect((await downloadFile(restoredDevice, certificate)).body).toEqual(PDF_BYTES);
+  it('has all 50 orders again, with their numbers, once a device has sent its copies', async () => {
+    const deviceState = await pullPage(device);
+    expect(await pullOrderNumbers(restoredDevice)).toEqual(range(1, 41));
+
+    const { restore } = await pullPage(restoredDevice, deviceState.cursor);
+    for (const [table, records] of Object.entries(deviceState.records)) {
+      const newerRecords = records.filter((record) => record.version > restore.backupVersion);
+      await restoreRecords(restoredDevice, table, newerRecords.reverse());
+    }
+
+    expect(getRecordsById(await pullPages(restoredDevice))).toEqual(getRecordsById([deviceState]));
+  });
+
+  it('has the files of the backup', async () => {
+    expect((await downloadFile(restoredDevice, certificate)).body).toEqual(PDF_BYTES);
+  });
 });
 
 it('refuses to restore over a database that has data', async () => {

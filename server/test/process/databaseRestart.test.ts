@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createDatabase } from '../../src/database/connection.js';
 import { migrateDatabase } from '../../src/database/migrate.js';
 import { createLogger } from '../../src/logger.js';
@@ -7,6 +7,7 @@ import { buildClient, createOrder, pullOrderNumbers, requestPush } from '../supp
 import { createOwner, getOutcome } from '../support/devices.js';
 import { blockPushes, startServerProcess } from '../support/serverProcess.js';
 import { startTemporaryCluster } from '../support/temporaryCluster.js';
+import { startTestServer } from '../support/testServer.js';
 
 let cluster;
 let database;
@@ -23,13 +24,8 @@ beforeAll(async () => {
 });
 
 describe('when PostgreSQL crashes', () => {
-  let device;
-
-  beforeEach(async () => {
-    device = await createOwner(await startServerProcess(cluster.databaseUrl));
-  });
-
   it('the same process goes on after the restart, with every acknowledged change', async () => {
+    const device = await createOwner(await startServerProcess(cluster.databaseUrl));
     await createOrder(device);
 
     await cluster.crash();
@@ -40,6 +36,9 @@ describe('when PostgreSQL crashes', () => {
   });
 
   it('a push in progress and the health check report the outage', async () => {
+    const server = await startTestServer(cluster.databaseUrl);
+    onTestFinished(server.close);
+    const device = await createOwner(server);
     const blocker = await blockPushes(cluster.databaseUrl);
     const pushOutcome = requestPush(device, [buildClient()]).then(getOutcome);
     await blocker.waitForPush();

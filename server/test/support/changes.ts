@@ -74,7 +74,7 @@ export function requestPush(device, changes, cursor?) {
 }
 
 /** Returns, for each result of a batch, 'applied' or the code of its rejection. */
-export function listOutcomes(response) {
+function listOutcomes(response) {
   return response.body.results.map((result) => result.error?.code ?? result.status);
 }
 
@@ -118,7 +118,7 @@ export async function pullOrderNumbers(device) {
   return orders.map((order) => order.number).sort((left, right) => left - right);
 }
 
-export function requestRecord(device, { table, recordId }) {
+function requestRecord(device, { table, recordId }) {
   return device.api.get(`/sync/records/${table}/${recordId}`);
 }
 

@@ -17,7 +17,7 @@ import {
   uploadFile,
 } from './devices.js';
 
-export const openApiDocument = JSON.parse(
+const openApiDocument = JSON.parse(
   readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
 );
 

@@ -5,6 +5,8 @@ import { text as readText } from 'node:stream/consumers';
 import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
 
+const PROCESS_TIMEOUT_MS = 60_000;
+
 // Empty values keep a developer's .env from turning these features on.
 const BASE_ENVIRONMENT = {
   HOST: '127.0.0.1',
@@ -19,8 +21,8 @@ function spawnEntryPoint(databaseUrl, commandArguments) {
   const child = spawn(process.execPath, ['--no-warnings', ...commandArguments], {
     cwd: new URL('../..', import.meta.url),
     env: { ...process.env, ...BASE_ENVIRONMENT, DATABASE_URL: databaseUrl },
+    timeout: PROCESS_TIMEOUT_MS,
   });
-  onTestFinished(() => void child.kill('SIGKILL'));
 
   const exit = Promise.all([once(child, 'exit'), readText(child.stderr)]);
   return { child, result: exit.then(([[exitCode], stderr]) => ({ exitCode, stderr })) };
@@ -33,6 +35,8 @@ export function runCommand(databaseUrl, ...commandArguments) {
 /** Runs the production entry point in a child process, until the current test ends. */
 export async function startServerProcess(databaseUrl) {
   const { child, result } = spawnEntryPoint(databaseUrl, ['dist/main.js']);
+  onTestFinished(() => void child.kill('SIGKILL'));
+
   const logEntries = [];
   createInterface(child.stdout).on('line', (line) => logEntries.push(JSON.parse(line)));
 

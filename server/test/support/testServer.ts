@@ -27,12 +27,19 @@ export async function startTestServer(
   return { ...dependencies, url: `http://127.0.0.1:${port}`, logLines, close };
 }
 
+/** Commits then do not wait for the disk. The test of a database crash has its own cluster. */
+function disableSynchronousCommit(databaseUrl) {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('options', '--synchronous_commit=off');
+  return url.href;
+}
+
 /** Gives the enclosing suite a server on its own database. The object is filled before the first test. */
 export function useTestServer(options = {}) {
   const server = {} as Awaited<ReturnType<typeof startTestServer>>;
 
   beforeAll(async () => {
-    const databaseUrl = await createTemporaryDatabase(getClusterUrl());
+    const databaseUrl = await createTemporaryDatabase(disableSynchronousCommit(getClusterUrl()));
     Object.assign(server, await startTestServer(databaseUrl, options));
     await migrateDatabase(server.database);
     return async () => {
@@ -55,8 +62,13 @@ export async function runSql(server, statement, parameters = []) {
   return rows;
 }
 
-/** Moves the clock of this process forward and stops it there, until the current test ends. */
-export function advanceClock({ hours = 0, minutes = 0 }) {
-  vi.setSystemTime(Date.now() + (hours * 60 + minutes) * 60_000);
+/** Stops the clock of this process at `time`, until the current test ends. */
+export function stopClock(time) {
+  vi.setSystemTime(time);
   onTestFinished(() => void vi.useRealTimers());
+}
+
+/** Like `stopClock`, at a time relative to the current one. */
+export function advanceClock({ hours = 0, minutes = 0 }) {
+  stopClock(Date.now() + (hours * 60 + minutes) * 60_000);
 }
