@@ -1,4 +1,5 @@
 import type { LanguageModel } from '../src/modules/ai/languageModel.js';
+import { resolveLocalTime } from '../src/modules/ai/localTime.js';
 import { MINOR_PER_UNIT } from '../src/modules/ai/prompts.js';
 import type { ChatRequest, FinanceContext } from '../src/modules/ai/schemas.js';
 import type { Language } from '../src/validation.js';
@@ -41,6 +42,8 @@ function comparePeriods(
   { currency, period, previousPeriod }: FinanceContext,
   language: Language,
 ): string[] {
+  if (!currency || !period || !previousPeriod) return [];
+
   const texts = TEXTS[language];
   const formatMoney = (amountMinor: number): string =>
     (amountMinor / MINOR_PER_UNIT).toLocaleString(language, {
@@ -61,7 +64,7 @@ function buildReply({ mode, language, messages, context }: ChatRequest): string 
       return [...texts.diagnosis, '', `*${texts.label}*`].join('\n');
     case 'dispatcher':
       return JSON.stringify({
-        ...buildFakeDraft(messages.at(-1)?.text ?? '', context),
+        ...buildFakeDraft(messages.at(-1)?.text ?? '', resolveLocalTime(context)),
         remark: texts.label,
       });
     case 'finance':

@@ -7,6 +7,9 @@ export const MAX_NOTES_LENGTH = 5000;
 
 const MAX_REPORTED_ISSUES = 5;
 const MIN_DATE = '1900-01-01';
+const MAX_INSTANT = '9999-12-31T23:59:59.999Z';
+const MIN_TIME_MS = Date.parse(MIN_DATE);
+const MAX_TIME_MS = Date.parse(MAX_INSTANT);
 
 // PostgreSQL stores neither NUL nor a lone surrogate. With the u flag, pairs do not match.
 const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
@@ -29,14 +32,19 @@ export const dateSchema = z.iso
   .date()
   .refine((date) => date >= MIN_DATE, `must not be before ${MIN_DATE}`);
 
-/** Gives every instant three fraction digits, so that instants can be compared as strings. */
+function isInstantInRange(instant: string): boolean {
+  const timeMs = Date.parse(instant);
+  return timeMs >= MIN_TIME_MS && timeMs <= MAX_TIME_MS;
+}
+
+/** Converts to UTC with three fraction digits, so that instants can be compared as strings. */
 function normalizeInstant(instant: string): string {
   return /\.\d{3}Z$/.test(instant) ? instant : new Date(instant).toISOString();
 }
 
 export const instantSchema = z.iso
-  .datetime({ abort: true })
-  .refine((instant) => instant >= MIN_DATE, `must not be before ${MIN_DATE}`)
+  .datetime({ offset: true, abort: true })
+  .refine(isInstantInRange, `must be from ${MIN_DATE} to ${MAX_INSTANT}`)
   .overwrite(normalizeInstant)
   .meta({ id: 'Instant' });
 

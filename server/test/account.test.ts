@@ -11,6 +11,7 @@ import {
   receiveEmailCode,
   recoverOnNewDevice,
   requestEmailCode,
+  requestJoin,
   requestSession,
   revokeDevice,
   signIn,
@@ -218,6 +219,23 @@ describe('devices', () => {
 
     const { body } = await newDevice.api.get('/account');
     expect(body.devices).toMatchObject([{ id: newDevice.deviceId }]);
+  });
+
+  it('refuses the invite code that a revoked device knew', async () => {
+    const [oldDevice, newDevice] = await createTwoDevices();
+    await revokeDevice(newDevice, oldDevice).expect(204);
+
+    const response = await requestJoin(await signIn(server), oldDevice.workspace.inviteCode);
+
+    expect(getOutcome(response)).toBe('invalid_invite_code');
+  });
+
+  it('keeps the invite code when a device revokes itself to sign out', async () => {
+    const [oldDevice, newDevice] = await createTwoDevices();
+
+    await revokeDevice(oldDevice, oldDevice).expect(204);
+
+    expect((await getWorkspace(newDevice)).inviteCode).toBe(oldDevice.workspace.inviteCode);
   });
 
   it('refuses the key of a revoked device', async () => {

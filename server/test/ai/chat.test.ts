@@ -2,7 +2,13 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createLanguageModel } from '../../src/modules/ai/languageModel.js';
 import { applyChanges, buildClient, buildOrder, buildPayment } from '../support/changes.js';
 import { createOwner, getOutcome } from '../support/devices.js';
-import { advanceClock, runSql, startInstance, useTestServer } from '../support/testServer.js';
+import {
+  advanceClock,
+  runSql,
+  startInstance,
+  stopClock,
+  useTestServer,
+} from '../support/testServer.js';
 import {
   buildDiagnoseRequest,
   buildDispatcherRequest,
@@ -97,6 +103,16 @@ describe('POST /ai/chat', () => {
     expect(getOutcome(response)).toBe('validation_failed');
   });
 
+  it.each([
+    ['diagnose', { category: 'washer' }],
+    ['dispatcher', undefined],
+    ['finance', undefined],
+  ])('accepts %s mode with the minimal context %j', async (mode, context) => {
+    const { owner } = await startAssistant({ replyText: '{}' });
+
+    expect(getOutcome(await requestChat(owner, buildDiagnoseRequest({ mode, context })))).toBe(200);
+  });
+
   it('reports that no model is set up', async () => {
     expect(getOutcome(await requestChat(await createOwner(server)))).toBe('ai_not_configured');
   });
@@ -142,6 +158,18 @@ describe('dispatcher mode', () => {
     expect(getSystemPrompt(mock)).toContain(
       '{"localDate":"2027-03-10","localTime":"00:30","utcOffsetMinutes":180,"weekday":"Wednesday"}',
     );
+  });
+
+  it("derives an omitted date and time from the server's clock", async () => {
+    const { mock, owner } = await startAssistant({ replyText: '{}' });
+    stopClock('2024-03-09T21:30:00Z');
+
+    await requestChat(
+      owner,
+      buildDispatcherRequest('Today', { context: { utcOffsetMinutes: 180 } }),
+    );
+
+    expect(getSystemPrompt(mock)).toContain('{"localDate":"2024-03-10","localTime":"00:30",');
   });
 
   it('sends no earlier call to the model', async () => {

@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createDatabase } from '../../src/database/connection.js';
 import {
   applyChanges,
+  buildCertificate,
   buildClient,
   buildDelete,
   buildEdit,
@@ -125,6 +126,38 @@ describe('merge', () => {
   });
 });
 
+describe('omitted fields', () => {
+  it.each([undefined, null, {}])('deletes a record with the payload %j', async (payload) => {
+    await applyChanges(device, [{ ...buildDelete(order, createInstant('10:00')), payload }]);
+
+    expect((await getRecord(device, order)).deleted).toBe(true);
+  });
+
+  it('dates a status by the change that set it', async () => {
+    await editOrder('10:00', { status: 'done' });
+    await editOrder('11:00', { status: 'done', notes: 'Edited' });
+
+    expect((await getRecord(device, order)).statusChangedAt).toBe('2024-03-05T10:00:00.000Z');
+  });
+
+  it("dates a line item's return to stock by its deletion", async () => {
+    const lineItem = buildLineItem(order);
+
+    await applyChanges(device, [lineItem, buildDelete(lineItem, createInstant('10:00'))]);
+
+    expect((await getRecord(device, lineItem)).removedAt).toBe('2024-03-05T10:00:00.000Z');
+  });
+
+  it("gives a certificate the workspace's currency", async () => {
+    const owner = await createOwner(server, { currency: 'EUR' });
+    const certificate = buildCertificate(await createOrder(owner), 'a.pdf');
+
+    await applyChanges(owner, [certificate]);
+
+    expect((await getRecord(owner, certificate)).currency).toBe('EUR');
+  });
+});
+
 describe('replay', () => {
   it('stores one payment and uses one order number', async () => {
     const client = buildClient();
@@ -233,6 +266,12 @@ describe('validation', () => {
     ['an amount of 1,000,000,000', () => buildPayment(order, { amountMinor: 100_000_000_000 })],
     ['a quantity of 0', () => buildLineItem(order, { qtyMilli: 0 })],
     ['a quantity of 100,000', () => buildLineItem(order, { qtyMilli: 100_000_000 })],
+    [
+      'a line amount of 1,000,000,000',
+      () => buildLineItem(order, { qtyMilli: 2000, unitPriceMinor: 50_000_000_000 }),
+    ],
+    ['the year 10000 in UTC', () => buildPayment(order, { paidAt: '9999-12-31T23:00:00-05:00' })],
+    ['an instant with no time zone', () => buildPayment(order, { paidAt: '2024-03-06T10:00:00' })],
     ['a part name of 201 characters', () => buildInsert('parts', { name: 'a'.repeat(201) })],
   ])('rejects %s', async (_title, buildChange) => {
     expect(await pushChanges(device, [buildChange()])).toEqual(['validation_failed']);
@@ -260,13 +299,21 @@ describe('validation', () => {
     expect(await pullTable(device, 'orders')).toMatchObject([{ notes }]);
   });
 
-  it('accepts an instant without milliseconds', async () => {
-    await editOrder('10:00', {
-      visitStart: '2024-03-06T10:00:00Z',
-      visitEnd: '2024-03-06T10:00:00.5Z',
-    });
+  it.each(['2024-03-06T10:00:00Z', '2024-03-06T10:00:00.000000Z', '2024-03-06T13:00:00+03:00'])(
+    'normalizes the instant %s before comparing it',
+    async (visitStart) => {
+      await editOrder('10:00', { visitStart, visitEnd: '2024-03-06T10:00:00.5Z' });
 
-    expect((await getRecord(device, order)).visitStart).toBe('2024-03-06T10:00:00.000Z');
+      expect((await getRecord(device, order)).visitStart).toBe('2024-03-06T10:00:00.000Z');
+    },
+  );
+
+  it('strips the formatting of a phone', async () => {
+    const client = buildClient({ phone: '+7 (916) 000-11-22' });
+
+    await applyChanges(device, [client]);
+
+    expect((await getRecord(device, client)).phone).toBe('+79160001122');
   });
 
   it('treats an uppercase UUID as the same record', async () => {

@@ -5,8 +5,9 @@ import { ApiError } from '../../errors.js';
 import type { Caller } from '../auth/caller.js';
 import type { Session } from '../auth/schemas.js';
 import { createSession } from '../auth/service.js';
-import { findWorkspaceId } from '../workspace/access.js';
+import { findWorkspaceId, lockWorkspace } from '../workspace/access.js';
 import { leaveWorkspace } from '../workspace/members.js';
+import { publishNewInviteCode } from '../workspace/service.js';
 import { redeemEmailCode } from './emailCodes.js';
 import type { Account, EmailConfirmation } from './schemas.js';
 
@@ -46,16 +47,21 @@ export async function getAccount(
   };
 }
 
-export async function revokeDevice(
-  database: Database,
-  { userId }: Caller,
-  deviceId: string,
-): Promise<void> {
-  const { rowCount } = await database
-    .update(devices)
-    .set(REVOKED_DEVICE_VALUES)
-    .where(and(eq(devices.id, deviceId), eq(devices.userId, userId)));
-  if (rowCount === 0) throw new ApiError('not_found', `The account has no device ${deviceId}`);
+export function revokeDevice(database: Database, caller: Caller, deviceId: string): Promise<void> {
+  const { userId, workspaceId } = caller;
+  return database.transaction(async (transaction) => {
+    // A lost device displays the invite code, with which its holder could join as a new member.
+    if (workspaceId && deviceId !== caller.deviceId) {
+      await lockWorkspace(transaction, { userId, workspaceId });
+      await publishNewInviteCode(transaction, workspaceId);
+    }
+
+    const { rowCount } = await transaction
+      .update(devices)
+      .set(REVOKED_DEVICE_VALUES)
+      .where(and(eq(devices.id, deviceId), eq(devices.userId, userId)));
+    if (rowCount === 0) throw new ApiError('not_found', `The account has no device ${deviceId}`);
+  });
 }
 
 export function confirmEmail(

@@ -1,6 +1,7 @@
-import { mapValues } from 'es-toolkit';
+import { compact, mapValues } from 'es-toolkit';
 import type { Language } from '../../validation.js';
 import { applianceCategorySchema } from '../sync/recordSchemas.js';
+import { resolveLocalTime } from './localTime.js';
 import type {
   ChatRequest,
   DispatcherContext,
@@ -32,7 +33,7 @@ const DRAFT_KEY_DESCRIPTIONS: Record<keyof Draft | 'remark', string> = {
   remark: 'one sentence for the technician, only if the text is ambiguous',
 };
 
-function listDispatcherInstructions(context: DispatcherContext): string[] {
+function listDispatcherInstructions(context: Required<DispatcherContext>): string[] {
   // Models derive the weekday of a date unreliably, and "on Friday" depends on it.
   const weekday = new Date(context.localDate).toLocaleDateString('en', {
     weekday: 'long',
@@ -64,14 +65,16 @@ function convertToUnits(totals: PeriodTotals): object {
 }
 
 function listFinanceInstructions(context: FinanceContext): string[] {
-  return [
+  const { currency, localDate, period, previousPeriod } = context;
+  return compact([
     'Answer questions about the business from the totals below, and say so when they cannot answer one. Earlier messages may concern another period.',
-    `Amounts are in ${context.currency}. Income is payments minus refunds.`,
-    `Today is ${context.localDate}: allow for a period that has not ended yet.`,
-    `Selected period: ${JSON.stringify(convertToUnits(context.period))}`,
-    `Previous period: ${JSON.stringify(convertToUnits(context.previousPeriod))}`,
+    'Income is payments minus refunds.',
+    currency && `Amounts are in ${currency}.`,
+    localDate && `Today is ${localDate}: allow for a period that has not ended yet.`,
+    period && `Selected period: ${JSON.stringify(convertToUnits(period))}`,
+    previousPeriod && `Previous period: ${JSON.stringify(convertToUnits(previousPeriod))}`,
     ADVICE_FORMAT,
-  ];
+  ]);
 }
 
 function listModeInstructions({ mode, context }: ChatRequest): string[] {
@@ -85,7 +88,7 @@ function listModeInstructions({ mode, context }: ChatRequest): string[] {
         ADVICE_FORMAT,
       ];
     case 'dispatcher':
-      return listDispatcherInstructions(context);
+      return listDispatcherInstructions(resolveLocalTime(context));
     case 'finance':
       return listFinanceInstructions(context);
   }

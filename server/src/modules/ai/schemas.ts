@@ -45,7 +45,8 @@ const dispatcherContextSchema = z
     localTime: timeSchema,
     utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
   })
-  .meta({ id: 'DispatcherContext' });
+  .partial()
+  .meta({ id: 'DispatcherContext', description: "Defaults to the server's time in UTC." });
 
 // The finance schemas are strict and have no free text, so they cannot carry a name or a note.
 const periodTotalsSchema = z
@@ -69,6 +70,7 @@ const financeContextSchema = z
     period: periodTotalsSchema,
     previousPeriod: periodTotalsSchema,
   })
+  .partial()
   .meta({ id: 'FinanceContext' });
 
 const conversationSchema = z.object({
@@ -81,8 +83,14 @@ const conversationSchema = z.object({
 export const chatRequestSchema = z
   .discriminatedUnion('mode', [
     conversationSchema.extend({ mode: z.literal('diagnose'), context: diagnoseContextSchema }),
-    conversationSchema.extend({ mode: z.literal('dispatcher'), context: dispatcherContextSchema }),
-    conversationSchema.extend({ mode: z.literal('finance'), context: financeContextSchema }),
+    conversationSchema.extend({
+      mode: z.literal('dispatcher'),
+      context: dispatcherContextSchema.default({}),
+    }),
+    conversationSchema.extend({
+      mode: z.literal('finance'),
+      context: financeContextSchema.default({}),
+    }),
   ])
   .meta({ id: 'ChatRequest' });
 

@@ -37,7 +37,7 @@ function parsePayload(tableName: TableName, payload: Fields): Fields {
 
 export function parseChange(item: Item): RecordWrite {
   const { id, table, recordId, op, payload, updatedAt } = parseInput(changeSchema, item);
-  const fields = op === 'delete' ? { ...payload, deleted: true } : payload;
+  const fields = op === 'delete' ? { ...payload, deleted: true } : (payload ?? {});
   return { id, table, recordId, payload: parsePayload(table, fields), updatedAt };
 }
 

@@ -6,6 +6,7 @@ import { ApiError } from '../../errors.js';
 import { lockWorkspace, type Membership } from '../workspace/access.js';
 import { writeBatch, type MergeFunction } from './batch.js';
 import { assertCursorNotAhead, parseCursor } from './cursor.js';
+import { getImpliedFields } from './impliedFields.js';
 import { listResults, parseChange, parseItems } from './items.js';
 import { mergeChange, type RecordWrite } from './merge.js';
 import { findExistingIds } from './rows.js';
@@ -45,7 +46,9 @@ export async function pushChanges(
     const mergeUnlessReplayed: MergeFunction<RecordWrite> = (row, change, version) => {
       // The new version makes the sender's next pull deliver the current values.
       if (row && replayedIds.has(change.id)) return { ...row, version };
-      return mergeChange(row, change, version);
+
+      const payload = { ...getImpliedFields(row, change, workspace.currency), ...change.payload };
+      return mergeChange(row, { ...change, payload }, version);
     };
     const mergeRejections = await writeBatch(transaction, workspace, changes, mergeUnlessReplayed);
 

@@ -17,6 +17,7 @@ export const MAX_CLIENT_NAME_LENGTH = 80;
 export const MAX_FAULT_LENGTH = 1000;
 const MAX_AMOUNT_MINOR = 99_999_999_999;
 const MAX_QUANTITY_MILLI = 99_999_999;
+const MILLI_PER_UNIT = 1000;
 const MAX_PERCENT_DISCOUNT_VALUE = 10_000;
 
 export const applianceCategorySchema = z
@@ -31,7 +32,10 @@ export const paymentMethodSchema = z
 
 const amountMinor = z.int().min(0).max(MAX_AMOUNT_MINOR);
 const quantityMilli = z.int().min(0).max(MAX_QUANTITY_MILLI);
-const phoneNumber = z.string().regex(/^\+?\d{7,15}$/);
+const phoneNumber = z
+  .string()
+  .overwrite((text) => text.replace(/[\s().-]/g, ''))
+  .regex(/^\+?\d{7,15}$/);
 const requiredName = createRequiredTextSchema(MAX_NAME_LENGTH);
 const optionalName = createTextSchema(MAX_NAME_LENGTH).nullable().default(null);
 const optionalNotes = createTextSchema(MAX_NOTES_LENGTH).nullable().default(null);
@@ -106,16 +110,23 @@ export const earlierVisitFieldsSchema = commonFieldsSchema
   .extend({ orderId: idSchema, visitStart: instantSchema, visitEnd: instantSchema })
   .refine(isValidVisit, INVALID_VISIT_ISSUE);
 
-export const lineItemFieldsSchema = commonFieldsSchema.extend({
-  orderId: idSchema,
-  kind: z.enum(enums.lineItemKind.enumValues),
-  partId: optionalId,
-  name: requiredName,
-  qtyMilli: quantityMilli.min(1),
-  unitPriceMinor: amountMinor,
-  unitCostMinor: amountMinor.nullable().default(null),
-  removedAt: optionalInstant,
-});
+export const lineItemFieldsSchema = commonFieldsSchema
+  .extend({
+    orderId: idSchema,
+    kind: z.enum(enums.lineItemKind.enumValues),
+    partId: optionalId,
+    name: requiredName,
+    qtyMilli: quantityMilli.min(1),
+    unitPriceMinor: amountMinor,
+    unitCostMinor: amountMinor.nullable().default(null),
+    removedAt: optionalInstant,
+  })
+  // The product of the two maximums overflows SQLite's integers, so no device could store it.
+  .refine(
+    (line) =>
+      Math.round((line.qtyMilli * line.unitPriceMinor) / MILLI_PER_UNIT) <= MAX_AMOUNT_MINOR,
+    { path: ['unitPriceMinor'], error: `times the quantity must be at most ${MAX_AMOUNT_MINOR}` },
+  );
 
 export const partFieldsSchema = commonFieldsSchema.extend({
   name: requiredName,
@@ -155,7 +166,7 @@ export const certificateFieldsSchema = commonFieldsSchema.extend({
   orderId: idSchema,
   fileKey: fileKeySchema,
   totalMinor: amountMinor,
-  currency: currencySchema.default('RUB'),
+  currency: currencySchema,
   signed: z.boolean().default(false),
 });
 

@@ -66,7 +66,7 @@ export const changeSchema = z
     table: tableNameSchema,
     recordId: idSchema,
     op: z.enum(['upsert', 'delete']),
-    payload: z.record(z.string(), z.unknown()).default({}),
+    payload: z.record(z.string(), z.unknown()).nullish(),
     updatedAt: instantSchema,
   })
   .meta({ id: 'Change' });

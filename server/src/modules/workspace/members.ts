@@ -18,9 +18,8 @@ import {
   type LockedWorkspace,
   type Membership,
 } from './access.js';
-import { replaceInviteCode } from './inviteCodes.js';
 import type { Workspace } from './schemas.js';
-import { getWorkspace, publishWorkspaceChange } from './service.js';
+import { getWorkspace, publishNewInviteCode, publishWorkspaceChange } from './service.js';
 
 function assertMemberExists(workspace: LockedWorkspace, userId: string): void {
   if (!workspace.members.some((member) => member.userId === userId)) {
@@ -56,8 +55,7 @@ async function deleteMembership(transaction: Executor, membership: Membership): 
   await unassignOpenOrders(transaction, membership);
   await transaction.delete(members).where(eq(members.userId, membership.userId));
   await transaction.insert(formerMembers).values(membership);
-  await replaceInviteCode(transaction, membership.workspaceId);
-  await publishWorkspaceChange(transaction, membership.workspaceId);
+  await publishNewInviteCode(transaction, membership.workspaceId);
 }
 
 /** The workspace is deleted with its last member, since nobody could reach it afterwards. */

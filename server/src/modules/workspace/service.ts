@@ -56,6 +56,14 @@ export async function publishWorkspaceChange(
     .where(eq(workspaces.id, workspaceId));
 }
 
+export async function publishNewInviteCode(
+  transaction: Executor,
+  workspaceId: string,
+): Promise<void> {
+  await replaceInviteCode(transaction, workspaceId);
+  await publishWorkspaceChange(transaction, workspaceId);
+}
+
 async function addMember(
   transaction: Executor,
   workspaceId: string,
@@ -93,8 +101,7 @@ export function createWorkspace(
     if (!workspace) throw new ApiError('workspace_exists', `Workspace ${id} already exists`);
 
     await addMember(transaction, workspace.id, { userId, displayName, role: 'owner' });
-    await replaceInviteCode(transaction, workspace.id);
-    await publishWorkspaceChange(transaction, workspace.id);
+    await publishNewInviteCode(transaction, workspace.id);
     return getWorkspace(transaction, workspace.id);
   });
 }
@@ -129,8 +136,7 @@ export function updateWorkspace(
 export function renewInviteCode(database: Database, membership: Membership): Promise<Workspace> {
   return database.transaction(async (transaction) => {
     const { id } = await lockWorkspaceAsOwner(transaction, membership);
-    await replaceInviteCode(transaction, id);
-    await publishWorkspaceChange(transaction, id);
+    await publishNewInviteCode(transaction, id);
     return getWorkspace(transaction, id);
   });
 }
