@@ -1,3 +1,6 @@
+import { escapeRegExp } from 'es-toolkit';
+
+import { CURRENCIES, getCurrencySymbol } from './currencies';
 import { parseDecimal, SINGLE_GROUP_PATTERN, type DecimalResult } from './decimal';
 import { MAX_AMOUNT_MINOR } from './limits';
 import { RuleError } from './ruleError';
@@ -7,10 +10,16 @@ export const MINOR_PER_UNIT = 100;
 /** 100%, in the hundredths of a percent that a discount stores. */
 export const FULL_PERCENT = 10_000;
 
-const CURRENCY_AFFIX = /^\s*[₽$€£₸₴₹]|(?:[₽$€£₸₴₹]|р\.?|руб\.?|rub|usd|eur)\s*$/i;
+const CURRENCY_SIGNS = [...CURRENCIES, ...CURRENCIES.map(getCurrencySymbol)]
+  .map(escapeRegExp)
+  .join('|');
+const CURRENCY_AFFIX = new RegExp(
+  `^(?:${CURRENCY_SIGNS})|(?:${CURRENCY_SIGNS}|руб|р|грн|тг)[.]?$`,
+  'i',
+);
 
 export function parseAmountWithError(text: string): DecimalResult {
-  return parseDecimal(text.replace(CURRENCY_AFFIX, ''), {
+  return parseDecimal(text.trim().replace(CURRENCY_AFFIX, ''), {
     fractionDigits: 2,
     maxValue: MAX_AMOUNT_MINOR,
     ambiguousPattern: SINGLE_GROUP_PATTERN,

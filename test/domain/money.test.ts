@@ -17,6 +17,9 @@ describe('parseAmount', () => {
     ' 1500,50 ₽',
     '1500,5 руб.',
     '$1,500.50',
+    '1 500,50 zł',
+    '1500,50 грн',
+    'AED 1,500.50',
   ])('reads %p as 1500.50', (text) => {
     expect(parseAmount(text)).toBe(150_050);
   });
@@ -38,6 +41,7 @@ describe('parseAmount', () => {
     ['12abc', 'number_invalid'],
     ['-5', 'number_invalid'],
     ['1e3', 'number_invalid'],
+    ['руб. 50', 'number_invalid'],
     ['1,50,0', 'number_invalid'],
     ['1,500', 'number_ambiguous'],
     ['1.500', 'number_ambiguous'],

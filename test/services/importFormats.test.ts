@@ -52,6 +52,8 @@ describe('the same table', () => {
     ['windows-1251', createSinglebyteEncoder('windows-1251')(CLEAN_TEXT)],
     ['KOI8-R', createSinglebyteEncoder('koi8-r')(CLEAN_TEXT)],
     ['decomposed letters', createCsv(CLEAN_TEXT.normalize('NFD'))],
+    ['headers without spaces', createCsv('NAME,SKU,STOCK,PURCHASEPRICE,saleprice', BELT, SOLDER)],
+    ['an SKU written as a formula', createCsv(CLEAN_TEXT.replace('007', '="007"'))],
     ['upper-case headers', createCsv(HEADER.toUpperCase(), BELT, SOLDER)],
     [
       'units in the headers',

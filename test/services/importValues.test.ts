@@ -129,6 +129,15 @@ describe('clients', () => {
     expect((await parseFile('clients', bytes)).records).toEqual([VERA]);
   });
 
+  it.each(["'+7 900 555-01-42", '79005550142.0', '79005550142,00'])(
+    'reads the exported phone %s',
+    async (phone) => {
+      const { records } = await parseFile('clients', createCsv('Name;Phone', `Vera;${phone}`));
+
+      expect(records).toMatchObject([{ phone: '+79005550142', notes: null }]);
+    },
+  );
+
   it('keeps a third number in the notes', async () => {
     const bytes = createCsv('Name;Phone', 'Vera;9005550141, 9005550142, 9005550143');
 

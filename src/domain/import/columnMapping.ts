@@ -44,7 +44,11 @@ function normalizeHeader(text: string): string {
 const KNOWN_HEADERS = mapValues(IMPORT_COLUMNS, (columns) =>
   columns.map(({ field, headers }) => ({
     field,
-    headers: headers.split(',').map(normalizeHeader),
+    headers: headers
+      .split(',')
+      // In one letter case, a header such as `salePrice` has no visible word boundary.
+      .flatMap((header) => [header, header.replace(/\s/g, '')])
+      .map(normalizeHeader),
   })),
 );
 

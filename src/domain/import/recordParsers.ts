@@ -21,6 +21,8 @@ type RecordParser<Kind extends ImportKind> = (
 // Google Contacts joins the values of one cell with `:::`.
 const PHONE_SEPARATOR = /:::|[,;\n]| \/ /;
 
+// A program that stores a phone as a number may export it as `79001234567.0`.
+const PHONE_WITH_ZERO_FRACTION = /^(\d{7,})[.,]0+$/;
 const TOTALS_LABEL = /^(?:(?:grand |sub)?totals?|(?:итого|всего)(?: по .*)?|(?:общий )?итог) ?:?$/i;
 
 // `dishwasher` precedes `washer`, whose pattern it contains.
@@ -69,7 +71,7 @@ function parseClient(row: RowReader, country: string): ImportedRecord<'clients'>
   const name = row.validateRequiredText('clientName', readClientName(row), MAX_CLIENT_NAME_LENGTH);
   const phoneTexts = compact(
     [row.readText('phone'), row.readText('altPhone')]
-      .flatMap((text) => text.split(PHONE_SEPARATOR))
+      .flatMap((text) => text.replace(PHONE_WITH_ZERO_FRACTION, '$1').split(PHONE_SEPARATOR))
       .map((text) => text.trim()),
   );
   const { phone, altPhone, remainingTexts } = selectClientPhones(phoneTexts, country);

@@ -15,11 +15,15 @@ import {
 // stands only if no other delimiter gives a better header row.
 const DELIMITERS = ['', ';', ',', '\t', '|'];
 const SAMPLE_LENGTH = 32 * 1024;
+// Programs write `="007"` or `'+7900…` to keep a spreadsheet from reading digits as a number.
+const ESCAPED_DIGITS = /^="([^"]*)"$|^'([+\d][\d ()-]*)$/;
 
 function toTable(textRows: string[][]): Table {
   return createTable(
     null,
-    textRows.map((texts) => texts.map(createTextCell)),
+    textRows.map((texts) =>
+      texts.map((text) => createTextCell(text.replace(ESCAPED_DIGITS, '$1$2'))),
+    ),
   );
 }
 
