@@ -1,5 +1,6 @@
 import { partition, sumBy } from 'es-toolkit';
 
+import { calculateAppliedWaiver } from './balance';
 import { calculateSubtotal } from './orderTotals';
 import type { Expense, LineItem, Payment } from './records';
 
@@ -7,6 +8,8 @@ type CostedLine = Pick<LineItem, 'partId' | 'qtyMilli' | 'unitCostMinor'>;
 
 interface OrderMarginInput {
   totalMinor: number;
+  /** Payments minus refunds. */
+  paidMinor: number;
   lineItems: CostedLine[];
   payments: Pick<Payment, 'waivedMinor'>[];
   /** The expenses linked to the order. */
@@ -31,6 +34,7 @@ function calculateCost(lineItems: CostedLine[]): number {
 
 export function calculateOrderMargin({
   totalMinor,
+  paidMinor,
   lineItems,
   payments,
   expenses,
@@ -49,7 +53,11 @@ export function calculateOrderMargin({
   );
   const partsCostMinor = calculateCost(stockLines) + freeFormCostMinor;
   const otherExpensesMinor = sumBy(otherExpenses, (expense) => expense.amountMinor);
-  const waivedMinor = sumBy(payments, (payment) => payment.waivedMinor);
+  const waivedMinor = calculateAppliedWaiver({
+    totalMinor,
+    paidMinor,
+    waivedMinor: sumBy(payments, (payment) => payment.waivedMinor),
+  });
 
   return {
     waivedMinor,

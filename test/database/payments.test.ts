@@ -61,6 +61,16 @@ describe("an order's balance", () => {
     expect(await getBalanceMinor()).toBe(315_000);
   });
 
+  it('stays due when the refund of a prepayment is corrected after the order is done', async () => {
+    await addTestPayment(database, { orderId, amountMinor: 100_000 });
+    const refund = await addRefund(100_000);
+    await changeOrderStatus(database, orderId, 'done');
+
+    await updatePayment(database, refund.id, { amountMinor: 90_000 });
+
+    expect(await getBalanceMinor()).toBe(305_000);
+  });
+
   it('is zero on a cancelled order', async () => {
     await changeOrderStatus(database, orderId, 'cancelled');
 

@@ -2,10 +2,12 @@ import { calculateOrderMargin } from '../../src/domain/orderMargin';
 
 const STOCK_LINE = { partId: 'part-1', qtyMilli: 2000, unitCostMinor: 40_000 };
 const FREE_FORM_LINE = { partId: null, qtyMilli: 1000, unitCostMinor: 60_000 };
+const REFUND = { waivedMinor: 100_000 };
 
 function calculateMargin(input: Partial<Parameters<typeof calculateOrderMargin>[0]>) {
   return calculateOrderMargin({
     totalMinor: 300_000,
+    paidMinor: 300_000,
     lineItems: [],
     payments: [],
     expenses: [],
@@ -32,6 +34,12 @@ describe('calculateOrderMargin', () => {
   });
 
   it('subtracts the waived part of a refund', () => {
-    expect(calculateMargin({ payments: [{ waivedMinor: 100_000 }] })).toBe(200_000);
+    expect(calculateMargin({ paidMinor: 200_000, payments: [REFUND] })).toBe(200_000);
+  });
+
+  it('does not subtract a refund again after its line item is removed', () => {
+    const input = { totalMinor: 200_000, paidMinor: 200_000, payments: [REFUND] };
+
+    expect(calculateMargin(input)).toBe(200_000);
   });
 });

@@ -62,6 +62,7 @@ function MarginSummary({ details }: MarginSectionProps): ReactElement {
   const { waivedMinor, partsCostMinor, otherExpensesMinor, marginMinor } = calculateOrderMargin({
     ...details,
     totalMinor,
+    paidMinor: details.order.paidMinor,
   });
 
   return (

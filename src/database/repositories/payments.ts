@@ -1,7 +1,7 @@
 import { and, eq, not } from 'drizzle-orm';
 
 import { calculateWaivedAmount } from '../../domain/balance';
-import type { Fields, Payment } from '../../domain/records';
+import type { Fields, Order, Payment } from '../../domain/records';
 import { RuleError } from '../../domain/ruleError';
 import type { Database } from '../database';
 import { getRecord } from '../recordStorage';
@@ -41,11 +41,20 @@ export function addPayment(database: Database, fields: NewPayment): Promise<Paym
   return database.runTransaction(async (transaction) => {
     const order = await getRecord(transaction, 'orders', fields.orderId);
     const waivedMinor =
-      fields.kind === 'refund' ? calculateWaivedAmount(order, fields.amountMinor) : 0;
+      fields.kind === 'refund' && order.status === 'done'
+        ? calculateWaivedAmount(order, fields.amountMinor)
+        : 0;
     const payment = await insertRecord(transaction, 'payments', { ...fields, waivedMinor });
     await assertRefundsAreCovered(transaction, order.id, order.paidMinor);
     return payment;
   });
+}
+
+/** The refund of a prepayment waives nothing, even if it is corrected after the order is done. */
+function isRefundOfDoneOrder(payment: Payment, order: Order): boolean {
+  if (payment.kind !== 'refund') return false;
+  if (payment.waivedMinor > 0) return true;
+  return order.status === 'done' && payment.createdAt > (order.statusChangedAt ?? '');
 }
 
 export function updatePayment(
@@ -60,8 +69,9 @@ export function updatePayment(
     }
     const order = await getRecord(transaction, 'orders', payment.orderId);
     const amountMinor = changes.amountMinor ?? payment.amountMinor;
-    const isRefundResized = payment.kind === 'refund' && amountMinor !== payment.amountMinor;
-    const waivedMinor = isRefundResized
+    const isWaiverResized =
+      amountMinor !== payment.amountMinor && isRefundOfDoneOrder(payment, order);
+    const waivedMinor = isWaiverResized
       ? calculateWaivedAmount(
           { ...order, paidMinor: order.paidMinor + payment.amountMinor },
           amountMinor,
