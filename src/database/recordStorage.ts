@@ -26,7 +26,11 @@ const DERIVATIONS: { [Name in SyncedTableName]?: Derivation<RecordByTable[Name]>
     getSearchValues: (client) => [client.name, client.phone, client.altPhone, client.address],
   },
   orders: {
-    getSearchValues: (order) => [order.address, order.number, order.temporaryNumber],
+    // With the sign, a search for `#89` skips the phones and addresses that contain 89.
+    getSearchValues: (order) => [
+      order.address,
+      ...compact([order.number, order.temporaryNumber]).map((number) => `#${number}`),
+    ],
     getOrderId: (order) => order.id,
   },
   lineItems: {

@@ -108,19 +108,21 @@ export function insertRecords<Name extends SyncedTableName>(
 /**
  * Queues only the `fields` that differ from the stored record. A form passes just the fields that
  * the user changed (see `getChangedFields`), so that it never reverts a colleague's edit.
+ * `timestamp` decides conflicts; it defaults to the current time.
  */
 export function updateRecord<Name extends SyncedTableName>(
   database: Database,
   table: Name,
   recordId: string,
   fields: Partial<RecordByTable[Name]>,
+  timestamp?: string,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const record: RecordByTable[Name] = await getRecord(transaction, table, recordId);
     const payload = getChangedFields(record, sanitizeFields(fields));
     if (Object.keys(payload).length === 0) return;
 
-    const updatedAt = transaction.clock.createTimestamp(record.updatedAt);
+    const updatedAt = timestamp ?? transaction.clock.createTimestamp(record.updatedAt);
     const op = payload.deleted ? 'delete' : 'upsert';
     await storeRecords(transaction, table, [{ ...record, ...payload, updatedAt }]);
     await queueChanges(transaction, [{ table, recordId, op, payload, createdAt: updatedAt }]);

@@ -1,4 +1,4 @@
-import { addDays, endOfMonth, lightFormat, parseISO, startOfMonth } from 'date-fns';
+import { addDays, endOfMonth, lightFormat, parseISO, startOfDay, startOfMonth } from 'date-fns';
 
 /** An inclusive range of calendar dates (`YYYY-MM-DD`) in the device's time zone. */
 export interface Period {
@@ -20,7 +20,8 @@ export function toCalendarDate(instant: Date | string): string {
 export function toInstantRange({ firstDate, lastDate }: Period): InstantRange {
   return {
     start: parseISO(firstDate).toISOString(),
-    end: addDays(parseISO(lastDate), 1).toISOString(),
+    // Where summer time begins at midnight, `lastDate` may start at 01:00.
+    end: startOfDay(addDays(parseISO(lastDate), 1)).toISOString(),
   };
 }
 

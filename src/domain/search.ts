@@ -11,10 +11,15 @@ const MAX_TERM_COUNT = 12;
 // Digit groups that start like a phone number (`8 900 123`, `123 45 67`) form one term. Shorter
 // groups, such as the house and flat in `14 52`, stay separate words.
 const TERM_PATTERN = /(?:\+?\d{1,3}[ (-]+|\()?\d{3}(?:[ ()-]*\d)*(?!\S)|\+\d(?:[ ()-]*\d)*|\S+/g;
-const SURROUNDING_PUNCTUATION = /^[#№(]+|[,.;)]+$/g;
+const SURROUNDING_PUNCTUATION = /^\(+|[,.;)]+$/g;
+const NUMBER_SIGN = /[#№] ?/g;
+
+function foldSearchText(text: string): string {
+  return foldText(text).replace(NUMBER_SIGN, '#');
+}
 
 export function parseSearchQuery(text: string, defaultCountry: string): SearchQuery {
-  const terms = foldText(text).match(TERM_PATTERN) ?? [];
+  const terms = foldSearchText(text).match(TERM_PATTERN) ?? [];
   return terms
     .map((term) => term.replace(SURROUNDING_PUNCTUATION, ''))
     .filter((term) => term !== '')
@@ -23,9 +28,14 @@ export function parseSearchQuery(text: string, defaultCountry: string): SearchQu
 }
 
 /** Line breaks sort before every character of a name, so the result also sorts by the first value. */
-export function buildSearchText(values: (string | number | null)[]): string {
+export function buildSearchText(values: (string | null)[]): string {
   return values
     .filter((value) => value !== null)
-    .map((value) => foldText(String(value)))
+    .map(foldSearchText)
     .join('\n');
+}
+
+/** The in-memory equivalent of the SQL condition `matchesSearchQuery`. */
+export function matchesSearchText(searchText: string, query: SearchQuery): boolean {
+  return query.every((spellings) => spellings.some((spelling) => searchText.includes(spelling)));
 }

@@ -139,6 +139,15 @@ describe('search', () => {
     expect(await listFaults('all', 't-7k2q')).toEqual(['match']);
   });
 
+  it.each(['#89', '№\u00A089'])('reads %p as an order number, not a phone', async (searchText) => {
+    const order = await createTestOrder(database, { fault: 'match' });
+    await updateRecord(database, 'orders', order.id, { number: 89 });
+    const client = await createTestClient(database, { phone: '+79165550189' });
+    await createTestOrder(database, { clientId: client.id });
+
+    expect(await listFaults('all', searchText)).toEqual(['match']);
+  });
+
   it('treats % as text', async () => {
     await createTestOrder(database, { address: 'Shop "100%"', fault: 'match' });
     await createTestOrder(database);

@@ -45,14 +45,12 @@ export async function runServerCommand(command: 'backup' | 'restore') {
 export async function createDevice() {
   const sendHttpRequest = getAdapter('http');
   const interceptors: { path: string; intercept: Interceptor }[] = [];
-  const requestedPaths: string[] = [];
   let clockSkewMs = 0;
 
   const services = createFakeServices({
     baseURL: server.url,
     proxy: false,
     adapter(config) {
-      requestedPaths.push(config.url ?? '');
       const index = interceptors.findIndex(({ path }) => path === config.url);
       const [{ intercept } = { intercept: passRequest }] =
         index < 0 ? [] : interceptors.splice(index, 1);
@@ -68,7 +66,6 @@ export async function createDevice() {
   const device = {
     ...(await startRuntime()),
     services,
-    requestedPaths,
     interceptNext: (path: string, intercept: Interceptor) =>
       void interceptors.push({ path, intercept }),
     clearInterceptors: () => void interceptors.splice(0),

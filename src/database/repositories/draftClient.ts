@@ -2,7 +2,7 @@ import { and, not } from 'drizzle-orm';
 
 import type { OrderDraft } from '../../domain/orderDraft';
 import type { Client } from '../../domain/records';
-import { foldText } from '../../domain/text';
+import { buildSearchText } from '../../domain/search';
 import type { Database } from '../database';
 import { clients } from '../schema/clients';
 import { matchesSearchQuery } from '../sqlExpressions';
@@ -11,7 +11,7 @@ import { findClientByPhone } from './clients';
 type DraftClient = Pick<Client, 'id' | 'name' | 'phone'>;
 
 function splitWords(name: string): string[] {
-  return foldText(name).split(' ');
+  return buildSearchText([name]).split(' ');
 }
 
 async function findOnlyClientNamed(database: Database, name: string): Promise<DraftClient | null> {

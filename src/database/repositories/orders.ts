@@ -1,3 +1,4 @@
+import { addMilliseconds } from 'date-fns';
 import { eq } from 'drizzle-orm';
 
 import type { OrderStatus } from '../../domain/enumerations';
@@ -82,6 +83,23 @@ export function changeOrderStatus(
   });
 }
 
+/**
+ * The user did not choose this status, so it must not override one that a colleague set offline.
+ * The change therefore gets the earliest timestamp that replaces the stored status.
+ */
+async function updateStatusForVisit(
+  database: Database,
+  order: Order,
+  visitStart: string | null,
+): Promise<void> {
+  const status = getStatusForVisit(order.status, visitStart);
+  if (status === order.status) return;
+
+  const fields = { status, statusChangedAt: database.clock.createTimestamp() };
+  const earliestTimestamp = addMilliseconds(order.updatedAt, 1).toISOString();
+  await updateRecord(database, 'orders', order.id, fields, earliestTimestamp);
+}
+
 export function updateOrder(
   database: Database,
   orderId: string,
@@ -89,14 +107,10 @@ export function updateOrder(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const order = await getRecord(transaction, 'orders', orderId);
-    await updateRecord(transaction, 'orders', orderId, changes);
     if (changes.visitStart !== undefined && changes.visitStart !== order.visitStart) {
-      await changeOrderStatus(
-        transaction,
-        orderId,
-        getStatusForVisit(order.status, changes.visitStart),
-      );
+      await updateStatusForVisit(transaction, order, changes.visitStart);
     }
+    await updateRecord(transaction, 'orders', orderId, changes);
   });
 }
 

@@ -26,7 +26,7 @@ import { getSyncCheckpoint, updateSyncCheckpoint } from './syncCheckpoint';
 // version by which it would be returned to a server that is restored from a backup.
 
 /** At this count the banner shows, and a rejected change is resent only by Retry. */
-export const FAILED_ATTEMPT_COUNT = 5;
+const FAILED_ATTEMPT_COUNT = 5;
 export const MAX_BATCH_SIZE = 1000;
 
 export interface QueueSummary {

@@ -2,8 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { OrderNumbers } from '../../domain/orderNumber';
 import type { Appliance } from '../../domain/records';
-import type { SearchQuery } from '../../domain/search';
-import { foldText } from '../../domain/text';
+import { buildSearchText, matchesSearchText, type SearchQuery } from '../../domain/search';
 import type { Database } from '../database';
 import type { Page } from '../paging';
 import { appliances } from '../schema/clients';
@@ -29,13 +28,6 @@ export interface PartFilterCounts extends PartCounts {
   toBuy: number;
 }
 
-function matchesName(name: string, searchQuery: SearchQuery): boolean {
-  const searchText = foldText(name);
-  return searchQuery.every((spellings) =>
-    spellings.some((spelling) => searchText.includes(spelling)),
-  );
-}
-
 // `neededPart` has no folded column, so it is matched here. Few orders wait for parts at a time.
 async function listNeededParts(
   database: Database,
@@ -54,7 +46,9 @@ async function listNeededParts(
     .where(and(eq(orders.status, 'waiting_parts'), eq(orders.deleted, false)))
     .orderBy(orders.statusChangedAt);
   return rows.flatMap(({ name, ...row }) =>
-    name !== null && matchesName(name, searchQuery) ? { ...row, kind: 'neededPart', name } : [],
+    name !== null && matchesSearchText(buildSearchText([name]), searchQuery)
+      ? { ...row, kind: 'neededPart', name }
+      : [],
   );
 }
 

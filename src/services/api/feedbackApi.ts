@@ -1,12 +1,6 @@
-import type { AxiosInstance } from 'axios';
+import type { ApiClient } from './apiClient';
+import type { FeedbackRequest } from './types';
 
-import type { components } from '../../types/api';
-
-type FeedbackRequest = components['schemas']['FeedbackRequest'];
-
-export async function sendFeedback(
-  apiClient: AxiosInstance,
-  request: FeedbackRequest,
-): Promise<void> {
+export async function sendFeedback(apiClient: ApiClient, request: FeedbackRequest): Promise<void> {
   await apiClient.post('/feedback', request);
 }

@@ -10,6 +10,7 @@ export type Device = Schemas['Device'];
 export type EmailCodeRequest = Schemas['EmailCodeRequest'];
 export type EmailConfirmation = Schemas['EmailConfirmation'];
 export type ErrorResponse = Schemas['ErrorResponse'];
+export type FeedbackRequest = Schemas['FeedbackRequest'];
 export type JoinWorkspaceRequest = Schemas['JoinWorkspaceRequest'];
 export type Member = Schemas['Member'];
 export type MissingFile = Schemas['MissingFile'];

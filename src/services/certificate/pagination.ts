@@ -8,7 +8,7 @@ export const LINE_HEIGHT = 20;
 export const ROW_PADDING = 6;
 
 /** The printable height of A4 at WebKit's print scale, less the table header and its caption. */
-export const TABLE_HEIGHT_PER_PAGE = 880;
+const TABLE_HEIGHT_PER_PAGE = 880;
 
 const ROW_BORDER_WIDTH = 1;
 const CAPITAL_LETTER_EXTRA_WIDTH = 0.3;

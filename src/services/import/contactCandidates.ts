@@ -6,7 +6,7 @@ import { selectClientPhones } from '../../domain/import/clientPhones';
 import { MAX_ADDRESS_LENGTH, MAX_CLIENT_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../domain/limits';
 import { formatPhoneNumber } from '../../domain/phone';
 import type { Client, Fields } from '../../domain/records';
-import { buildSearchText, type SearchQuery } from '../../domain/search';
+import { buildSearchText, matchesSearchText, type SearchQuery } from '../../domain/search';
 import type { DeviceContact } from '../device/types';
 
 /** A device contact that can become a client. */
@@ -59,7 +59,5 @@ export function searchCandidates(
   candidates: ContactCandidate[],
   query: SearchQuery,
 ): ContactCandidate[] {
-  return candidates.filter(({ searchText }) =>
-    query.every((spellings) => spellings.some((spelling) => searchText.includes(spelling))),
-  );
+  return candidates.filter(({ searchText }) => matchesSearchText(searchText, query));
 }
