@@ -1,35 +1,6 @@
-import { once } from 'node:events';
-import { existsSync } from 'node:fs';
-import { createServer } from 'node:http';
-import path from 'node:path';
-
-import serveStatic from 'serve-static';
-
-import { DEV_DIRECTORY, spawnExpo } from '../../dev/tools/expoCli';
-import { listenOnFreePort } from '../../dev/tools/localServer';
+import { exportPreview, servePreview } from '../../dev/tools/previewServer';
 import { startPrintServer } from '../../dev/tools/printServer';
 import { startTemporaryServer } from '../../dev/tools/serverProcess';
-
-const EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
-
-async function exportPreview() {
-  if (process.env.REUSE_EXPORT && existsSync(path.join(EXPORT_DIRECTORY, 'index.html'))) return;
-  const expo = spawnExpo(['export', '--platform', 'web', '--no-minify'], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    variables: { EXPO_UNSTABLE_HEADLESS: '1' },
-  });
-  const [exitCode] = await once(expo, 'exit');
-  if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
-}
-
-function servePreview() {
-  const serveFile = serveStatic(EXPORT_DIRECTORY);
-  return listenOnFreePort(
-    createServer((request, response) =>
-      serveFile(request, response, () => response.writeHead(404).end()),
-    ),
-  );
-}
 
 export default async function setUpServers() {
   const [server] = await Promise.all([startTemporaryServer(), exportPreview()]);

@@ -12,8 +12,12 @@ export function buildBulkInsert(table: SQLiteTable, columns: ColumnsByKey, rows:
   const columnNames = Object.values(columns).map(({ name }) => `"${name}"`);
   const selections = keys.map((_, index) => `value ->> ${index}`);
   const tuples = rows.map((row) => keys.map((key): unknown => Reflect.get(row, key)));
-  return sql`insert into ${table} (${sql.raw(columnNames.join(', '))})
-    select ${sql.raw(selections.join(', '))} from json_each(${JSON.stringify(tuples)})`;
+  // Read straight from `json_each`, a tuple would be serialized and parsed again for each column.
+  return sql`with tuples as materialized (
+      select jsonb(value) as value from json_each(${JSON.stringify(tuples)})
+    )
+    insert into ${table} (${sql.raw(columnNames.join(', '))})
+    select ${sql.raw(selections.join(', '))} from tuples`;
 }
 
 /** Like `buildBulkInsert`, but overwrites the `columns` of a row whose `id` exists. */

@@ -169,7 +169,6 @@ CREATE INDEX `orders_appliance` ON `orders` (`appliance_id`);--> statement-break
 CREATE INDEX `orders_visit` ON `orders` (`visit_start`);--> statement-breakpoint
 CREATE INDEX `orders_created` ON `orders` (`created_at`);--> statement-breakpoint
 CREATE INDEX `orders_temporary_number` ON `orders` (`temporary_number`);--> statement-breakpoint
-CREATE INDEX `orders_status_created` ON `orders` (`status`,`deleted`,`created_at`);--> statement-breakpoint
 CREATE INDEX `orders_status_changed` ON `orders` (`status`,`deleted`,`status_changed_at`);--> statement-breakpoint
 CREATE INDEX `orders_status_balance` ON `orders` (`status`,`deleted`,`balance_minor`);--> statement-breakpoint
 CREATE TABLE `photos` (

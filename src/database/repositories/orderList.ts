@@ -1,6 +1,6 @@
 import { startOfDay } from 'date-fns';
 import { and, count, desc, eq, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 
 import { ORDER_STATUSES } from '../../domain/enumerations';
 import { ACTIVE_ORDER_STATUSES, isActiveStatus, type OrderFilter } from '../../domain/orderStatus';
@@ -58,6 +58,7 @@ function getSortOrder(filter: OrderFilter): SQL[] {
     case 'cancelled':
       return [desc(orders.statusChangedAt)];
     case 'unpaid':
+      return [desc(orders.balanceMinor)];
     case 'deleted':
       // The unary plus stops SQLite from scanning a whole index in sort order to find these few rows.
       return [desc(sql`+${orders.createdAt}`)];
@@ -71,15 +72,19 @@ function getSortOrder(filter: OrderFilter): SQL[] {
   }
 }
 
-function matchesSearchTerm(database: Database, spellings: string[]): SQL | undefined {
-  const matchingClientIds = database.orm
-    .select({ id: clients.id })
-    .from(clients)
-    .where(containsAnyOf(clients.searchText, spellings));
-  return or(
-    containsAnyOf(orders.searchText, spellings),
-    inArray(orders.clientId, matchingClientIds),
-  );
+/** Each term has to be in the order or in its client. Needs the join with `clients`. */
+function matchesSearch(database: Database, searchQuery: SearchQuery): SQL | undefined {
+  const longestTerm = maxBy(searchQuery, ([spelling = '']) => spelling.length);
+  const conditions = searchQuery.map((spellings) => {
+    const isInClient = containsAnyOf(clients.searchText, spellings);
+    const isInOrder = containsAnyOf(orders.searchText, spellings);
+    if (spellings !== longestTerm) return or(isInOrder, isInClient);
+
+    // One scan of the clients for the most selective term rules out most orders before the join.
+    const clientIds = database.orm.select({ id: clients.id }).from(clients).where(isInClient);
+    return or(isInOrder, inArray(orders.clientId, clientIds));
+  });
+  return and(...conditions);
 }
 
 export function listOrders(
@@ -93,12 +98,7 @@ export function listOrders(
     .from(orders)
     .innerJoin(clients, eq(clients.id, orders.clientId))
     .leftJoin(appliances, eq(appliances.id, orders.applianceId))
-    .where(
-      and(
-        matchesFilter(filter, now),
-        ...searchQuery.map((spellings) => matchesSearchTerm(database, spellings)),
-      ),
-    )
+    .where(and(matchesFilter(filter, now), matchesSearch(database, searchQuery)))
     .orderBy(...getSortOrder(filter))
     .limit(page.limit)
     .offset(page.offset);

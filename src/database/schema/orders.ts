@@ -43,7 +43,6 @@ export const orders = sqliteTable(
     index('orders_visit').on(table.visitStart),
     index('orders_created').on(table.createdAt),
     index('orders_temporary_number').on(table.temporaryNumber),
-    index('orders_status_created').on(table.status, table.deleted, table.createdAt),
     index('orders_status_changed').on(table.status, table.deleted, table.statusChangedAt),
     index('orders_status_balance').on(table.status, table.deleted, table.balanceMinor),
   ],

@@ -12,6 +12,9 @@ import type { PullResponse } from '../api/types';
 import { requestWithClockCorrection } from './clockCorrection';
 import type { SyncContext } from './syncContext';
 
+// Children go first, so that the totals of a new order are computed once, when the order is stored.
+const STORAGE_ORDER = [...SYNCED_TABLE_NAMES].reverse();
+
 async function fetchPage(
   { database, apiClient, workspaceId, signal }: SyncContext,
   cursor: string | undefined,
@@ -39,7 +42,7 @@ async function storePage(context: SyncContext, page: PullResponse): Promise<void
 
   if (workspace) await updateAccountState(context, { workspace });
   await database.runTransaction(async (transaction) => {
-    for (const tableName of SYNCED_TABLE_NAMES) {
+    for (const tableName of STORAGE_ORDER) {
       await storeServerRecords(transaction, tableName, records[tableName]);
     }
     if (!hasMore) await deleteAcknowledgedChanges(transaction);
