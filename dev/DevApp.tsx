@@ -5,13 +5,13 @@ import type { Services } from '../src/services/device/types';
 import { createFakeDevice, fakeDevice } from './browser/fakeDevice';
 import { clearBrowserStorage } from './browser/storage';
 import { createDevServices } from './createDevServices';
-import { deleteOpenDatabases } from './devDatabases';
+import { deleteOpenDatabases, terminateConnections } from './devDatabases';
 import { readLaunchOptions } from './launchOptions';
 
 /** Exposed as `window.appControls`, so that end-to-end tests can reuse a loaded page. */
 export interface AppControls {
   launchApp: () => Promise<void>;
-  closeApp: () => void;
+  closeApp: () => Promise<void>;
   eraseDevice: () => Promise<void>;
 }
 
@@ -27,7 +27,7 @@ export function DevApp(): ReactElement | null {
   useEffect(() => {
     const appControls: AppControls = {
       launchApp: () => readLaunchOptions().then(createDevServices).then(setServices),
-      closeApp: () => setServices(null),
+      closeApp: () => terminateConnections().then(() => setServices(null)),
       eraseDevice,
     };
     Object.assign(globalThis, { appControls });
