@@ -17,6 +17,7 @@ import { TextField } from '../../src/components/ui/form/TextField';
 import { UiProviders } from '../../src/components/ui/UiProviders';
 import { useForm } from '../../src/hooks/useForm';
 import { createI18n } from '../../src/i18n/i18n';
+import { pressButton } from '../support/interactions';
 
 const i18n = createI18n('en');
 
@@ -112,7 +113,7 @@ describe('FormSheet', () => {
     const { input } = await renderFailingSheet();
     fireEvent.changeText(input, 'Third floor, second door on the left');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     await waitFor(() =>
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
@@ -125,7 +126,7 @@ describe('FormSheet', () => {
     const { modal, input } = await renderFailingSheet();
     fireEvent.changeText(input, 'Third floor');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
     await within(modal).findByText(i18n.t('errors.unknown'));
 
     expect(input).toHaveDisplayValue('Third floor');

@@ -1,16 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer, createFakeSession } from '../../dev/fakeServer/fakeServer';
 import { findRecord } from '../../src/database/recordStorage';
 import { ApiError, type ApiErrorCode } from '../../src/services/api/apiError';
 import { createTestClient, createTestOrder } from '../support/factories';
 import { createFakeServices } from '../support/fakeServices';
-import { fillField, press } from '../support/interactions';
+import { fillField, pressButton, selectOption } from '../support/interactions';
 import { createTestDevice, renderApp, setOnline, type TestDevice } from '../support/renderApp';
 import { signInTestDevice } from '../support/signInTestDevice';
-
-const expectText = async (text: string | RegExp) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 
 function refuseRoute({ server }: TestDevice, route: string, code: ApiErrorCode) {
   server.setHandler(route, () => Promise.reject(new ApiError(code, 'Refused by the test')));
@@ -26,7 +23,7 @@ describe('start-up', () => {
     device.server.setHandler('GET /sync/pull', () => new Promise(() => {}));
     await renderApp(device);
 
-    await expectText('No visits planned');
+    expect(await screen.findByText('No visits planned')).toBeOnTheScreen();
   });
 
   it('starts on Retry after the database failed to open', async () => {
@@ -36,9 +33,9 @@ describe('start-up', () => {
     device.services.openSqliteConnection.mockRejectedValueOnce(new Error('The disk is full'));
     await renderApp(device);
 
-    await press('Retry');
+    await pressButton('Retry');
 
-    await expectText('Sign in');
+    expect(await screen.findByText('Sign in')).toBeOnTheScreen();
   });
 
   it('pulls everything when a token is stored and the database is empty', async () => {
@@ -64,7 +61,7 @@ describe('Sign-in', () => {
     device.services.network.setOnline(false);
     await renderApp(device);
 
-    await expectText('Connect to the internet to sign in');
+    expect(await screen.findByText('Connect to the internet to sign in')).toBeOnTheScreen();
   });
 
   it.each([
@@ -75,9 +72,9 @@ describe('Sign-in', () => {
     device.server.setFailure(code);
     await renderApp(device);
 
-    await press('Sign in');
+    await pressButton('Sign in');
 
-    await expectText(message);
+    expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 });
 
@@ -96,20 +93,20 @@ describe('Workspace setup', () => {
 
   async function submitEmail() {
     await fillField('Recovery e-mail', ' Sergey@Example.com ');
-    await press('Create workspace');
+    await pressButton('Create workspace');
   }
 
   async function submitEmailAndCode() {
     await submitEmail();
     await fillField('Code from the e-mail', '123 456');
-    await press('Confirm');
+    await pressButton('Confirm');
   }
 
   it('creates a workspace in roubles once going without an e-mail is confirmed', async () => {
-    await press('Create workspace');
-    await press('Continue without it');
+    await pressButton('Create workspace');
+    await pressButton('Continue without it');
 
-    await expectText('No visits planned');
+    expect(await screen.findByText('No visits planned')).toBeOnTheScreen();
     expect(listRequestBodies(device, 'POST /workspaces')).toEqual([
       { name: 'Sever Service', displayName: 'Sergey', currency: 'RUB' },
     ]);
@@ -119,14 +116,16 @@ describe('Workspace setup', () => {
     refuseRoute(device, 'POST /account/email/code', 'mail_not_configured');
     await submitEmail();
 
-    await expectText('E-mail is not set up on this server');
+    expect(await screen.findByText('E-mail is not set up on this server')).toBeOnTheScreen();
   });
 
   it('creates nothing after a wrong e-mail code', async () => {
     refuseRoute(device, 'POST /account/email/confirm', 'invalid_email_code');
     await submitEmailAndCode();
 
-    await expectText('This code is wrong or has expired. Check it or send a new one.');
+    expect(
+      await screen.findByText('This code is wrong or has expired. Check it or send a new one.'),
+    ).toBeOnTheScreen();
     expect(listRequestBodies(device, 'POST /workspaces')).toEqual([]);
   });
 
@@ -137,9 +136,9 @@ describe('Workspace setup', () => {
     );
     await submitEmailAndCode();
 
-    await press('Open my account');
+    await pressButton('Open my account');
 
-    await expectText('No visits planned');
+    expect(await screen.findByText('No visits planned')).toBeOnTheScreen();
     expect(listRequestBodies(device, 'POST /account/recover')).toEqual([
       { email: 'sergey@example.com', code: '123456' },
     ]);
@@ -147,12 +146,14 @@ describe('Workspace setup', () => {
 
   it('shows a refused invite code under its field', async () => {
     refuseRoute(device, 'POST /workspaces/join', 'invalid_invite_code');
-    fireEvent.press(screen.getByRole('radio', { name: 'Join with code' }));
+    await selectOption('Join with code');
     await fillField('Invite code', 'k7m 2qx');
 
-    await press('Join workspace');
+    await pressButton('Join workspace');
 
-    await expectText('This code is wrong or has expired. Ask the owner for a new one.');
+    expect(
+      await screen.findByText('This code is wrong or has expired. Ask the owner for a new one.'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -163,9 +164,9 @@ describe('account settings', () => {
     await setOnline(device, false);
     await createTestOrder(device.database);
 
-    await press('Sign out');
+    await pressButton('Sign out');
 
-    await expectText('2 changes have not synced');
+    expect(await screen.findByText('2 changes have not synced')).toBeOnTheScreen();
   });
 
   it('shares the unsynced changes again when the share promise never settles', async () => {
@@ -175,11 +176,11 @@ describe('account settings', () => {
     await renderApp(device, 'Settings');
     await setOnline(device, false);
     await createTestOrder(device.database);
-    await press('Sign out');
-    await press('Share as text');
+    await pressButton('Sign out');
+    await pressButton('Share as text');
     await waitFor(() => expect(shareText).toHaveBeenCalled());
 
-    await press('Share as text');
+    await pressButton('Share as text');
 
     await waitFor(() => expect(shareText).toHaveBeenCalledTimes(2));
   });
@@ -193,9 +194,9 @@ describe('account settings', () => {
     });
     await renderApp(device, 'Settings');
 
-    await press('Leave workspace');
+    await pressButton('Leave workspace');
 
-    await expectText('Choose a new owner first');
+    expect(await screen.findByText('Choose a new owner first')).toBeOnTheScreen();
   });
 
   it('returns to Sign-in after the last member deletes the account', async () => {
@@ -203,10 +204,10 @@ describe('account settings', () => {
     device.server.setHandler('DELETE /account', () => undefined);
     await renderApp(device, 'Settings');
 
-    await press('Delete account');
-    await press('Delete everything');
+    await pressButton('Delete account');
+    await pressButton('Delete everything');
 
-    await expectText('Sign in');
+    expect(await screen.findByText('Sign in')).toBeOnTheScreen();
   });
 
   it('opens the recovery e-mail screen from the offer on Today', async () => {
@@ -214,32 +215,34 @@ describe('account settings', () => {
     await createTestOrder(device.database);
     await renderApp(device);
 
-    await press('Add recovery e-mail');
+    await pressButton('Add recovery e-mail');
 
-    await expectText('Only this phone can open your account');
+    expect(await screen.findByText('Only this phone can open your account')).toBeOnTheScreen();
   });
 
   it('lists the phones on Retry after a failed request', async () => {
     const device = await createTestDevice();
     refuseRoute(device, 'GET /account', 'internal_error');
     await renderApp(device, 'Devices');
-    await expectText('The server has a problem. Try again in a minute.');
+    expect(
+      await screen.findByText('The server has a problem. Try again in a minute.'),
+    ).toBeOnTheScreen();
     const times = { createdAt: '2027-01-05T09:00:00.000Z', lastSeenAt: '2027-01-06T09:00:00.000Z' };
     device.server.setHandler('GET /account', () => ({
       devices: [{ ...times, id: 'old', name: 'iPhone 12', isCurrent: false }],
     }));
 
-    await press('Retry');
+    await pressButton('Retry');
 
-    await expectText('iPhone 12');
+    expect(await screen.findByText('iPhone 12')).toBeOnTheScreen();
   });
 
   it('leads the owner to the members after a restore', async () => {
     const device = await createTestDevice({ server: createFakeServer({ needsReview: true }) });
     await renderApp(device);
 
-    await press(/The server was restored/);
+    await pressButton(/The server was restored/);
 
-    await expectText('1 member');
+    expect(await screen.findByText('1 member')).toBeOnTheScreen();
   });
 });

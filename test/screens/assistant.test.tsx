@@ -1,16 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addAiExchange } from '../../src/database/repositories/aiMessages';
 import { ApiError } from '../../src/services/api/apiError';
 import { buildDraftResponse } from '../support/assistant';
 import { createTestPart } from '../support/factories';
-import {
-  createTestDevice,
-  pressButton,
-  renderApp,
-  setOnline,
-  type TestDevice,
-} from '../support/renderApp';
+import { fillField, pressButton, selectOption } from '../support/interactions';
+import { createTestDevice, renderApp, setOnline, type TestDevice } from '../support/renderApp';
 import { createApplianceOrder, createDoneRepair } from '../support/repairs';
 
 let device: TestDevice;
@@ -19,12 +14,8 @@ beforeEach(async () => {
   device = await createTestDevice();
 });
 
-async function typeMessage(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
-}
-
 async function sendMessage(text: string) {
-  await typeMessage(text);
+  await fillField('Message', text);
   await pressButton('Send');
 }
 
@@ -62,11 +53,11 @@ describe('the Assistant screen', () => {
 
   it('keeps the typed text of a mode while another mode is open', async () => {
     await renderApp(device, 'Assistant');
-    await typeMessage('It hums');
+    await fillField('Message', 'It hums');
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Finance' }));
-    await typeMessage('Any profit?');
-    fireEvent.press(screen.getByRole('radio', { name: 'Diagnose' }));
+    await selectOption('Finance');
+    await fillField('Message', 'Any profit?');
+    await selectOption('Diagnose');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('It hums');
   });
@@ -74,7 +65,7 @@ describe('the Assistant screen', () => {
   it('refuses a message of 4,001 characters', async () => {
     await renderApp(device, 'Assistant');
 
-    await typeMessage('a'.repeat(4001));
+    await fillField('Message', 'a'.repeat(4001));
 
     expect(screen.getByText('This is too long. Shorten it to 4000 characters.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();

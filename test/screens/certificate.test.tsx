@@ -4,6 +4,7 @@ import PdfPages from '../../src/components/pdf/PdfPages';
 import { deleteRecord, insertRecord } from '../../src/database/recordWrites';
 import { listCertificateVersions } from '../../src/database/repositories/certificates';
 import { addTestLineItem, createTestOrder } from '../support/factories';
+import { pressButton } from '../support/interactions';
 import { createTestDevice, renderApp, setOnline, type TestDevice } from '../support/renderApp';
 import { waitForSharedHtml } from '../support/sharedHtml';
 
@@ -15,10 +16,6 @@ beforeEach(async () => {
   device.services.network.setOnline(false);
   ({ orderId } = await addTestLineItem(device.database, { unitPriceMinor: 315_000 }));
 });
-
-async function pressEnabledButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 function listVersions() {
   return listCertificateVersions(device.database, orderId);
@@ -39,7 +36,7 @@ describe('a new version', () => {
   it('is saved with its total when it is shared', async () => {
     await renderApp(device, 'Certificate', { orderId });
 
-    await pressEnabledButton('Share');
+    await pressButton('Share');
 
     expect(await waitForSharedHtml(device)).toContain('3,150.00');
     expect(await listVersions()).toMatchObject([
@@ -63,9 +60,9 @@ describe('a new version', () => {
     shareFile.mockReturnValue(new Promise(() => {}));
     await renderApp(device, 'Certificate', { orderId });
 
-    await pressEnabledButton('Share');
+    await pressButton('Share');
     await screen.findByText(/^Saved on/);
-    await pressEnabledButton('Share');
+    await pressButton('Share');
 
     await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(2));
     expect(await listVersions()).toHaveLength(1);
@@ -98,7 +95,7 @@ describe('a new version', () => {
     await renderApp(device, 'Certificate', { orderId });
     await screen.findByText('Could not make the PDF');
 
-    await pressEnabledButton('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByRole('button', { name: 'Share', disabled: false })).toBeOnTheScreen();
   });
@@ -133,14 +130,14 @@ describe('a new version', () => {
 describe('a saved version', () => {
   it('does not change when the order is edited', async () => {
     await renderApp(device, 'Certificate', { orderId });
-    await pressEnabledButton('Save to order history');
+    await pressButton('Save to order history');
     await screen.findByText(/^Saved on/);
     screen.unmount();
     await addTestLineItem(device.database, { orderId, name: 'Door seal' });
     const [version] = await listVersions();
 
     await renderApp(device, 'Certificate', { orderId, certificateId: version?.id });
-    await pressEnabledButton('Share');
+    await pressButton('Share');
 
     expect(await waitForSharedHtml(device)).not.toContain('Door seal');
   });
@@ -154,7 +151,7 @@ describe('a saved version', () => {
     device.services.network.setOnline(true);
     await renderApp(device, 'Certificate', { orderId, certificateId: certificate.id });
 
-    await pressEnabledButton('Share');
+    await pressButton('Share');
 
     expect(await waitForSharedHtml(device)).toBe('%PDF-stored');
   });
@@ -189,7 +186,7 @@ describe('a saved version', () => {
 it('shares an estimate without saving a version', async () => {
   await renderApp(device, 'Estimate', { orderId });
 
-  await pressEnabledButton('Share');
+  await pressButton('Share');
 
   expect(await waitForSharedHtml(device)).toContain('Repair estimate');
   expect(await listVersions()).toEqual([]);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getRecord } from '../../src/database/recordStorage';
 import { deleteRecord, updateRecord } from '../../src/database/recordWrites';
@@ -10,7 +10,8 @@ import {
   createTestClient,
   createTestOrder,
 } from '../support/factories';
-import { createTestDevice, pressButton, renderApp, type TestDevice } from '../support/renderApp';
+import { fillField, pressButton, selectOption } from '../support/interactions';
+import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 
 let device: TestDevice;
 let clientId: string;
@@ -19,10 +20,6 @@ beforeEach(async () => {
   device = await createTestDevice();
   ({ id: clientId } = await createTestClient(device.database));
 });
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 describe('the client editor', () => {
   it('suggests the client who already has the typed phone', async () => {
@@ -101,7 +98,7 @@ describe('the client card', () => {
     await renderApp(device, 'ClientCard', { clientId });
 
     await pressButton('Add');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Oven' }));
+    await selectOption('Oven');
     await fillField('Brand', 'Gorenje');
     await pressButton('Save');
 

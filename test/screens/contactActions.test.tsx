@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { changeOrderStatus, updateOrder } from '../../src/database/repositories/orders';
@@ -9,7 +9,8 @@ import {
   createTestClient,
   createTestOrder,
 } from '../support/factories';
-import { createTestDevice, pressButton, renderApp } from '../support/renderApp';
+import { fillField, pressButton, selectOption } from '../support/interactions';
+import { createTestDevice, renderApp } from '../support/renderApp';
 
 async function createOrderOnDevice({ phone = '+79001234567', address = 'Lesnaya St 14' } = {}) {
   const device = await createTestDevice();
@@ -120,7 +121,7 @@ describe('Message', () => {
     await openOrder();
     await pressButton('Message');
 
-    fireEvent.changeText(await findMessageInput(), 'In 10 min');
+    await fillField('Message text', 'In 10 min');
     await pressButton('WhatsApp');
 
     expect(services.links.openUrl).toHaveBeenCalledWith(
@@ -133,7 +134,7 @@ describe('Message', () => {
     await openOrder();
     await pressButton('Message');
 
-    fireEvent.changeText(await findMessageInput(), 'In 10 min');
+    await fillField('Message text', 'In 10 min');
     await pressButton('Other app');
 
     await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalledWith('In 10 min'));
@@ -145,7 +146,7 @@ describe('Message', () => {
     await openOrder();
     await pressButton('Message');
 
-    fireEvent.changeText(await findMessageInput(), 'In 10 min');
+    await fillField('Message text', 'In 10 min');
     await pressButton('Telegram');
 
     await screen.findByText('Not available on this device');
@@ -156,10 +157,10 @@ describe('Message', () => {
     const { openOrder } = await createOrderOnDevice();
     await openOrder();
     await pressButton('Message');
-    fireEvent.changeText(await findMessageInput(), 'In 10 min');
+    await fillField('Message text', 'In 10 min');
 
-    fireEvent.press(screen.getByRole('radio', { name: 'On my way' }));
-    fireEvent.press(screen.getByRole('radio', { name: 'Own text' }));
+    await selectOption('On my way');
+    await selectOption('Own text');
 
     expect(await findMessageInput()).toHaveDisplayValue('In 10 min');
   });

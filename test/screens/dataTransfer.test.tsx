@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listStoredRecords } from '../../src/database/repositories/importedRecords';
-import { createTestDevice, pressButton, renderApp, type TestDevice } from '../support/renderApp';
+import { pressButton, selectOption } from '../support/interactions';
+import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 
 const mockOnSpreadsheetLibraryLoad = jest.fn();
 jest.mock('@e965/xlsx', () => {
@@ -18,7 +19,7 @@ beforeEach(async () => {
 async function chooseOption(pickerName: RegExp, optionName: string | RegExp) {
   await screen.findByRole('button', { name: pickerName, disabled: false });
   await pressButton(pickerName);
-  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+  await selectOption(optionName);
 }
 
 async function previewParts(bytes: Uint8Array, sizeBytes = bytes.length) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { subMonths } from 'date-fns';
 
 import { getRecord } from '../../src/database/recordStorage';
@@ -10,6 +10,7 @@ import {
   createTestExpense,
   createTestOrder,
 } from '../support/factories';
+import { fillField, pressButton, selectOption } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 
 let device: TestDevice;
@@ -17,10 +18,6 @@ let device: TestDevice;
 beforeEach(async () => {
   device = await createTestDevice();
 });
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 function openFinances() {
   return renderApp(device, 'Tabs', { screen: 'Finances' });
@@ -34,7 +31,7 @@ describe('Finances', () => {
     });
     await openFinances();
 
-    await pressControl('radio', 'Last month');
+    await selectOption('Last month');
 
     expect(await screen.findByText('+700 ₽')).toBeOnTheScreen();
   });
@@ -43,9 +40,9 @@ describe('Finances', () => {
     const payment = await addTestPayment(device.database);
     await openFinances();
 
-    await pressControl('button', /Anna Ivanova/);
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '1500');
-    await pressControl('button', 'Save');
+    await pressButton(/Anna Ivanova/);
+    await fillField('Amount', '1500');
+    await pressButton('Save');
 
     await waitFor(async () =>
       expect((await getRecord(device.database, 'payments', payment.id)).amountMinor).toBe(150_000),
@@ -57,8 +54,8 @@ describe('Finances', () => {
     await changeOrderStatus(device.database, orderId, 'done');
     await openFinances();
 
-    await pressControl('button', /1 client owes you 2,000/);
-    await pressControl('button', /^Call/);
+    await pressButton(/1 client owes you 2,000/);
+    await pressButton(/^Call/);
 
     await waitFor(() =>
       expect(device.services.links.openUrl).toHaveBeenCalledWith('tel:+79001234567'),
@@ -72,7 +69,7 @@ describe('the list of debts', () => {
     const nextLineItem = await addTestLineItem(device.database, { unitPriceMinor: 70_000 });
     await changeOrderStatus(device.database, orderId, 'done');
     await renderApp(device, 'Debts');
-    fireEvent.press(await screen.findByRole('button', { name: 'Message' }));
+    await pressButton('Message');
     await screen.findByLabelText('Message text');
 
     await device.database.runTransaction(async (transaction) => {
@@ -90,10 +87,10 @@ describe('the expense editor', () => {
     const order = await createTestOrder(device.database);
     await renderApp(device, 'ExpenseEditor');
 
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '1 500,50');
-    await pressControl('button', /^Order: /);
-    await pressControl('radio', /Anna Ivanova/);
-    await pressControl('button', 'Save');
+    await fillField('Amount', '1 500,50');
+    await pressButton(/^Order: /);
+    await selectOption(/Anna Ivanova/);
+    await pressButton('Save');
 
     await screen.findByText('Expense saved');
     expect(await device.database.orm.select().from(expenses)).toMatchObject([
@@ -104,8 +101,8 @@ describe('the expense editor', () => {
   it('explains an ambiguous amount and saves nothing', async () => {
     await renderApp(device, 'ExpenseEditor');
 
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '1,500');
-    await pressControl('button', 'Save');
+    await fillField('Amount', '1,500');
+    await pressButton('Save');
 
     expect(await screen.findByText(/Thousands or a fraction/)).toBeOnTheScreen();
     expect(await device.database.orm.$count(expenses)).toBe(0);
@@ -114,11 +111,11 @@ describe('the expense editor', () => {
   it('undoes a deletion', async () => {
     await createTestExpense(device.database, { note: 'Full tank' });
     await openFinances();
-    await pressControl('button', /Full tank/);
-    await pressControl('button', 'Delete expense');
+    await pressButton(/Full tank/);
+    await pressButton('Delete expense');
     await screen.findByText('No payments or expenses');
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByText(/Full tank/)).toBeOnTheScreen();
   });

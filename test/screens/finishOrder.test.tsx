@@ -9,7 +9,7 @@ import { changeOrderStatus } from '../../src/database/repositories/orders';
 import { listPayments } from '../../src/database/repositories/payments';
 import { updatePreferences } from '../../src/database/repositories/preferences';
 import { addTestLineItem, addTestPayment, createTestOrder } from '../support/factories';
-import { fillField, press } from '../support/interactions';
+import { fillField, pressButton, selectOption } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 import { waitForSharedHtml } from '../support/sharedHtml';
 
@@ -30,7 +30,7 @@ async function openFinishOrder() {
 }
 
 async function finishOrder() {
-  await press(FINISH_LABEL);
+  await pressButton(FINISH_LABEL);
   return waitForSharedHtml(device);
 }
 
@@ -80,8 +80,8 @@ describe('one press', () => {
 
   it('prints the chosen payment method and warranty', async () => {
     await openFinishOrder();
-    await press('Transfer', 'radio');
-    await press('1 yr', 'radio');
+    await selectOption('Transfer');
+    await selectOption('1 yr');
 
     expect(await finishOrder()).toMatch(/Paid by transfer.*Warranty: 12 months/s);
   });
@@ -139,9 +139,9 @@ describe('payment', () => {
 
   it('warns about the unpaid remainder before anything is saved', async () => {
     await openFinishOrder();
-    fireEvent.changeText(screen.getByLabelText('Amount'), '1 000');
+    await fillField('Amount', '1 000');
 
-    await press(FINISH_LABEL);
+    await pressButton(FINISH_LABEL);
 
     expect(await screen.findByText('2,150 ₽ is still unpaid')).toBeOnTheScreen();
     expect(await getOrder()).toMatchObject({ status: 'new', paidMinor: 0 });
@@ -149,10 +149,10 @@ describe('payment', () => {
 
   it('becomes a debt with Pay later', async () => {
     await openFinishOrder();
-    await press('Pay later');
-    await press(FINISH_LABEL);
+    await pressButton('Pay later');
+    await pressButton(FINISH_LABEL);
 
-    await press('Mark done anyway');
+    await pressButton('Mark done anyway');
 
     await waitForSharedHtml(device);
     expect(await getOrder()).toMatchObject({ status: 'done', balanceMinor: 315_000 });
@@ -160,9 +160,9 @@ describe('payment', () => {
 
   it('gets a message for an ambiguous amount', async () => {
     await openFinishOrder();
-    fireEvent.changeText(screen.getByLabelText('Amount'), '3,150');
+    await fillField('Amount', '3,150');
 
-    await press(FINISH_LABEL);
+    await pressButton(FINISH_LABEL);
 
     expect(await screen.findByText(/^Thousands or a fraction/)).toBeOnTheScreen();
   });
@@ -183,7 +183,7 @@ describe('signature', () => {
     await openFinishOrder();
     await drawSignature();
 
-    await press('Clear');
+    await pressButton('Clear');
 
     expect(await finishOrder()).not.toContain('<path');
   });
@@ -203,7 +203,7 @@ describe('signature', () => {
     await openFinishOrder();
     await drawSignature();
 
-    await press('Close');
+    await pressButton('Close');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -214,7 +214,7 @@ describe('after the PDF fails', () => {
     device.services.printer.printPdf.mockRejectedValueOnce(new Error('Out of memory'));
     await openFinishOrder();
     await drawSignature();
-    await press(FINISH_LABEL);
+    await pressButton(FINISH_LABEL);
     await screen.findByText('Could not make the certificate');
   });
 
@@ -225,7 +225,7 @@ describe('after the PDF fails', () => {
   it('retries with the version that was signed', async () => {
     await addTestLineItem(device.database, { orderId, unitPriceMinor: 50_000 });
 
-    await press('Retry');
+    await pressButton('Retry');
 
     await waitForSharedHtml(device);
     expect(await listCertificateVersions(device.database, orderId)).toMatchObject([

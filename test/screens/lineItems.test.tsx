@@ -13,7 +13,7 @@ import {
   createTestOrder,
   createTestPart,
 } from '../support/factories';
-import { fillField, press } from '../support/interactions';
+import { fillField, pressButton, selectOption, toggleCheckbox } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 
 let device: TestDevice;
@@ -39,9 +39,9 @@ describe('adding a line item', () => {
     });
     await openOrderCard();
 
-    await press('Add item');
-    await press(/^Pump replacement/, 'radio');
-    await press('Add · 2,000 ₽');
+    await pressButton('Add item');
+    await selectOption(/^Pump replacement/);
+    await pressButton('Add · 2,000 ₽');
 
     expect(await screen.findByLabelText('Total: 2,000 ₽')).toBeOnTheScreen();
   });
@@ -53,10 +53,10 @@ describe('adding a line item', () => {
     });
     await openOrderCard();
 
-    await press('Add item');
-    await press('Part', 'radio');
-    await press(/^Drain pump/, 'radio');
-    await press('Add · 1,500 ₽');
+    await pressButton('Add item');
+    await selectOption('Part');
+    await selectOption(/^Drain pump/);
+    await pressButton('Add · 1,500 ₽');
 
     await screen.findByText('Item added');
     expect(await getStockMilli(device.database, part.id)).toBe(2000);
@@ -66,10 +66,10 @@ describe('adding a line item', () => {
     await createTestPart(device.database, { stockMilli: 1000 });
     await openOrderCard();
 
-    await press('Add item');
-    await press('Part', 'radio');
-    await press(/^Drain pump/, 'radio');
-    await press('Increase');
+    await pressButton('Add item');
+    await selectOption('Part');
+    await selectOption(/^Drain pump/);
+    await pressButton('Increase');
 
     expect(await screen.findByText(/Not enough in stock: it will go to −1/)).toBeOnTheScreen();
   });
@@ -77,13 +77,13 @@ describe('adding a line item', () => {
   it('records the cost of a free-form part as an expense', async () => {
     await openOrderCard();
 
-    await press('Add item');
-    await press('Part', 'radio');
+    await pressButton('Add item');
+    await selectOption('Part');
     await fillField('Name or SKU', 'Door seal');
-    await press('Use “Door seal” without stock');
+    await pressButton('Use “Door seal” without stock');
     await fillField('Price', '1500');
     await fillField('Your cost', '900');
-    await press('Add · 1,500 ₽');
+    await pressButton('Add · 1,500 ₽');
 
     await screen.findByText('Item added');
     expect(await device.database.orm.select().from(expenses)).toMatchObject([
@@ -94,11 +94,11 @@ describe('adding a line item', () => {
   it('adds typed work to the price list of the appliance', async () => {
     await openOrderCard();
 
-    await press('Add item');
+    await pressButton('Add item');
     await fillField('Name', 'Descaling');
     await fillField('Price', '1200');
-    await press('Add to price list', 'checkbox');
-    await press('Add · 1,200 ₽');
+    await toggleCheckbox('Add to price list');
+    await pressButton('Add · 1,200 ₽');
 
     await screen.findByText('Item added');
     expect(await device.database.orm.select().from(priceListItems)).toMatchObject([
@@ -109,10 +109,10 @@ describe('adding a line item', () => {
   it('explains an ambiguous price and saves nothing', async () => {
     await openOrderCard();
 
-    await press('Add item');
+    await pressButton('Add item');
     await fillField('Name', 'Descaling');
     await fillField('Price', '1,500');
-    await press('Add');
+    await pressButton('Add');
 
     expect(await screen.findByText(/Thousands or a fraction/)).toBeOnTheScreen();
     expect(await listLineItems(device.database, orderId)).toEqual([]);
@@ -128,9 +128,9 @@ describe('editing the cost of a free-form part', () => {
       unitCostMinor,
     });
     await openOrderCard();
-    await press(/^Door seal/);
+    await pressButton(/^Door seal/);
     await fillField('Your cost', '900');
-    await press('Save');
+    await pressButton('Save');
     await screen.findByText('Saved');
   }
 
@@ -165,13 +165,13 @@ describe('the line items of an order', () => {
   it('keep their price when reopened and saved again', async () => {
     await addTestLineItem(device.database, { orderId });
     await openOrderCard();
-    await press(/^Pump replacement/);
+    await pressButton(/^Pump replacement/);
     await fillField('Price', '123,00');
-    await press('Save');
+    await pressButton('Save');
     await screen.findByLabelText('Total: 123 ₽');
 
-    await press(/^Pump replacement/);
-    await press('Save');
+    await pressButton(/^Pump replacement/);
+    await pressButton('Save');
 
     expect(await listLineItems(device.database, orderId)).toMatchObject([
       { unitPriceMinor: 12_300 },
@@ -181,11 +181,11 @@ describe('the line items of an order', () => {
   it('come back with Undo after a removal', async () => {
     await addTestLineItem(device.database, { orderId });
     await openOrderCard();
-    await press(/^Pump replacement/);
-    await press('Remove');
+    await pressButton(/^Pump replacement/);
+    await pressButton('Remove');
     await screen.findByText('No work or parts yet');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByText('Pump replacement')).toBeOnTheScreen();
   });
@@ -195,8 +195,8 @@ describe('the line items of an order', () => {
     await changeOrderStatus(device.database, orderId, 'done');
     await openOrderCard();
 
-    await press(/^Pump replacement/);
-    await press('Remove');
+    await pressButton(/^Pump replacement/);
+    await pressButton('Remove');
 
     expect(await screen.findByText(/A done order needs at least one item/)).toBeOnTheScreen();
   });
@@ -205,9 +205,9 @@ describe('the line items of an order', () => {
     await addTestLineItem(device.database, { orderId, unitPriceMinor: 350_000 });
     await openOrderCard();
 
-    await press('Add discount');
-    await press('10%', 'radio');
-    await press('Save');
+    await pressButton('Add discount');
+    await selectOption('10%');
+    await pressButton('Save');
 
     expect(await screen.findByLabelText('Total: 3,150 ₽')).toBeOnTheScreen();
   });
@@ -219,7 +219,7 @@ describe('the line items of an order', () => {
     await screen.findByText('Drain pump');
     expect(screen.queryByText('Cost of parts')).toBeNull();
 
-    await press('Margin and expenses');
+    await pressButton('Margin and expenses');
 
     expect(screen.getByLabelText('Margin: 700 ₽')).toBeOnTheScreen();
   });

@@ -14,7 +14,7 @@ import {
   createTestOrder,
   createTestPart,
 } from '../support/factories';
-import { fillField, press } from '../support/interactions';
+import { fillField, pressButton, selectOption, toggleCheckbox } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 
 let device: TestDevice;
@@ -34,13 +34,13 @@ function getOrder() {
 }
 
 async function selectStatus(name: string) {
-  await press(/^Change status/);
-  await press(name, 'radio');
+  await pressButton(/^Change status/);
+  await selectOption(name);
 }
 
 async function pressMenuAction(name: string) {
-  await press('More actions');
-  await press(name);
+  await pressButton('More actions');
+  await pressButton(name);
 }
 
 describe('order status', () => {
@@ -66,7 +66,7 @@ describe('order status', () => {
     await changeOrderStatus(device.database, orderId, 'in_progress');
     await openOrderCard();
 
-    await press('Finish job');
+    await pressButton('Finish job');
 
     expect(await screen.findByText('Add work or parts first')).toBeOnTheScreen();
     expect(navigationRef.getCurrentRoute()?.name).toBe('OrderCard');
@@ -87,7 +87,7 @@ describe('order status', () => {
     await openOrderCard();
 
     await selectStatus('Done');
-    await press('Mark done anyway');
+    await pressButton('Mark done anyway');
 
     expect(await screen.findByLabelText(/^Warranty: 6 months, until/)).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe('order status', () => {
 
     await selectStatus('Waiting for parts');
     await fillField('Part needed', 'Door seal');
-    await press('Save');
+    await pressButton('Save');
 
     await screen.findByText('Door seal');
     expect(await getOrder()).toMatchObject({ status: 'waiting_parts', neededPart: 'Door seal' });
@@ -114,7 +114,7 @@ describe('closing an order', () => {
     await openOrderCard();
 
     await pressMenuAction('Close with diagnostic fee');
-    await press('Close order');
+    await pressButton('Close order');
 
     await screen.findByText('Status: Done');
     expect(await getOrder()).toMatchObject({ totalMinor: 80_000, paidMinor: 80_000 });
@@ -124,42 +124,12 @@ describe('closing an order', () => {
     await openOrderCard();
     await pressMenuAction('Close with diagnostic fee');
     await fillField('Diagnostic fee', '800');
-    await press('Card', 'radio');
+    await selectOption('Card');
 
-    await press('Close order');
+    await pressButton('Close order');
 
     await screen.findByText('Status: Done');
     expect((await getPreferences(device.database)).lastPaymentMethod).toBe('card');
-  });
-
-  it('by default returns the parts and keeps the payments of a cancelled order', async () => {
-    const part = await createTestPart(device.database, { stockMilli: 3000 });
-    await addTestLineItem(device.database, { orderId, partId: part.id, qtyMilli: 2000 });
-    await addTestPayment(device.database, { orderId, amountMinor: 50_000 });
-    await openOrderCard();
-
-    await selectStatus('Cancelled');
-    await press('Cancel order');
-
-    await screen.findByRole('button', { name: 'Reopen order' });
-    expect(await getStockMilli(device.database, part.id)).toBe(3000);
-    expect((await getOrder()).paidMinor).toBe(50_000);
-  });
-
-  it('follows the answers about parts and payments when deleting', async () => {
-    const part = await createTestPart(device.database, { stockMilli: 3000 });
-    await addTestLineItem(device.database, { orderId, partId: part.id, qtyMilli: 2000 });
-    await addTestPayment(device.database, { orderId });
-    await openOrderCard();
-
-    await pressMenuAction('Delete order');
-    await press(/^Return parts to stock/, 'checkbox');
-    await press(/^Delete its payments too/, 'checkbox');
-    await press('Delete order');
-
-    await screen.findByText('Order deleted');
-    expect(await getStockMilli(device.database, part.id)).toBe(1000);
-    expect((await getOrder()).paidMinor).toBe(0);
   });
 
   it('offers to restore an order that is deleted while it is open', async () => {
@@ -167,9 +137,57 @@ describe('closing an order', () => {
     await screen.findByRole('button', { name: 'Add item' });
 
     await deleteRecord(device.database, 'orders', orderId);
-    await press('Restore order');
+    await pressButton('Restore order');
 
     await waitFor(async () => expect((await getOrder()).deleted).toBe(false));
+  });
+});
+
+describe('an order with a part and a payment', () => {
+  let partId: string;
+
+  beforeEach(async () => {
+    ({ id: partId } = await createTestPart(device.database, { stockMilli: 3000 }));
+    await addTestLineItem(device.database, { orderId, partId, qtyMilli: 2000 });
+    await addTestPayment(device.database, { orderId, amountMinor: 50_000 });
+    await openOrderCard();
+  });
+
+  async function cancelWithDefaults() {
+    await selectStatus('Cancelled');
+    await pressButton('Cancel order');
+    await screen.findByText('Status: Cancelled');
+  }
+
+  async function deleteWithToggledOption(name: RegExp) {
+    await pressMenuAction('Delete order');
+    await toggleCheckbox(name);
+    await pressButton('Delete order');
+    await screen.findByText('Order deleted');
+  }
+
+  it('returns the part to stock by default when it is cancelled', async () => {
+    await cancelWithDefaults();
+
+    expect(await getStockMilli(device.database, partId)).toBe(3000);
+  });
+
+  it('keeps the payment by default when it is cancelled', async () => {
+    await cancelWithDefaults();
+
+    expect((await getOrder()).paidMinor).toBe(50_000);
+  });
+
+  it('keeps the part on request when it is deleted', async () => {
+    await deleteWithToggledOption(/^Return parts to stock/);
+
+    expect(await getStockMilli(device.database, partId)).toBe(1000);
+  });
+
+  it('deletes the payment on request when it is deleted', async () => {
+    await deleteWithToggledOption(/^Delete its payments too/);
+
+    expect((await getOrder()).paidMinor).toBe(0);
   });
 });
 
@@ -182,14 +200,14 @@ describe('payments', () => {
     await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
     await openOrderCard();
 
-    await press('Add payment');
+    await pressButton('Add payment');
 
     expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('2150');
   });
 
   it("follow the balance when a colleague's payment arrives", async () => {
     await openOrderCard();
-    await press('Add payment');
+    await pressButton('Add payment');
     await screen.findByDisplayValue('3150');
 
     await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
@@ -200,10 +218,10 @@ describe('payments', () => {
   it('keep a typed amount when switched to a refund', async () => {
     await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
     await openOrderCard();
-    await press('Add payment');
+    await pressButton('Add payment');
     await fillField('Amount', '400');
 
-    await press('Refund', 'radio');
+    await selectOption('Refund');
 
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('400');
   });
@@ -214,8 +232,8 @@ describe('payments', () => {
     await openOrderCard();
     await screen.findByLabelText('Overpaid: 1,850 ₽');
 
-    await press('Refund');
-    await press('Save');
+    await pressButton('Refund');
+    await pressButton('Save');
 
     expect(await screen.findByText('Nothing due')).toBeOnTheScreen();
   });
@@ -224,9 +242,9 @@ describe('payments', () => {
     await addTestPayment(device.database, { orderId, amountMinor: 100_000 });
     await openOrderCard();
 
-    await press(/^Cash/);
+    await pressButton(/^Cash/);
     await fillField('Amount', '4 000,50');
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByLabelText('Prepaid: 850.50 ₽')).toBeOnTheScreen();
   });

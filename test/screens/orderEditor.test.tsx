@@ -2,11 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { orders } from '../../src/database/schema/orders';
 import { createTestClient, createTestOrder } from '../support/factories';
-import { press } from '../support/interactions';
+import { fillField, pressButton, selectOption, toggleCheckbox } from '../support/interactions';
 import {
   answerDatePicker,
   createTestDevice,
-  pressButton,
   renderApp,
   type TestDevice,
 } from '../support/renderApp';
@@ -17,10 +16,6 @@ let device: TestDevice;
 beforeEach(async () => {
   device = await createTestDevice();
 });
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 describe('Order editor', () => {
   it('names the missing client under the search field', async () => {
@@ -34,7 +29,7 @@ describe('Order editor', () => {
   it('saves once on a double tap', async () => {
     const { id: clientId } = await createTestClient(device.database);
     await renderApp(device, 'OrderEditor', { clientId });
-    await typeText('Fault', 'Leaks');
+    await fillField('Fault', 'Leaks');
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
     fireEvent.press(saveButton);
@@ -48,7 +43,7 @@ describe('Order editor', () => {
     await createTestClient(device.database, { address: 'Lesnaya St 14' });
     await renderApp(device, 'OrderEditor');
     await pressButton('New client');
-    await typeText('Phone', '8 (900) 123-45-67');
+    await fillField('Phone', '8 (900) 123-45-67');
 
     await pressButton('Use this client');
 
@@ -59,8 +54,8 @@ describe('Order editor', () => {
     await createTestOrder(device.database, buildTestVisit(getTomorrowAt(10)));
     await renderApp(device, 'OrderEditor');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Tomorrow' }));
-    fireEvent.press(await screen.findByRole('radio', { name: '10:00 busy' }));
+    await selectOption('Tomorrow');
+    await selectOption('10:00 busy');
 
     expect(
       await screen.findByText('Anna Ivanova, 10:00–11:00. You can still save.'),
@@ -83,16 +78,16 @@ describe('Order editor', () => {
   it('offers the link to the original order again after it is unticked', async () => {
     const { id: callbackOfOrderId } = await createTestOrder(device.database);
     await renderApp(device, 'OrderEditor', { callbackOfOrderId });
-    await press('Warranty callback', 'checkbox');
+    await toggleCheckbox('Warranty callback');
 
-    await press('Warranty callback', 'checkbox');
+    await toggleCheckbox('Warranty callback');
 
     expect(screen.getByRole('checkbox', { name: 'Warranty callback' })).toBeChecked();
   });
 
   it('restores an unfinished order after a restart', async () => {
     await renderApp(device, 'OrderEditor');
-    await typeText('Fault', 'Hums on spin');
+    await fillField('Fault', 'Hums on spin');
     screen.unmount();
 
     await renderApp(device);
@@ -103,7 +98,7 @@ describe('Order editor', () => {
 
   it('does not restore a discarded order', async () => {
     await renderApp(device, 'OrderEditor');
-    await typeText('Fault', 'Hums on spin');
+    await fillField('Fault', 'Hums on spin');
 
     await pressButton('Close');
     await pressButton('Discard');

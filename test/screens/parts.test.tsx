@@ -7,7 +7,7 @@ import { upsertPriceListItem } from '../../src/database/repositories/priceList';
 import { expenses } from '../../src/database/schema/finances';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { addTestLineItem, createTestOrder, createTestPart } from '../support/factories';
-import { fillField, press } from '../support/interactions';
+import { fillField, pressButton, selectOption } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 
 let device: TestDevice;
@@ -24,23 +24,29 @@ describe('Parts', () => {
   it('lists a new part with its opening stock', async () => {
     await openPartsTab();
 
-    await press('Add a part');
+    await pressButton('Add a part');
     await fillField('Name', 'Refrigerant');
     await fillField('In stock now', '2,5');
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('2.5 in stock')).toBeOnTheScreen();
   });
 
-  it('flags low and negative stock', async () => {
-    await createTestPart(device.database, { name: 'Belt', stockMilli: 2000, minStockMilli: 2000 });
-    const { id: partId } = await createTestPart(device.database, { name: 'Door lock' });
-    await addTestLineItem(device.database, { partId });
+  it('flags stock at the minimum as low', async () => {
+    await createTestPart(device.database, { stockMilli: 2000, minStockMilli: 2000 });
 
     await openPartsTab();
 
     expect(await screen.findByText('2 · low')).toBeOnTheScreen();
-    expect(screen.getByText('−1 · recount')).toBeOnTheScreen();
+  });
+
+  it('flags negative stock for a recount', async () => {
+    const { id: partId } = await createTestPart(device.database);
+    await addTestLineItem(device.database, { partId });
+
+    await openPartsTab();
+
+    expect(await screen.findByText('−1 · recount')).toBeOnTheScreen();
   });
 
   it('shares the needed and the low-stock parts as text', async () => {
@@ -53,10 +59,10 @@ describe('Parts', () => {
     const order = await createTestOrder(device.database);
     await markOrderWaitingForParts(device.database, order.id, 'Door seal');
     await openPartsTab();
-    await press('To buy 2', 'radio');
+    await selectOption('To buy 2');
     await screen.findByText('Order #1');
 
-    await press('Share');
+    await pressButton('Share');
 
     await waitFor(() =>
       expect(device.services.sharing.shareText).toHaveBeenCalledWith(
@@ -67,11 +73,11 @@ describe('Parts', () => {
 
   it('starts a new part from the name that Receive stock did not find', async () => {
     await openPartsTab();
-    await press('Receive stock');
+    await pressButton('Receive stock');
     await screen.findByLabelText('Quantity');
     await fillField('Name or SKU', 'Door seal');
 
-    await press('New part');
+    await pressButton('New part');
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Door seal');
   });
@@ -80,10 +86,10 @@ describe('Parts', () => {
     await createTestPart(device.database, { purchasePriceMinor: 80_000 });
     await openPartsTab();
 
-    await press('Receive stock');
-    await press(/^Drain pump/, 'radio');
+    await pressButton('Receive stock');
+    await selectOption(/^Drain pump/);
     await fillField('Quantity', '3');
-    await press('Receive');
+    await pressButton('Receive');
 
     await screen.findByText('3 in stock');
     expect(await device.database.orm.select().from(expenses)).toMatchObject([
@@ -98,7 +104,7 @@ describe('Part card', () => {
     const { orderId } = await addTestLineItem(device.database, { partId });
     await renderApp(device, 'PartCard', { partId });
 
-    await press(/^Used/);
+    await pressButton(/^Used/);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'OrderCard',
@@ -110,9 +116,9 @@ describe('Part card', () => {
     const { id: partId } = await createTestPart(device.database, { stockMilli: 3000 });
     await renderApp(device, 'PartCard', { partId });
 
-    await press('Recount');
+    await pressButton('Recount');
     await fillField('Counted quantity', '0');
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/Counted 0$/)).toBeOnTheScreen();
   });
@@ -134,7 +140,7 @@ describe('Part editor', () => {
     await fillField('SKU', '007');
     await updateRecord(device.database, 'parts', partId, { salePriceMinor: 170_000 });
 
-    await press('Save');
+    await pressButton('Save');
 
     await screen.findByText('Part saved');
     expect(await getRecord(device.database, 'parts', partId)).toMatchObject({
@@ -148,12 +154,12 @@ describe('Price list', () => {
   it('adds work to a category', async () => {
     await renderApp(device, 'PriceList');
 
-    await press('Add work');
+    await pressButton('Add work');
     await fillField('Name', 'Regassing');
-    await press('Appliance: Any appliance');
-    await press('Fridge', 'radio');
+    await pressButton('Appliance: Any appliance');
+    await selectOption('Fridge');
     await fillField('Price', '3500');
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('radio', { name: 'Fridge 1' })).toBeOnTheScreen();
   });
@@ -166,8 +172,8 @@ describe('Price list', () => {
     });
     await renderApp(device, 'PriceList');
 
-    await press(/^Regassing/);
-    await press('Delete');
+    await pressButton(/^Regassing/);
+    await pressButton('Delete');
 
     expect(await screen.findByText('No prices yet')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRecord, insertRecord } from '../../src/database/recordWrites';
 import { listPhotos } from '../../src/database/repositories/photos';
@@ -7,7 +7,8 @@ import { ApiError } from '../../src/services/api/apiError';
 import { saveRecordWithFile } from '../../src/services/file/recordFiles';
 import { createTestOrder } from '../support/factories';
 import { JPEG_BYTES } from '../support/fakeServices';
-import { createTestDevice, pressButton, renderApp, setOnline } from '../support/renderApp';
+import { pressButton, selectOption } from '../support/interactions';
+import { createTestDevice, renderApp, setOnline } from '../support/renderApp';
 
 async function createOrderOnDevice() {
   const device = await createTestDevice();
@@ -33,7 +34,7 @@ describe('the order card', () => {
     const { services } = await openOrder();
 
     await pressButton('Add photo');
-    fireEvent.press(await screen.findByRole('radio', { name: 'After' }));
+    await selectOption('After');
     await pressButton('Choose from gallery');
 
     await screen.findByLabelText('Photo: After');
@@ -45,7 +46,7 @@ describe('the order card', () => {
     services.photoPicker.pickPhoto.mockResolvedValue({ status: 'permission_denied' });
 
     await pressButton('Take a photo: Before');
-    await pressButton('Open Settings');
+    await pressButton('Open settings');
 
     await waitFor(() => expect(services.links.openAppSettings).toHaveBeenCalledTimes(1));
   });
@@ -96,7 +97,7 @@ describe('the viewer', () => {
   it('moves to another photo of the order', async () => {
     await openOwnPhoto();
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'After' }));
+    await selectOption('After');
 
     expect(await screen.findByRole('img', { name: 'After' })).toBeOnTheScreen();
   });

@@ -1,17 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { changeOrderStatus, updateOrder } from '../../src/database/repositories/orders';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createTestOrder } from '../support/factories';
 import { createFakeServices } from '../support/fakeServices';
-import {
-  createTestDevice,
-  pressButton,
-  renderApp,
-  setOnline,
-  type TestDevice,
-} from '../support/renderApp';
+import { pressButton, selectOption } from '../support/interactions';
+import { createTestDevice, renderApp, setOnline, type TestDevice } from '../support/renderApp';
 import { signInTestDevice } from '../support/signInTestDevice';
 
 function getInstant(hours: number, minutes = 0) {
@@ -144,7 +139,7 @@ describe('Settings', () => {
     const device = await renderWithReminder('Settings');
 
     await pressButton(/Visit reminders/);
-    fireEvent.press(await screen.findByRole('radio', { name }));
+    await selectOption(name);
 
     await expectReminderTimes(device, expected);
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { NewOrder } from '../../src/database/repositories/orders';
 import { createTestOrder } from '../support/factories';
-import { press } from '../support/interactions';
+import { pressButton, selectOption } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
 import { buildTestVisit, getTodayAt } from '../support/visits';
 
@@ -19,15 +19,15 @@ describe('Schedule visit sheet', () => {
   }
 
   async function saveVisitTomorrowAt(time: string) {
-    await press('Tomorrow', 'radio');
-    await press(time, 'radio');
-    await press('Save');
+    await selectOption('Tomorrow');
+    await selectOption(time);
+    await pressButton('Save');
     await screen.findByLabelText(new RegExp(`^Visit: Tomorrow, ${time}`));
   }
 
   it('schedules a new order', async () => {
     await openOrderCard();
-    await press('Schedule visit');
+    await pressButton('Schedule visit');
 
     await saveVisitTomorrowAt('11:00');
 
@@ -36,7 +36,7 @@ describe('Schedule visit sheet', () => {
 
   it('confirms the visit with a vibration', async () => {
     await openOrderCard();
-    await press('Schedule visit');
+    await pressButton('Schedule visit');
 
     await saveVisitTomorrowAt('11:00');
 
@@ -45,8 +45,8 @@ describe('Schedule visit sheet', () => {
 
   it('leaves no earlier visit after Reschedule', async () => {
     await openOrderCard(buildTestVisit(getTodayAt(10)));
-    await press('More actions');
-    await press('Reschedule');
+    await pressButton('More actions');
+    await pressButton('Reschedule');
 
     await saveVisitTomorrowAt('15:00');
 
@@ -55,8 +55,8 @@ describe('Schedule visit sheet', () => {
 
   it('keeps the first visit after Plan return visit', async () => {
     await openOrderCard(buildTestVisit(getTodayAt(10)));
-    await press('More actions');
-    await press('Plan return visit');
+    await pressButton('More actions');
+    await pressButton('Plan return visit');
 
     await saveVisitTomorrowAt('15:00');
 

@@ -4,7 +4,7 @@ import { createFakeServer } from '../../dev/fakeServer/fakeServer';
 import { feedbackDraft } from '../../src/database/repositories/feedbackDraft';
 import { getPreferences } from '../../src/database/repositories/preferences';
 import type { Workspace } from '../../src/services/api/types';
-import { fillField, press } from '../support/interactions';
+import { fillField, pressButton, selectOption } from '../support/interactions';
 import { createTestDevice, renderApp, setOnline, type TestDevice } from '../support/renderApp';
 
 const COLLEAGUE_ID = 'colleague-id';
@@ -36,9 +36,9 @@ describe('Settings', () => {
     const device = await createDevice('member');
     await renderApp(device, 'Settings');
 
-    await press(/Sergey Petrov/);
+    await pressButton(/Sergey Petrov/);
     await fillField('Your name', ' Sergey P. ');
-    await press('Save');
+    await pressButton('Save');
 
     expect(await waitForRequestBody(device, 'PATCH /account')).toEqual({
       displayName: 'Sergey P.',
@@ -48,8 +48,8 @@ describe('Settings', () => {
   it('switches the language at once', async () => {
     await renderApp(await createDevice('owner'), 'Settings');
 
-    await press(/Language/);
-    await press('Русский', 'radio');
+    await pressButton(/Language/);
+    await selectOption('Русский');
 
     expect(await screen.findByText('Настройки')).toBeOnTheScreen();
   });
@@ -58,8 +58,8 @@ describe('Settings', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'Settings');
 
-    await press(/Maps app/);
-    await press('2GIS', 'radio');
+    await pressButton(/Maps app/);
+    await selectOption('2GIS');
 
     await waitFor(async () => expect((await getPreferences(device.database)).mapsApp).toBe('2gis'));
   });
@@ -70,8 +70,8 @@ describe('workspace settings', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'WorkspaceSettings');
 
-    await press('3 mo', 'radio');
-    await press('Save');
+    await selectOption('3 mo');
+    await pressButton('Save');
 
     expect(await waitForRequestBody(device, 'PATCH /workspaces/current')).toEqual({
       defaultWarrantyMonths: 3,
@@ -82,9 +82,9 @@ describe('workspace settings', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'WorkspaceSettings');
 
-    await press(/^Currency/);
-    await press(/USD/, 'radio');
-    await press('Save');
+    await pressButton(/^Currency/);
+    await selectOption(/USD/);
+    await pressButton('Save');
 
     expect(await screen.findByText(/1,500\s₽ becomes \$1,500/)).toBeOnTheScreen();
     expect(device.server.workspace.currency).toBe('RUB');
@@ -96,7 +96,7 @@ describe('workspace settings', () => {
     device.server.setFailure('timeout');
 
     await fillField('Workspace name', 'South Service');
-    await press('Save');
+    await pressButton('Save');
 
     await screen.findByText('The server took too long to answer. Try again.');
     expect(screen.getByDisplayValue('South Service')).toBeOnTheScreen();
@@ -125,7 +125,7 @@ describe('workspace settings', () => {
     await renderApp(device, 'CertificateHeader');
 
     await fillField('Header text', ' ');
-    await press('Save');
+    await pressButton('Save');
 
     expect(await waitForRequestBody(device, 'PATCH /workspaces/current')).toEqual({
       certificateHeader: '',
@@ -149,7 +149,7 @@ describe('Members', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'Members');
 
-    await press('Share code');
+    await pressButton('Share code');
 
     expect(device.services.sharing.shareText).toHaveBeenCalledWith(
       expect.stringContaining('K7M2QX'),
@@ -159,8 +159,8 @@ describe('Members', () => {
   it('replaces a valid invite code after a confirmation', async () => {
     await renderApp(await createDevice('owner'), 'Members');
 
-    await press('New code');
-    await press('Replace code');
+    await pressButton('New code');
+    await pressButton('Replace code');
 
     expect(await screen.findByText('NEW234')).toBeOnTheScreen();
   });
@@ -181,9 +181,9 @@ describe('Members', () => {
     });
     await renderApp(device, 'Members');
 
-    await press(/Denis Lapin/);
-    await press('Remove from workspace');
-    await press('Remove');
+    await pressButton(/Denis Lapin/);
+    await pressButton('Remove from workspace');
+    await pressButton('Remove');
 
     expect(await screen.findByText('1 member')).toBeOnTheScreen();
   });
@@ -192,9 +192,9 @@ describe('Members', () => {
     const device = await createDevice('owner');
     await renderApp(device, 'Members');
 
-    await press(/Denis Lapin/);
-    await press('Transfer ownership');
-    await press('Transfer');
+    await pressButton(/Denis Lapin/);
+    await pressButton('Transfer ownership');
+    await pressButton('Transfer');
 
     expect(await waitForRequestBody(device, 'POST /workspaces/current/owner')).toEqual({
       userId: COLLEAGUE_ID,
@@ -205,7 +205,7 @@ describe('Members', () => {
     const device = await createDevice('owner', { needsReview: true });
     await renderApp(device, 'Members');
 
-    await press('All correct');
+    await pressButton('All correct');
 
     expect(await waitForRequestBody(device, 'PATCH /workspaces/current')).toEqual({
       needsReview: false,
@@ -217,7 +217,7 @@ describe('Help', () => {
   it('opens the answer to a question', async () => {
     await renderApp(await createDevice('owner'), 'Help');
 
-    await press('What is a number like T-7K2Q?');
+    await pressButton('What is a number like T-7K2Q?');
 
     expect(screen.getByText(/^A temporary order number/)).toBeOnTheScreen();
   });
@@ -227,7 +227,7 @@ describe('Help', () => {
     await renderApp(device, 'Help');
 
     await fillField('Your message', 'Add barcodes');
-    await press('Send feedback');
+    await pressButton('Send feedback');
 
     expect(await waitForRequestBody(device, 'POST /feedback')).toEqual({
       text: 'Add barcodes',
@@ -241,7 +241,7 @@ describe('Help', () => {
     await feedbackDraft.write(device.database, 'Add barcodes');
     await renderApp(device, 'Help');
 
-    await press('Send feedback');
+    await pressButton('Send feedback');
 
     await waitFor(async () => expect(await feedbackDraft.read(device.database)).toBe(''));
   });
@@ -251,7 +251,7 @@ describe('Help', () => {
     device.server.setFailure('network_error');
     await renderApp(device, 'Help');
     await fillField('Your message', 'Add barcodes');
-    await press('Send feedback');
+    await pressButton('Send feedback');
     await screen.findByText('No connection to the server. Check the internet and try again.');
 
     screen.unmount();

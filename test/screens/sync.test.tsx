@@ -1,15 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakeSession } from '../../dev/fakeServer/fakeServer';
 import { countFailedPush } from '../../src/database/repositories/pendingChanges';
 import { ApiError } from '../../src/services/api/apiError';
 import { addTestPayment, createTestClient } from '../support/factories';
-import { press } from '../support/interactions';
+import { pressButton } from '../support/interactions';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
-
-const expectText = async (text: string | RegExp) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 
 let device: TestDevice;
 
@@ -33,10 +30,10 @@ it('shows the banner at the fifth failed attempt, until Retry succeeds', async (
   for (let attempt = 1; attempt <= 4; attempt += 1) await countFailedPush(device.database);
   device.server.setFailure('internal_error');
   await renderApp(device);
-  await expectText('Some changes did not sync');
+  expect(await screen.findByText('Some changes did not sync')).toBeOnTheScreen();
   device.server.setFailure(null);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await screen.findByLabelText('Sync: up to date');
   expect(screen.queryByText('Some changes did not sync')).toBeNull();
@@ -48,19 +45,19 @@ it("describes a waiting change in the user's words", async () => {
 
   await renderApp(device, 'Sync');
 
-  await expectText(/^Payment · T-\w{4}$/);
-  await expectText(/^Amount: 3,150\s₽\sPaid by: Card/);
+  expect(await screen.findByText(/^Payment · T-\w{4}$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Amount: 3,150\s₽\sPaid by: Card/)).toBeOnTheScreen();
 });
 
 it('discards a rejected change after showing its reason', async () => {
   device.server.shouldReject = () => true;
   await renderApp(device, 'Sync');
-  await expectText('The server did not accept this change.');
+  expect(await screen.findByText('The server did not accept this change.')).toBeOnTheScreen();
 
-  await press('Discard');
-  await press('Discard change');
+  await pressButton('Discard');
+  await pressButton('Discard change');
 
-  await expectText('Nothing is waiting');
+  expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
 });
 
 it('offers recovery when secure storage is empty', async () => {
@@ -68,9 +65,9 @@ it('offers recovery when secure storage is empty', async () => {
   device.server.setFailure('unauthorized');
   await renderApp(device);
 
-  await press(/This phone is not syncing/);
+  await pressButton(/This phone is not syncing/);
 
-  await expectText('Use my recovery e-mail');
+  expect(await screen.findByText('Use my recovery e-mail')).toBeOnTheScreen();
 });
 
 it('lets a removed member share the unsynced changes as text', async () => {
@@ -85,7 +82,7 @@ it('lets a removed member share the unsynced changes as text', async () => {
   }));
   await renderApp(device);
 
-  await press('Share as text');
+  await pressButton('Share as text');
 
   await waitFor(() =>
     expect(services.sharing.shareText).toHaveBeenCalledWith(
@@ -99,7 +96,7 @@ it('tells a revoked phone what happened', async () => {
 
   await renderApp(device);
 
-  await expectText('This phone was removed from the account');
+  expect(await screen.findByText('This phone was removed from the account')).toBeOnTheScreen();
 });
 
 it('pauses the first sync while the server cannot be reached', async () => {
@@ -109,7 +106,7 @@ it('pauses the first sync while the server cannot be reached', async () => {
   );
   await renderApp(device);
 
-  await press('Sign in');
+  await pressButton('Sign in');
 
   expect(await screen.findByText('Loading is paused')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { createFakeServer } from '../../dev/fakeServer/fakeServer';
@@ -61,8 +61,4 @@ export async function answerDatePicker({ services }: TestDevice, value: Date | n
   const props = services.DatePicker.mock.lastCall?.[0];
   services.DatePicker.mockClear();
   await act(async () => (value ? props?.onConfirm(value) : props?.onCancel()));
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

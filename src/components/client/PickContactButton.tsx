@@ -2,11 +2,12 @@ import { uniqBy, without } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useChoose, useConfirm } from '../../context/DialogContext';
+import { useChoose } from '../../context/DialogContext';
 import { useServices } from '../../context/RuntimeContext';
 import { normalizePhoneNumber } from '../../domain/phone';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOfferAppSettings } from '../../hooks/useOfferAppSettings';
 import type { DeviceContact } from '../../services/device/types';
 import { LinkButton } from '../ui/LinkButton';
 
@@ -17,10 +18,10 @@ interface PickContactButtonProps {
 
 export function PickContactButton({ onPick }: PickContactButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { contacts, links } = useServices();
+  const { contacts } = useServices();
   const { country } = useWorkspace();
   const choose = useChoose();
-  const confirm = useConfirm();
+  const offerAppSettings = useOfferAppSettings();
 
   async function choosePhone(contact: DeviceContact): Promise<void> {
     // Messengers add their own copy of a number to the contact.
@@ -36,19 +37,15 @@ export function PickContactButton({ onPick }: PickContactButtonProps): ReactElem
       onPick({ ...contact, phones: [chosenPhone, ...without(phones, chosenPhone)] });
   }
 
-  async function explainDenial(): Promise<void> {
-    const shouldOpenSettings = await confirm({
-      title: t('clients.contacts.denied'),
-      message: t('clients.contacts.deniedHint'),
-      confirmLabel: t('clients.contacts.openSettings'),
-    });
-    if (shouldOpenSettings) await links.openAppSettings();
-  }
-
   const pickContact = useAsyncAction(async () => {
     const result = await contacts.pickContact();
     if (result.status === 'picked') await choosePhone(result.value);
-    if (result.status === 'permission_denied') await explainDenial();
+    if (result.status === 'permission_denied') {
+      await offerAppSettings({
+        title: t('clients.contacts.denied'),
+        message: t('clients.contacts.deniedHint'),
+      });
+    }
   });
 
   return (

@@ -25,7 +25,12 @@ export function DebtCard({ debt: { order, client }, onPress }: DebtCardProps): R
         onPress={onPress}
       />
       {/* The key closes an open message when the list recycles this row for another order. */}
-      <ContactActions key={order.id} client={client} address={order.address} orderId={order.id} />
+      <ContactActions
+        key={order.id}
+        client={client}
+        address={order.address || client.address}
+        orderId={order.id}
+      />
     </Card>
   );
 }

@@ -55,7 +55,6 @@ export const clients = {
     choosePhone: 'Which number?',
     denied: 'No access to contacts',
     deniedHint: 'Allow Fixday to read contacts in your phone’s settings, then try again.',
-    openSettings: 'Open settings',
     empty: 'No contacts with a phone number',
     emptyHint: 'You can import clients from a file instead.',
     count_one: '{{count}} contact',

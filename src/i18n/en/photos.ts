@@ -23,6 +23,5 @@ export const photos = {
   permission: {
     title: 'Allow the camera',
     message: 'Open Settings, turn on Camera for Fixday, then take the photo again.',
-    confirm: 'Open Settings',
   },
 };

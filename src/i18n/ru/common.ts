@@ -13,6 +13,7 @@ export const common = {
   loading: 'Загрузка',
   more: 'Другие действия',
   next: 'Далее',
+  openSettings: 'Открыть настройки',
   remove: 'Убрать',
   retry: 'Повторить',
   save: 'Сохранить',

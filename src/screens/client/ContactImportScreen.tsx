@@ -59,7 +59,7 @@ export function ContactImportScreen({
       tone="warning"
       title={t('clients.contacts.denied')}
       message={t('clients.contacts.deniedHint')}
-      action={{ label: t('clients.contacts.openSettings'), onPress: openSettings.run }}
+      action={{ label: t('common.openSettings'), onPress: openSettings.run }}
       secondaryAction={{ label: t('common.retry'), onPress: query.refetch }}
     />
   );

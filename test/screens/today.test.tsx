@@ -2,13 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addWeeks } from 'date-fns';
 
 import * as calendarRepository from '../../src/database/repositories/calendar';
-import { changeOrderStatus } from '../../src/database/repositories/orders';
-import { addTestPayment, createTestClient, createTestOrder } from '../support/factories';
+import { addTestPayment, createTestOrder } from '../support/factories';
+import { pressButton } from '../support/interactions';
 import {
   answerDatePicker,
   createTestDevice,
   openRoute,
-  pressButton,
   renderApp,
   type TestDevice,
 } from '../support/renderApp';
@@ -75,27 +74,6 @@ describe('Today', () => {
     await pressButton('1 unscheduled');
 
     expect(await screen.findByRole('radio', { name: 'Unscheduled 1' })).toBeChecked();
-  });
-});
-
-describe('Orders', () => {
-  beforeEach(async () => {
-    const client = await createTestClient(device.database, { name: 'Oleg Smirnov' });
-    const order = await createTestOrder(device.database, { clientId: client.id });
-    await changeOrderStatus(device.database, order.id, 'cancelled');
-    await renderApp(device, 'Tabs', { screen: 'Orders' });
-  });
-
-  it('searches past orders too', async () => {
-    fireEvent.changeText(await screen.findByRole('searchbox'), 'smirnov');
-
-    expect(await screen.findByText('Oleg Smirnov')).toBeOnTheScreen();
-  });
-
-  it('leads from an empty filter to all orders', async () => {
-    await pressButton('Show all orders');
-
-    expect(await screen.findByText('Oleg Smirnov')).toBeOnTheScreen();
   });
 });
 
