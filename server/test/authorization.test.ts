@@ -64,9 +64,12 @@ const PUBLIC_ROUTES = ['GET /health', 'POST /auth/session'];
 
 const server = useTestServer({ languageModel: createFakeLanguageModel() });
 let fixture;
+let revokedDevice;
 
 beforeAll(async () => {
   fixture = await createFixture(server);
+  revokedDevice = await createMember(server, fixture.owner);
+  await revokeDevice(revokedDevice, revokedDevice).expect(204);
 });
 
 function getWorkspaceRow() {
@@ -84,8 +87,8 @@ describe.each(OPERATIONS)('$route', (operation) => {
   const isPublic = PUBLIC_ROUTES.includes(operation.route);
   let input;
 
-  beforeEach(async () => {
-    // An earlier test may have replaced the invite code.
+  beforeAll(async () => {
+    // The removal of a member for the previous route has replaced the invite code.
     fixture.owner.workspace = await getWorkspace(fixture.owner);
     input = getValidInput(operation, fixture);
   });
@@ -97,10 +100,7 @@ describe.each(OPERATIONS)('$route', (operation) => {
   });
 
   it('answers a revoked device', async () => {
-    const member = await createMember(server, fixture.owner);
-    await revokeDevice(member, member).expect(204);
-
-    expect(getOutcome(await sendOperation(member.api, operation, input))).toBe(
+    expect(getOutcome(await sendOperation(revokedDevice.api, operation, input))).toBe(
       isPublic ? 200 : 'device_revoked',
     );
   });
@@ -116,17 +116,18 @@ describe.each(OPERATIONS)('$route', (operation) => {
     expect(await getWorkspaceRow()).toEqual(rowBefore);
   });
 
+  it(`answers a member with ${memberOutcome}`, async () => {
+    const member = await createMember(server, fixture.owner);
+
+    expect(getOutcome(await sendOperation(member.api, operation, input))).toBe(memberOutcome);
+  });
+
+  // Last, because a removal replaces the invite code that `input` holds.
   it(`answers a removed member with ${removedOutcome}`, async () => {
     const member = await createMember(server, fixture.owner);
     await removeMember(fixture.owner, member).expect(204);
 
     expect(getOutcome(await sendOperation(member.api, operation, input))).toBe(removedOutcome);
-  });
-
-  it(`answers a member with ${memberOutcome}`, async () => {
-    const member = await createMember(server, fixture.owner);
-
-    expect(getOutcome(await sendOperation(member.api, operation, input))).toBe(memberOutcome);
   });
 });
 

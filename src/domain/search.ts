@@ -28,10 +28,10 @@ export function parseSearchQuery(text: string, defaultCountry: string): SearchQu
 }
 
 /** Line breaks sort before every character of a name, so the result also sorts by the first value. */
-export function buildSearchText(values: (string | null)[]): string {
+export function buildSearchText(values: (string | number | null)[]): string {
   return values
     .filter((value) => value !== null)
-    .map(foldSearchText)
+    .map((value) => foldSearchText(String(value)))
     .join('\n');
 }
 

@@ -1,4 +1,4 @@
-import type { Draft } from '../../src/services/api/assistantApi';
+import type { Draft } from '../../src/services/api/types';
 
 export function buildDraftResponse(fields: Partial<Draft>) {
   const draft: Draft = {

@@ -9,12 +9,8 @@ import {
 import { toCalendarDate, type Period } from '../../domain/dates';
 import type { AssistantMode } from '../../domain/enumerations';
 import { getPreviousPeriod } from '../../domain/financePeriods';
-import {
-  sendChatRequest,
-  type ChatMessage,
-  type FinanceContext,
-  type PeriodTotals,
-} from '../api/assistantApi';
+import { sendChatRequest } from '../api/assistantApi';
+import type { ChatMessage, FinanceContext, PeriodTotals } from '../api/types';
 import type { AssistantRequest } from './assistantRequest';
 
 /** Returns the latest history of `mode` alone, followed by the new message. */

@@ -6,7 +6,8 @@ import type { AssistantReply } from '../../domain/assistant';
 import { toCalendarDate } from '../../domain/dates';
 import type { OrderDraft } from '../../domain/orderDraft';
 import { normalizePhoneNumber } from '../../domain/phone';
-import { sendChatRequest, type ChatMessage, type Draft } from '../api/assistantApi';
+import { sendChatRequest } from '../api/assistantApi';
+import type { ChatMessage, Draft } from '../api/types';
 import type { AssistantRequest } from './assistantRequest';
 
 type DraftVisit = Pick<OrderDraft, 'visitDate' | 'visitStart' | 'visitEnd'>;
