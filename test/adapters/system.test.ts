@@ -5,7 +5,7 @@ import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 
 import { printToFileAsync } from 'expo-print';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { expoDeviceInfo } from '../../src/services/device/deviceInfo';
 import { expoHaptics } from '../../src/services/device/haptics';
@@ -132,6 +132,17 @@ describe('expoPrinter', () => {
       textZoom: 100,
       base64: true,
     });
+  });
+
+  it("cancels the HTML's page margin on iOS, where the printer adds its own", async () => {
+    await expoPrinter.printPdf('<head></head>');
+
+    expect(jest.mocked(printToFileAsync).mock.lastCall?.[0]?.html).toBe(
+      Platform.select({
+        ios: '<head><style>@page { margin: 0; }</style></head>',
+        android: '<head></head>',
+      }),
+    );
   });
 
   it("returns the PDF's bytes", async () => {

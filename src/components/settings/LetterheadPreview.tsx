@@ -35,7 +35,12 @@ export function LetterheadPreview({ headerText }: LetterheadPreviewProps): React
               {headerText.trim()}
             </AppText>
           </View>
-          <AppText variant="captionStrong" align="right" style={[styles.text, styles.title]}>
+          <AppText
+            allowFontScaling={false}
+            variant="captionStrong"
+            align="right"
+            style={[styles.text, styles.title]}
+          >
             {t('certificate.document.certificateTitle')}
           </AppText>
         </Row>
