@@ -1,7 +1,13 @@
 import type { Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
-  { name: 'summary', open: ({ t, tap }) => tap(t('labels.tab.Finances'), 'tab') },
+  {
+    name: 'summary',
+    open: async ({ t, tap }) => {
+      await tap(t('labels.tab.Finances'), 'tab');
+      await tap(t('finances.period.lastMonth'), 'radio');
+    },
+  },
   {
     name: 'ledger-custom-period',
     open: async ({ page, t, tap }) => {

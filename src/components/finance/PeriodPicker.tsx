@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { toCalendarDate } from '../../domain/dates';
 import { PERIOD_KINDS, type PeriodSelection } from '../../hooks/finance/usePeriodSelection';
+import { useFormat } from '../../hooks/useFormat';
 import { DateTimeButton } from '../ui/form/DateTimeButton';
 import { FieldRow } from '../ui/form/FieldRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -14,6 +15,9 @@ interface PeriodPickerProps {
 
 export function PeriodPicker({ selection }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
+  const { formatShortDate } = useFormat();
+  const { firstDate, lastDate } = selection.period;
+
   return (
     <>
       <SegmentedControl
@@ -27,13 +31,15 @@ export function PeriodPicker({ selection }: PeriodPickerProps): ReactElement {
           <DateTimeButton
             label={t('finances.period.firstDate')}
             mode="date"
-            value={parseISO(selection.period.firstDate)}
+            value={parseISO(firstDate)}
+            valueText={formatShortDate(firstDate)}
             onChange={(date) => selection.selectFirstDate(toCalendarDate(date))}
           />
           <DateTimeButton
             label={t('finances.period.lastDate')}
             mode="date"
-            value={parseISO(selection.period.lastDate)}
+            value={parseISO(lastDate)}
+            valueText={formatShortDate(lastDate)}
             onChange={(date) => selection.selectLastDate(toCalendarDate(date))}
           />
         </FieldRow>

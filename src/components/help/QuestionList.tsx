@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 
@@ -28,16 +27,10 @@ export function QuestionList(): ReactElement {
         return (
           <View key={topic}>
             <ListRow
+              hasChevron
               icon={icon}
               title={t(`help.topics.${topic}.question`)}
               aria-expanded={isExpanded}
-              trailing={
-                <Icon
-                  name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                  size={22}
-                  color="textSecondary"
-                />
-              }
               onPress={() => setExpandedTopic(isExpanded ? null : topic)}
             />
             {isExpanded && (

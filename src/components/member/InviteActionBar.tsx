@@ -19,7 +19,6 @@ export function InviteActionBar({
     <ActionBar>
       <Button
         variant={isExpired ? 'primary' : 'tonal'}
-        icon="refresh"
         label={t('settings.invite.renew')}
         disabled={!isOnline}
         isLoading={renewal.isRunning}

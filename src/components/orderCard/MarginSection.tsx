@@ -8,7 +8,6 @@ import { calculateOrderMargin } from '../../domain/orderMargin';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme/tokens';
 import { LedgerRow } from '../finance/LedgerRow';
-import { Icon } from '../ui/Icon';
 import { LinkButton } from '../ui/LinkButton';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -28,10 +27,10 @@ export function MarginSection({ details }: MarginSectionProps): ReactElement {
   return (
     <RowGroup>
       <ListRow
+        hasChevron
         icon={isExpanded ? 'eye-outline' : 'eye-off-outline'}
         title={t('orderCard.margin.title')}
         aria-expanded={isExpanded}
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && <MarginSummary details={details} />}

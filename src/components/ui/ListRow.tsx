@@ -21,9 +21,18 @@ interface ListRowProps extends Pick<
   value?: string | null;
   valueColor?: ColorName;
   trailing?: ReactNode;
+  /** Points down or up when `aria-expanded` is set. */
   hasChevron?: boolean;
   disabled?: boolean;
   onPress?: () => void;
+}
+
+/** A longer title takes a whole line, so that a value does not squeeze it into a column. */
+const MAX_INLINE_TITLE_LENGTH = 36;
+
+function getChevronIcon(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-right';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
 }
 
 export function ListRow({
@@ -40,15 +49,20 @@ export function ListRow({
   onPress,
   ...controlProps
 }: ListRowProps): ReactElement {
+  const hasTitleLine = Boolean(value || trailing) && title.length > MAX_INLINE_TITLE_LENGTH;
+  const titleText = (
+    <AppText variant="bodyStrong" color={titleColor} style={styles.title}>
+      {title}
+    </AppText>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={titleColor ?? 'textSecondary'} />}
       {leading}
       <View style={styles.body}>
+        {hasTitleLine && titleText}
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" color={titleColor}>
-            {title}
-          </AppText>
+          {!hasTitleLine && titleText}
           {subtitle ? (
             <AppText variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
               {subtitle}
@@ -62,7 +76,13 @@ export function ListRow({
         ) : null}
         {trailing}
       </View>
-      {hasChevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
+      {hasChevron && (
+        <Icon
+          name={getChevronIcon(controlProps['aria-expanded'])}
+          size={22}
+          color="textSecondary"
+        />
+      )}
     </>
   );
 
@@ -93,6 +113,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
+  title: { width: '100%' },
   // No flexShrink: Yoga ignores the flexBasis of a sole flexible child that grows and shrinks.
   texts: { flexGrow: 1, flexBasis: MIN_TITLE_WIDTH },
 });

@@ -35,21 +35,23 @@ export function Notice({
   const style = [styles.notice, { backgroundColor: colors[background] }];
   const content = (
     <>
-      {icon && <Icon name={icon} size={20} color={foreground} />}
-      <View style={styles.body}>
-        <View style={styles.texts}>
-          {title ? (
-            <AppText variant="secondaryStrong" color={foreground}>
-              {title}
-            </AppText>
-          ) : null}
-          {message ? (
-            <AppText variant="secondary" color={foreground}>
-              {message}
-            </AppText>
-          ) : null}
+      <View style={styles.main}>
+        {icon && <Icon name={icon} size={20} color={foreground} />}
+        <View style={styles.body}>
+          <View style={styles.texts}>
+            {title ? (
+              <AppText variant="secondaryStrong" color={foreground}>
+                {title}
+              </AppText>
+            ) : null}
+            {message ? (
+              <AppText variant="secondary" color={foreground}>
+                {message}
+              </AppText>
+            ) : null}
+          </View>
+          {action && <LinkButton {...action} color={foreground} />}
         </View>
-        {action && <LinkButton {...action} color={foreground} />}
       </View>
       {trailing}
     </>
@@ -82,6 +84,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.control,
   },
+  // Keeps the icon beside the first line of a long text.
+  main: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
 });

@@ -73,6 +73,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingVertical: spacing.xxs,
     borderRadius: radius.control - TRACK_PADDING,
   },
-  stretched: { flexGrow: 1 },
+  // The small padding leaves room for labels that would otherwise break inside a word.
+  stretched: { flexGrow: 1, paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
 }));

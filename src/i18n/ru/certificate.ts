@@ -4,7 +4,7 @@ export const certificate = {
   orderSubtitle: 'Заказ {{number}} · {{client}}',
   backToOrder: 'Вернуться к заказу',
   fileName: { certificate: 'Акт {{number}}.pdf', estimate: 'Смета {{number}}.pdf' },
-  save: 'Сохранить в заказе',
+  save: 'Сохранить',
   saved: 'Акт сохранён в заказе',
   shareHint: 'При отправке акт сохранится в заказе.',
   savedHint: 'Сохранён {{date}}. Правки заказа его не изменят.',

@@ -41,7 +41,7 @@ export function PartsScreen({ navigation }: TabScreenProps<'Parts'>): ReactEleme
           <Chip
             key={filter}
             label={t(`parts.filter.${filter}`)}
-            detail={counts && formatCount(counts[filter])}
+            detail={counts?.[filter] ? formatCount(counts[filter]) : undefined}
             isSelected={filter === selectedFilter}
             onPress={() => setSelectedFilter(filter)}
           />

@@ -13,6 +13,7 @@ interface PickerButtonProps {
   value: string | null;
   placeholder?: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -23,6 +24,7 @@ export function PickerButton({
   value,
   placeholder = '',
   icon,
+  trailingIcon = 'chevron-down',
   disabled,
   onPress,
 }: PickerButtonProps): ReactElement {
@@ -45,7 +47,7 @@ export function PickerButton({
       <AppText color={value === null ? 'textSecondary' : 'text'} style={styles.text}>
         {text}
       </AppText>
-      <Icon name="chevron-down" size={20} color="textSecondary" />
+      <Icon name={trailingIcon} size={20} color="textSecondary" />
     </Touchable>
   );
 }
@@ -57,7 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
     paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
+    paddingRight: 10,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: colors.field,
