@@ -39,9 +39,9 @@ export function DateTitle({ calendar }: DateTitleProps): ReactElement {
         </AppText>
       ) : (
         <Touchable
-          hitSlop={{ top: spacing.xxl, left: spacing.lg }}
+          hitSlop={{ top: spacing.lg, left: spacing.lg }}
           onPress={() => selectDate(today)}
-          style={styles.line}
+          style={[styles.line, styles.todayLink]}
         >
           <Icon name="arrow-u-left-top" size={16} color="onGradient" />
           <AppText
@@ -80,6 +80,8 @@ export function DateTitle({ calendar }: DateTitleProps): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, overflow: 'hidden' },
+  // The touch target extends into the header's padding.
+  todayLink: { marginTop: -spacing.md, paddingTop: spacing.md },
   // On a narrow screen the chevron is clipped before the title is.
   title: { flexShrink: 0, maxWidth: '100%' },
 });
