@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { FinanceReport } from '../../database/repositories/financeReport';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { useMemberName } from '../../hooks/member/useMemberName';
 import { useFormat } from '../../hooks/useFormat';
-import { useMemberName } from '../../hooks/useMemberName';
 import { Row } from '../ui/Row';
 import { StatTile } from '../ui/StatTile';
 import { BreakdownSection } from './BreakdownSection';

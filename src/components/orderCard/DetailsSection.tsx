@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderWithRelations } from '../../database/repositories/orderRelations';
+import { useMemberName } from '../../hooks/member/useMemberName';
 import { useFormat } from '../../hooks/useFormat';
-import { useMemberName } from '../../hooks/useMemberName';
 import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
-import { SummaryRow } from './SummaryRow';
+import { SummaryRow } from '../ui/SummaryRow';
 
 interface DetailsSectionProps {
   details: OrderWithRelations;

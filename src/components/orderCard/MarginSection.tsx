@@ -11,7 +11,7 @@ import { LedgerRow } from '../finance/LedgerRow';
 import { LinkButton } from '../ui/LinkButton';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
-import { SummaryRow } from './SummaryRow';
+import { SummaryRow } from '../ui/SummaryRow';
 
 interface MarginSectionProps {
   details: OrderWithRelations;

@@ -6,8 +6,8 @@ import type { OpenOrderSheet, OrderSheet } from '../../hooks/orderCard/orderShee
 import { AddLineItemSheet } from '../lineItem/AddLineItemSheet';
 import { DiscountSheet } from '../lineItem/DiscountSheet';
 import { EditLineItemSheet } from '../lineItem/EditLineItemSheet';
-import { ScheduleVisitSheet } from '../order/ScheduleVisitSheet';
 import { PaymentSheet } from '../payment/PaymentSheet';
+import { ScheduleVisitSheet } from '../visit/ScheduleVisitSheet';
 import { DiagnosticFeeSheet } from './DiagnosticFeeSheet';
 import { NeededPartSheet } from './NeededPartSheet';
 import { OrderCleanupSheet } from './OrderCleanupSheet';

@@ -13,7 +13,7 @@ import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
-import { SummaryRow } from './SummaryRow';
+import { SummaryRow } from '../ui/SummaryRow';
 
 interface PaymentsSectionProps {
   details: OrderDetails;

@@ -6,7 +6,7 @@ import type { OrderWithRelations } from '../../database/repositories/orderRelati
 import { joinText } from '../../domain/text';
 import { usePushOrderCard } from '../../hooks/orderCard/usePushOrderCard';
 import { useFormat } from '../../hooks/useFormat';
-import { AmountWithPill } from '../payment/AmountWithPill';
+import { AmountWithPill } from '../ui/AmountWithPill';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';

@@ -6,8 +6,8 @@ import type { OrderDetails } from '../../database/repositories/orderDetails';
 import { useFormat } from '../../hooks/useFormat';
 import { size, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { SummaryRow } from '../ui/SummaryRow';
 import { Touchable } from '../ui/Touchable';
-import { SummaryRow } from './SummaryRow';
 
 interface TotalsSummaryProps {
   details: OrderDetails;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PartRow } from '../../database/schema/parts';
 import { joinText } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
-import { AmountWithPill } from '../payment/AmountWithPill';
+import { AmountWithPill } from '../ui/AmountWithPill';
 import { ListRow } from '../ui/ListRow';
 import { StockPill } from './StockPill';
 

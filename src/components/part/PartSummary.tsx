@@ -6,13 +6,13 @@ import type { PartRow } from '../../database/schema/parts';
 import { getStockLevel } from '../../domain/stockLevel';
 import { joinText } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
-import { SummaryRow } from '../orderCard/SummaryRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
+import { SummaryRow } from '../ui/SummaryRow';
 
 interface PartSummaryProps {
   part: PartRow;

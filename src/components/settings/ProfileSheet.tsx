@@ -6,9 +6,9 @@ import { profileSchema } from '../../domain/forms/settingsForms';
 import { useWorkspaceActions } from '../../hooks/account/useWorkspaceActions';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
 import { useForm } from '../../hooks/useForm';
+import { OfflineNotice } from '../sync/OfflineNotice';
 import { FormSheet } from '../ui/form/FormSheet';
 import { DisplayNameField } from '../workspace/DisplayNameField';
-import { OfflineNotice } from './OfflineNotice';
 
 interface ProfileSheetProps {
   displayName: string;

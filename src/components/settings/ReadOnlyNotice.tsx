@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '../../hooks/account/useWorkspace';
-import { useMemberName } from '../../hooks/useMemberName';
+import { useMemberName } from '../../hooks/member/useMemberName';
 import { Notice } from '../ui/Notice';
 
 export function ReadOnlyNotice(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '../../hooks/account/useWorkspace';
-import { useWarrantyLabel } from '../../hooks/order/useWarrantyLabel';
+import { useWarrantyLabel } from '../../hooks/warranty/useWarrantyLabel';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';

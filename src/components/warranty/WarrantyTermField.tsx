@@ -2,7 +2,7 @@ import { union } from 'es-toolkit';
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
 
-import { useWarrantyLabel } from '../../hooks/order/useWarrantyLabel';
+import { useWarrantyLabel } from '../../hooks/warranty/useWarrantyLabel';
 import { ChipField } from '../ui/form/ChipField';
 
 interface WarrantyTermFieldProps {

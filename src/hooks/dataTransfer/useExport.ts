@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDatabase } from '../../context/RuntimeContext';
 import { createExportFile, type ExportScope } from '../../services/export/exportFile';
+import { useMemberName } from '../member/useMemberName';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
-import { useMemberName } from '../useMemberName';
 import { useShare } from '../useShare';
 
 /** Creates the workbook and opens the share sheet with it. */

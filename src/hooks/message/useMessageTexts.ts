@@ -6,8 +6,8 @@ import type { MessageTemplate } from '../../domain/messageTemplates';
 import { joinText } from '../../domain/text';
 import { useUserId } from '../account/useUserId';
 import { useWorkspace } from '../account/useWorkspace';
+import { useMemberName } from '../member/useMemberName';
 import { useFormat } from '../useFormat';
-import { useMemberName } from '../useMemberName';
 
 /** Returns each template's text, filled from `order`. A sentence that lacks its data is left out. */
 export function useMessageTexts(

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailCodeSheet } from '../../components/account/EmailCodeSheet';
 import { EmailField } from '../../components/account/EmailField';
-import { OfflineNotice } from '../../components/settings/OfflineNotice';
+import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { Card } from '../../components/ui/Card';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { Notice } from '../../components/ui/Notice';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QuestionList } from '../../components/help/QuestionList';
-import { OfflineNotice } from '../../components/settings/OfflineNotice';
+import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { Card } from '../../components/ui/Card';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { TextField } from '../../components/ui/form/TextField';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LetterheadPreview } from '../../components/settings/LetterheadPreview';
-import { OfflineNotice } from '../../components/settings/OfflineNotice';
 import { ReadOnlyNotice } from '../../components/settings/ReadOnlyNotice';
+import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { Card } from '../../components/ui/Card';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { TextField } from '../../components/ui/form/TextField';

@@ -5,7 +5,7 @@ import { InviteActionBar } from '../../components/member/InviteActionBar';
 import { InviteCodeCard } from '../../components/member/InviteCodeCard';
 import { MemberList } from '../../components/member/MemberList';
 import { RestoreReviewCard } from '../../components/member/RestoreReviewCard';
-import { OfflineNotice } from '../../components/settings/OfflineNotice';
+import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { Screen } from '../../components/ui/layout/Screen';
 import { ScrollContent } from '../../components/ui/layout/ScrollContent';
 import { StackHeader } from '../../components/ui/layout/StackHeader';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineNotice } from '../../components/settings/OfflineNotice';
 import { ReadOnlyNotice } from '../../components/settings/ReadOnlyNotice';
+import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { Card } from '../../components/ui/Card';
 import { FormScreen } from '../../components/ui/form/FormScreen';
 import { SelectField } from '../../components/ui/form/SelectField';
@@ -16,10 +16,10 @@ import { WarrantyTermField } from '../../components/warranty/WarrantyTermField';
 import { CurrencyField } from '../../components/workspace/CurrencyField';
 import { useIsOwner } from '../../hooks/account/useIsOwner';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
-import { useWarrantyLabel } from '../../hooks/order/useWarrantyLabel';
 import { useCountryOptions } from '../../hooks/settings/useCountryOptions';
 import { useWorkspaceSettingsForm } from '../../hooks/settings/useWorkspaceSettingsForm';
 import { useIsOnline } from '../../hooks/sync/useIsOnline';
+import { useWarrantyLabel } from '../../hooks/warranty/useWarrantyLabel';
 
 export function WorkspaceSettingsScreen(): ReactElement {
   return useIsOwner() ? <WorkspaceEditor /> : <WorkspaceSummary />;

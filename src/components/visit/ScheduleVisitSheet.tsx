@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { type ScheduleMode, useScheduleVisitForm } from '../../hooks/visit/useScheduleVisitForm';
 import { FormSheet } from '../ui/form/FormSheet';
 import { Notice } from '../ui/Notice';
-import { VisitFields } from '../visit/VisitFields';
+import { VisitFields } from './VisitFields';
 
 interface ScheduleVisitSheetProps {
   order: Order;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Row';
+import { AppText } from './AppText';
+import { Row } from './Row';
 
 interface SummaryRowProps {
   label: string;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
+import { AppText } from './AppText';
 
 interface AmountWithPillProps {
   amountMinor: number;

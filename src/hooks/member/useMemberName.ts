@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWorkspace } from './account/useWorkspace';
+import { useWorkspace } from '../account/useWorkspace';
 
 /** Returns a function that names a present or former member of the workspace. */
 export function useMemberName(): (userId: string | null) => string {
