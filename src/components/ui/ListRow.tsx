@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, PixelRatio, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
 import { size, spacing } from '../../theme/tokens';
@@ -95,7 +95,7 @@ export function ListRow({
 }
 
 /** A value that would leave the title less than this width wraps under it. */
-const MIN_TITLE_WIDTH = 112;
+const MIN_TITLE_WIDTH = 112 * PixelRatio.getFontScale();
 
 const styles = StyleSheet.create({
   row: {

@@ -61,6 +61,8 @@ const TRACK_PADDING = 3;
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   track: {
     flexDirection: 'row',
+    // At a large font size a second line is better than broken words.
+    flexWrap: 'wrap',
     padding: TRACK_PADDING,
     borderRadius: radius.control,
     backgroundColor: colors.neutralTint,
