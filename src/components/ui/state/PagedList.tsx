@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
@@ -43,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
   onRefresh,
 }: PagedListProps<Item>): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const paddingBottom = useContentBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -66,6 +68,11 @@ export function PagedList<Item extends { id: string }>({
 
   const lastIndex = items.length - 1;
 
+  function handleEndReached(): void {
+    // The rows of a hidden screen may have no height, which puts the list at its end for good.
+    if (navigation.isFocused() && query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
   function renderCell(item: Item, index: number): ReactElement {
     if (layout === 'cards')
       return <View style={index > 0 && styles.cardGap}>{renderItem(item)}</View>;
@@ -86,9 +93,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderCell(item, index)}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-      }}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       // FlashList otherwise anchors the first visible row, which hides a row inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
