@@ -1,6 +1,6 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { compact, omit } from 'es-toolkit';
+import { compact, mapValues, omit } from 'es-toolkit';
 
 import type { RecordByTable, SyncedTableName } from '../domain/records';
 import { RuleError } from '../domain/ruleError';
@@ -8,13 +8,14 @@ import { buildSearchText } from '../domain/search';
 import { buildBulkUpsert } from './bulkInsert';
 import type { Database, Transaction } from './database';
 import { refreshOrderAggregates } from './orderAggregates';
-import { isOneOf } from './sqlExpressions';
+import { definePreparedQuery } from './preparedQuery';
+import { isInJsonArray } from './sqlExpressions';
 import { refreshStockAggregates } from './stockAggregates';
 import { SYNCED_TABLES, type StoredRow } from './syncedTables';
 
 /** What the device derives from the records of one table. */
 interface Derivation<Entity> {
-  getSearchValues?: (record: Entity) => (string | number | null)[];
+  getSearchValues?: (record: Entity) => (string | null)[];
   /** The order whose total or balance depends on the record. */
   getOrderId?: (record: Entity) => string;
   /** The part whose stock depends on the record. */
@@ -51,6 +52,16 @@ const AGGREGATE_KEYS: Partial<Record<SyncedTableName, string[]>> = {
   parts: ['stockMilli'],
 };
 
+const RECORD_QUERIES = mapValues(SYNCED_TABLES, (table) =>
+  definePreparedQuery((orm) =>
+    orm
+      .select()
+      .from(table)
+      .where(isInJsonArray(table.id, sql.placeholder('recordIds')))
+      .prepare(),
+  ),
+);
+
 /**
  * Writes whole records, edited or pulled, and brings the derived columns up to date. It queues
  * nothing: user edits go through `recordWrites`.
@@ -83,8 +94,8 @@ export async function findRecords<Name extends SyncedTableName>(
   tableName: Name,
   recordIds: string[],
 ): Promise<StoredRow<Name>[]> {
-  const table: (typeof SYNCED_TABLES)[SyncedTableName] = SYNCED_TABLES[tableName];
-  const rows = await database.orm.select().from(table).where(isOneOf(table.id, recordIds));
+  const query = RECORD_QUERIES[tableName](database.orm);
+  const rows = await query.all({ recordIds: JSON.stringify(recordIds) });
   // Drizzle cannot narrow the row type by a generic table name.
   return rows as StoredRow<Name>[];
 }

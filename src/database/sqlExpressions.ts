@@ -1,11 +1,15 @@
-import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, or, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { SearchQuery } from '../domain/search';
 import { payments } from './schema/finances';
 
+export function isInJsonArray(column: SQLWrapper, json: string | Placeholder): SQL {
+  return sql`${column} in (select value from json_each(${json}))`;
+}
+
 /** Like `inArray`, but binds one parameter, so `values` may have any length. */
 export function isOneOf(column: SQLWrapper, values: (string | number)[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+  return isInJsonArray(column, JSON.stringify(values));
 }
 
 /** Matches one term of a search query. `instr` treats `%` and `_` as text, unlike `like`. */
