@@ -123,26 +123,38 @@ test("a returning client's call becomes a scheduled order in at most 7 taps", as
   expect(tapCount).toBeLessThanOrEqual(7);
 });
 
-for (const { source, kind, name } of [
-  { source: 'price-list item', kind: 'Work', name: /^Bearing replacement/ },
-  { source: 'stock part', kind: 'Part', name: /^Bearing 6204/ },
-]) {
-  test(`a ${source} is added in at most 4 taps`, async ({ openDevice, demo }) => {
-    const device = await openDevice({ login: 'owner' });
-    const { page } = device;
-    await device.openRoute('OrderCard', { orderId: demo.orders.inProgress.id });
+test('a price-list item is added in at most 4 taps', async ({ openDevice, demo }) => {
+  const device = await openDevice({ login: 'owner' });
+  const { page } = device;
+  await device.openRoute('OrderCard', { orderId: demo.orders.inProgress.id });
 
-    const tapCount = await countTaps(page, async () => {
-      await tapControl(page, 'Add item');
-      await tapControl(page, kind, 'radio');
-      await tapControl(page, name, 'radio');
-      await submitSheet(page, /^Add ·/);
-    });
-
-    await expect(findControl(page, name)).toBeVisible();
-    expect(tapCount).toBeLessThanOrEqual(4);
+  const tapCount = await countTaps(page, async () => {
+    await tapControl(page, 'Add item');
+    await tapControl(page, /^Bearing replacement/, 'radio');
+    await submitSheet(page, /^Add ·/);
   });
-}
+
+  await expect(findControl(page, /^Bearing replacement/)).toBeVisible();
+  expect(tapCount).toBeLessThanOrEqual(4);
+});
+
+test('any stock part is added in at most 4 taps', async ({ openDevice, demo }) => {
+  const device = await openDevice({ login: 'owner' });
+  const { page } = device;
+  await device.openRoute('OrderCard', { orderId: demo.orders.inProgress.id });
+
+  const tapCount = await countTaps(page, async () => {
+    await tapControl(page, 'Add item');
+    await tapControl(page, 'Part', 'radio');
+    await expect(findControl(page, 'Name or SKU', 'searchbox')).toBeFocused();
+    await page.keyboard.insertText('6204');
+    await tapControl(page, /^Bearing 6204/, 'radio');
+    await submitSheet(page, /^Add ·/);
+  });
+
+  await expect(findControl(page, /^Bearing 6204/)).toBeVisible();
+  expect(tapCount).toBeLessThanOrEqual(4);
+});
 
 test('an order in progress is paid, done and shared in 2 taps', async ({ openDevice, demo }) => {
   const device = await openDevice({ login: 'owner' });

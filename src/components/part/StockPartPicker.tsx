@@ -47,6 +47,7 @@ export function StockPartPicker({
           placeholder={t('parts.search')}
           value={searchText}
           onChangeText={handleSearch}
+          autoFocus
         />
       </Field>
       <SuggestionList
