@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { unfinishedOrderForm } from '../../src/database/repositories/orderFormValues';
 import { orders } from '../../src/database/schema/orders';
+import { EMPTY_ORDER_FORM } from '../../src/domain/forms/orderForm';
 import { createTestClient, createTestOrder } from '../support/factories';
 import { fillField, pressButton, selectOption, toggleCheckbox } from '../support/interactions';
 import {
@@ -94,6 +96,23 @@ describe('Order editor', () => {
     await pressButton(/You have an unfinished order/);
 
     expect(await screen.findByDisplayValue('Hums on spin')).toBeOnTheScreen();
+  });
+
+  it('keeps an unfinished order while a prefilled one is saved', async () => {
+    await unfinishedOrderForm.write(device.database, {
+      ...EMPTY_ORDER_FORM,
+      fault: 'Hums on spin',
+    });
+    const { id: clientId } = await createTestClient(device.database);
+    await renderApp(device, 'OrderEditor', { clientId });
+    await fillField('Fault', 'Leaks');
+
+    await pressButton('Save');
+
+    await screen.findByText('Order saved');
+    expect(await unfinishedOrderForm.read(device.database)).toMatchObject({
+      fault: 'Hums on spin',
+    });
   });
 
   it('does not restore a discarded order', async () => {

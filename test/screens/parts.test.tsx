@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getRecord } from '../../src/database/recordStorage';
 import { deleteRecord, updateRecord } from '../../src/database/recordWrites';
@@ -77,7 +77,8 @@ describe('Parts', () => {
     await screen.findByLabelText('Quantity');
     await fillField('Name or SKU', 'Door seal');
 
-    await pressButton('New part');
+    // The floating button under the sheet has the same name, but no text.
+    fireEvent.press(screen.getByText('New part'));
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Door seal');
   });

@@ -28,6 +28,8 @@ export interface InitialOrderForm {
   values: OrderFormValues;
   /** What the user had entered into a new order when the app last stopped. */
   restoredValues: OrderFormValues | null;
+  /** False for a saved order, and while `unfinishedOrderForm` holds another order. */
+  ownsStoredForm: boolean;
 }
 
 export const unfinishedOrderForm = defineLocalValue<OrderFormValues>('unfinishedOrderForm');
@@ -115,7 +117,7 @@ export async function loadOrderForm(
 ): Promise<InitialOrderForm | null> {
   if (source.orderId) {
     const values = await findEditedValues(database, source.orderId);
-    return values && { values, restoredValues: null };
+    return values && { values, restoredValues: null, ownsStoredForm: false };
   }
 
   const blankValues = {
@@ -124,12 +126,15 @@ export async function loadOrderForm(
     visitDate: source.visitDate ?? null,
   };
   const prefilledValues = await findPrefilledValues(database, blankValues, source);
-  if (prefilledValues) return { values: prefilledValues, restoredValues: null };
+  const storedValues = await unfinishedOrderForm.read(database);
+  if (prefilledValues) {
+    return { values: prefilledValues, restoredValues: null, ownsStoredForm: storedValues === null };
+  }
 
   // Values stored by an earlier version of the app may lack a field.
-  const storedValues = await unfinishedOrderForm.read(database);
   return {
     values: blankValues,
     restoredValues: storedValues && { ...blankValues, ...storedValues },
+    ownsStoredForm: true,
   };
 }

@@ -52,7 +52,7 @@ export function useOrderForm({
   const confirmDiscard = useConfirmDiscard();
   const schema = useMemo(() => createOrderSchema(country), [country]);
   const [isRestored, setIsRestored] = useState(initialForm.restoredValues !== null);
-  const unfinishedOrder = useUnfinishedOrder(isRestored);
+  const unfinishedOrder = useUnfinishedOrder(initialForm.ownsStoredForm);
 
   async function saveOrder(output: OrderFormOutput): Promise<string> {
     if (orderId) {
@@ -73,9 +73,8 @@ export function useOrderForm({
   const hasUnsavedChanges = !isEqual(values, initialForm.values);
 
   useEffect(() => {
-    if (orderId) return;
     void (hasUnsavedChanges ? unfinishedOrder.store(values) : unfinishedOrder.clear());
-  }, [orderId, hasUnsavedChanges, unfinishedOrder, values]);
+  }, [hasUnsavedChanges, unfinishedOrder, values]);
 
   async function resetForm(): Promise<void> {
     if (!(await confirmDiscard())) return;
