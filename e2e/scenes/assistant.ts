@@ -10,13 +10,13 @@ async function sendExample({ device, t, tap }: SceneContext, mode: AssistantMode
 
 async function openErrorCodeAfterEdit(
   { device, page, demo, t, tap }: DemoSceneContext,
-  field: 'brand' | 'errorCode',
+  labelKey: 'labels.field.brand' | 'orderEditor.errorCode',
   text: string,
 ) {
   const orderId = demo.orders.inProgress.id;
   await device.openRoute('ErrorCode', { orderId });
   await device.openRoute('OrderEditor', { orderId });
-  await page.getByRole('textbox', { name: t(`orderEditor.${field}`) }).fill(text);
+  await page.getByRole('textbox', { name: t(labelKey) }).fill(text);
   await tap(t('common.save'));
   await page.getByRole('button', { name: t('errorCodes.diagnose') }).waitFor();
 }
@@ -112,7 +112,10 @@ export const scenes: Scene[] = [
   },
   {
     name: 'error-code-suggestion',
-    open: (context) => openErrorCodeAfterEdit(context, 'errorCode', 'E18'),
+    open: (context) => openErrorCodeAfterEdit(context, 'orderEditor.errorCode', 'E18'),
   },
-  { name: 'error-code-no-brand', open: (context) => openErrorCodeAfterEdit(context, 'brand', '') },
+  {
+    name: 'error-code-no-brand',
+    open: (context) => openErrorCodeAfterEdit(context, 'labels.field.brand', ''),
+  },
 ];

@@ -130,6 +130,15 @@ describe('the client card', () => {
     );
   });
 
+  it('offers no new appliance for a deleted client', async () => {
+    await deleteRecord(device.database, 'clients', clientId);
+
+    await renderApp(device, 'ClientCard', { clientId });
+
+    await screen.findByText('Appliances');
+    expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
+  });
+
   it('says so when a pull deletes the client', async () => {
     await renderApp(device, 'ClientCard', { clientId });
     await screen.findByText('No orders yet');

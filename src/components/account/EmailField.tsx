@@ -13,6 +13,7 @@ export function EmailField({ label, hint }: EmailFieldProps): ReactElement {
   return (
     <TextField
       name="email"
+      icon="email-outline"
       label={label ?? t('account.fields.email')}
       hint={hint}
       placeholder="name@example.com"

@@ -12,7 +12,7 @@ import { ApplianceRow } from './ApplianceRow';
 
 interface AppliancesSectionProps {
   clientId: string;
-  onAdd: () => void;
+  onAdd?: () => void;
   onEdit: (appliance: Appliance) => void;
 }
 
@@ -27,7 +27,7 @@ export function AppliancesSection({
     <>
       <SectionHeader
         title={t('clients.appliance.section')}
-        action={{ label: t('common.add'), icon: 'plus', onPress: onAdd }}
+        action={onAdd && { label: t('common.add'), icon: 'plus', onPress: onAdd }}
       />
       <QueryView query={query} isInline>
         {(appliances) =>

@@ -16,6 +16,7 @@ export function CreateWorkspaceFields(): ReactElement {
     <>
       <TextField
         name="name"
+        icon="storefront-outline"
         label={t('account.fields.workspaceName')}
         hint={t('account.fields.workspaceNameHint')}
       />

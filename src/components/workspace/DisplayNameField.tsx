@@ -12,6 +12,7 @@ export function DisplayNameField({ hint }: DisplayNameFieldProps): ReactElement 
   return (
     <TextField
       name="displayName"
+      icon="account-outline"
       label={t('account.fields.displayName')}
       hint={hint}
       autoComplete="name"

@@ -16,7 +16,7 @@ export const account = {
     displayName: 'Your name',
     currency: 'Currency',
     email: 'Recovery e-mail',
-    emailHint: 'Gets your clients and orders back if you lose this phone.',
+    emailHint: 'Optional. Gets your clients and orders back if you lose this phone.',
     emailCode: 'Code from the e-mail',
     inviteCode: 'Invite code',
     inviteCodeHint: 'The owner finds these 6 characters in Settings.',

@@ -55,7 +55,7 @@ function ClientCard({ client }: ClientCardProps): ReactElement {
         <ClientDetails client={client} />
         <AppliancesSection
           clientId={clientId}
-          onAdd={() => openApplianceSheet(null)}
+          onAdd={client.deleted ? undefined : () => openApplianceSheet(null)}
           onEdit={openApplianceSheet}
         />
       </ClientHistory>

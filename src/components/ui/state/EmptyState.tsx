@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radius.full,
   },
-  text: { alignSelf: 'stretch' },
+  text: { width: '100%', maxWidth: 326 },
   button: { maxWidth: '100%', marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });
