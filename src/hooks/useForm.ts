@@ -6,7 +6,7 @@ import {
   type FormikValues,
 } from 'formik';
 import type { TFunction } from 'i18next';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValidationError, type Schema } from 'yup';
 
@@ -51,9 +51,10 @@ export function useForm<Values extends FormikValues, Output>({
 }: FormOptions<Values, Output>): FormikContextType<Values> {
   const { t } = useTranslation();
   const isSubmittingRef = useRef(false);
-  return useFormik({
+  const form = useFormik({
     initialValues,
     validate: (values) => validateValues(schema, values, t),
+    validateOnChange: false,
     onSubmit: async (values) => {
       if (isSubmittingRef.current) return;
       isSubmittingRef.current = true;
@@ -62,4 +63,12 @@ export function useForm<Values extends FormikValues, Output>({
       });
     },
   });
+
+  // Formik's own validation is asynchronous, so it renders the form a second time for each key.
+  const updateErrors = useEffectEvent((values: Values) =>
+    form.setErrors(validateValues(schema, values, t)),
+  );
+  useEffect(() => updateErrors(form.values), [form.values]);
+
+  return form;
 }

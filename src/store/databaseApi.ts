@@ -63,6 +63,10 @@ export const databaseApi = createApi({
   reducerPath: 'databaseApi',
   baseQuery: runDatabaseRead,
   tagTypes: TABLE_NAMES,
+  // Reading again is cheap, and the time and local values change without invalidating a tag.
+  keepUnusedDataFor: 0,
+  // By default a refetch would wait until no query of the screen is running.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,9 @@ interface OrderListItemProps {
   order: OrderSummary;
 }
 
-export function OrderListItem({ order }: OrderListItemProps): ReactElement {
+export const OrderListItem = memo(function OrderListItem({
+  order,
+}: OrderListItemProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatOrderNumber } = useFormat();
@@ -79,7 +81,7 @@ export function OrderListItem({ order }: OrderListItemProps): ReactElement {
       </Row>
     </Card>
   );
-}
+});
 
 function useOrderTimeText({ status, statusChangedAt, visitStart }: OrderSummary): string {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { APPLIANCE_CATEGORIES, type ApplianceCategory } from '../../domain/enumerations';
@@ -11,7 +11,8 @@ interface ApplianceCategoryPickerProps {
   onChange: (category: ApplianceCategory) => void;
 }
 
-export function ApplianceCategoryPicker({
+/** Memoized, because the enclosing form renders on every keystroke. */
+export const ApplianceCategoryPicker = memo(function ApplianceCategoryPicker({
   value,
   onChange,
 }: ApplianceCategoryPickerProps): ReactElement {
@@ -29,4 +30,4 @@ export function ApplianceCategoryPicker({
       ))}
     </ChipRow>
   );
-}
+});

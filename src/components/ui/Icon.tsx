@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
@@ -16,7 +16,11 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or the adjacent text supplies the accessible name. */
-export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

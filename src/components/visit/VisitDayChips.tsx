@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addCalendarDays } from '../../domain/calendar';
@@ -15,7 +15,12 @@ interface VisitDayChipsProps {
   onChange: (date: string) => void;
 }
 
-export function VisitDayChips({ today, value, onChange }: VisitDayChipsProps): ReactElement {
+/** Memoized, because the enclosing form renders on every keystroke. */
+export const VisitDayChips = memo(function VisitDayChips({
+  today,
+  value,
+  onChange,
+}: VisitDayChipsProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate, formatWeekday } = useFormat();
   const { openPicker, picker } = useDatePicker({
@@ -62,4 +67,4 @@ export function VisitDayChips({ today, value, onChange }: VisitDayChipsProps): R
       {picker}
     </>
   );
-}
+});

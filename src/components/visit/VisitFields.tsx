@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toCalendarDate } from '../../domain/dates';
@@ -37,21 +37,18 @@ export function VisitFields({ assignedTo, orderId }: VisitFieldsProps): ReactEle
   const busyVisits = useBusyVisits(visitDate ?? today, assignedTo, orderId);
   const overlappingVisit = findOverlappingVisit(values, busyVisits);
 
-  function setVisit(selection: VisitSelection): void {
-    void setValues({ ...values, ...selection });
-  }
-
-  function setStartTime(time: Date): void {
-    setVisit(changeVisitStart(values, time));
-  }
+  const setDate = useCallback(
+    (date: string) => setValues((current) => ({ ...current, ...changeVisitDate(current, date) })),
+    [setValues],
+  );
+  const setStartTime = useCallback(
+    (time: Date) => setValues((current) => ({ ...current, ...changeVisitStart(current, time) })),
+    [setValues],
+  );
 
   return (
     <>
-      <VisitDayChips
-        today={today}
-        value={visitDate}
-        onChange={(date) => setVisit(changeVisitDate(values, date))}
-      />
+      <VisitDayChips today={today} value={visitDate} onChange={setDate} />
       <Field name="visitStart">
         <VisitTimeChips
           now={now}
@@ -76,7 +73,7 @@ export function VisitFields({ assignedTo, orderId }: VisitFieldsProps): ReactEle
               label={t('visit.end')}
               mode="time"
               value={new Date(visitEnd)}
-              onChange={(time) => setVisit(changeVisitEnd(values, time))}
+              onChange={(time) => setValues({ ...values, ...changeVisitEnd(values, time) })}
             />
           </Field>
         </FieldRow>

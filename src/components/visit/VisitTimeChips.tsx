@@ -1,5 +1,5 @@
 import { startOfHour } from 'date-fns';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Visit } from '../../domain/records';
@@ -17,7 +17,8 @@ interface VisitTimeChipsProps {
   onChange: (time: Date) => void;
 }
 
-export function VisitTimeChips({
+/** Memoized, because the enclosing form renders on every keystroke. */
+export const VisitTimeChips = memo(function VisitTimeChips({
   now,
   visitDate,
   visitStart,
@@ -53,4 +54,4 @@ export function VisitTimeChips({
       {picker}
     </>
   );
-}
+});

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { CalendarVisit } from '../../database/repositories/calendar';
 import { useCalendarVisitsQuery } from '../../store/queries/calendarQueries';
 import { useWorkspace } from '../account/useWorkspace';
@@ -9,15 +11,17 @@ export function useBusyVisits(
   orderId?: string,
 ): CalendarVisit[] {
   const { members } = useWorkspace();
-  const { data: visits = [] } = useCalendarVisitsQuery({
+  const { data: visits } = useCalendarVisitsQuery({
     period: { firstDate: date, lastDate: date },
     userId: null,
   });
-  const otherVisits = visits.filter((visit) => visit.order.id !== orderId);
 
-  // The only member makes every visit, the unassigned ones too.
-  if (members.length === 1) return otherVisits;
-  return otherVisits.filter(
-    (visit) => assignedTo !== null && visit.order.assignedTo === assignedTo,
-  );
+  return useMemo(() => {
+    const otherVisits = visits?.filter((visit) => visit.order.id !== orderId) ?? [];
+    // The only member makes every visit, the unassigned ones too.
+    if (members.length === 1) return otherVisits;
+    return otherVisits.filter(
+      (visit) => assignedTo !== null && visit.order.assignedTo === assignedTo,
+    );
+  }, [visits, orderId, members, assignedTo]);
 }

@@ -11,10 +11,9 @@ import { databaseApi } from '../databaseApi';
 export const { useInitialOrderFormQuery, useHasUnfinishedOrderQuery, useOrderFormClientQuery } =
   databaseApi.injectEndpoints({
     endpoints: (build) => ({
-      // No tags and no caching: a form starts from one fresh snapshot.
+      // No tags: a form starts from one fresh snapshot.
       initialOrderForm: build.query<InitialOrderForm | null, OrderFormSource>({
         query: (source) => (database) => loadOrderForm(database, source),
-        keepUnusedDataFor: 0,
       }),
       // An old order's client may be deleted, and is still shown.
       orderFormClient: build.query<Client | null, string>({
@@ -23,7 +22,6 @@ export const { useInitialOrderFormQuery, useHasUnfinishedOrderQuery, useOrderFor
       }),
       hasUnfinishedOrder: build.query<boolean, void>({
         query: () => async (database) => (await unfinishedOrderForm.read(database)) !== null,
-        keepUnusedDataFor: 0,
       }),
     }),
   });

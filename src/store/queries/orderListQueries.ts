@@ -19,8 +19,6 @@ export const { useOrderListInfiniteQuery, useOrderStatusCountsQuery, useAttentio
           (database) =>
             listOrders(database, queryArg, pageParam),
         providesTags: ['orders', 'clients', 'appliances'],
-        // The overdue filter depends on the time, which invalidates no tag.
-        keepUnusedDataFor: 0,
       }),
       orderStatusCounts: build.query<OrderCounts, void>({
         query: () => countOrdersByStatus,
