@@ -4,7 +4,8 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+// This also limits the wait for a free pooled connection, so a burst of requests has to fit in it.
+const CONNECTION_TIMEOUT_MS = 15_000;
 // Releases the workspace lock of an instance that stopped responding inside a transaction.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
