@@ -42,7 +42,9 @@ export function ClientSection({ details: { order, client } }: ClientSectionProps
           numberOfLines={CLIENT_NOTES_LINE_COUNT}
         />
       )}
-      <ContactActions client={client} address={address} orderId={order.id} />
+      <View style={styles.actions}>
+        <ContactActions client={client} address={address} orderId={order.id} />
+      </View>
     </Card>
   );
 }
@@ -50,4 +52,5 @@ export function ClientSection({ details: { order, client } }: ClientSectionProps
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   titleRow: { marginVertical: -spacing.md },
+  actions: { paddingTop: spacing.xs },
 });

@@ -16,10 +16,12 @@ interface ChipFieldProps<Value> {
   label?: string;
   hint?: string;
   options: readonly ChipOption<Value>[];
+  isStretched?: boolean;
 }
 
 export function ChipField<Value extends string | number | null>({
   options,
+  isStretched,
   ...fieldProps
 }: ChipFieldProps<Value>): ReactElement {
   const [{ value }, , { setValue }] = useField<Value>(fieldProps.name);
@@ -32,6 +34,7 @@ export function ChipField<Value extends string | number | null>({
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}
+            isStretched={isStretched}
             onPress={() => setValue(option.value)}
           />
         ))}
