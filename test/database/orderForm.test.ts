@@ -202,6 +202,32 @@ describe('loadOrderForm', () => {
     });
   });
 
+  it("saves an unfinished dispatcher draft under the draft's id after a restart", async () => {
+    const draft = { ...EMPTY_DRAFT, clientName: 'Anna', phone: '+79001234567', fault: 'Leaks' };
+    const draftForm = await loadOrderForm(database, { userId: 'user', draft });
+    await unfinishedOrderForm.write(database, draftForm?.values ?? EMPTY_ORDER_FORM);
+
+    const restoredForm = await loadOrderForm(database, { userId: 'user' });
+    const orderId = await createOrderFromForm(
+      database,
+      validateValues(restoredForm?.restoredValues ?? {}),
+    );
+
+    expect(orderId).toBe('draft');
+  });
+
+  it("restores the user's edits when their dispatcher draft is opened again", async () => {
+    await unfinishedOrderForm.write(database, {
+      ...EMPTY_ORDER_FORM,
+      reservedOrderId: 'draft',
+      fault: 'Leaks',
+    });
+
+    const form = await loadOrderForm(database, { userId: 'user', draft: EMPTY_DRAFT });
+
+    expect(form?.restoredValues?.fault).toBe('Leaks');
+  });
+
   it('prefers a dispatcher draft to an unfinished order', async () => {
     await unfinishedOrderForm.write(database, { ...EMPTY_ORDER_FORM, fault: 'Leaks' });
 

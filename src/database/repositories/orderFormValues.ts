@@ -102,7 +102,7 @@ async function findPrefilledValues(
   source: OrderFormSource,
 ): Promise<OrderFormValues | null> {
   const { draft, callbackOfOrderId, clientId } = source;
-  if (draft) return applyOrderDraft(database, values, draft);
+  if (draft) return applyOrderDraft(database, { ...values, reservedOrderId: draft.orderId }, draft);
   if (callbackOfOrderId) {
     const originalOrder = await getRecord(database, 'orders', callbackOfOrderId);
     return copyClientAndAppliance(database, { ...values, callbackOfOrderId }, originalOrder);
@@ -127,6 +127,12 @@ export async function loadOrderForm(
   };
   const prefilledValues = await findPrefilledValues(database, blankValues, source);
   const storedValues = await unfinishedOrderForm.read(database);
+  if (
+    prefilledValues?.reservedOrderId &&
+    prefilledValues.reservedOrderId === storedValues?.reservedOrderId
+  ) {
+    return { values: prefilledValues, restoredValues: storedValues, ownsStoredForm: true };
+  }
   if (prefilledValues) {
     return { values: prefilledValues, restoredValues: null, ownsStoredForm: storedValues === null };
   }

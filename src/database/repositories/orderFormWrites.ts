@@ -59,17 +59,13 @@ async function saveAppliance(
 }
 
 /** Creates the order with its new client and appliance, if any. Returns the order's id. */
-export function createOrderFromForm(
-  database: Database,
-  output: OrderFormOutput,
-  orderId = database.createId(),
-): Promise<string> {
+export function createOrderFromForm(database: Database, output: OrderFormOutput): Promise<string> {
   return database.runTransaction(async (transaction) => {
     const clientId = await saveClient(transaction, output);
     const applianceId = await saveAppliance(transaction, clientId, output);
     const order = await createOrder(transaction, {
       ...getOrderFields(output),
-      id: orderId,
+      id: output.reservedOrderId ?? transaction.createId(),
       clientId,
       applianceId,
     });

@@ -23,6 +23,8 @@ export type Nameplate = Pick<Appliance, 'brand' | 'model' | 'serial'>;
 
 /** At most one of `clientId` and `newClient` is set; with neither, the editor shows the search. */
 export interface OrderFormValues extends VisitSelection {
+  /** The id that a dispatcher draft has reserved, so that the draft is saved only once. */
+  reservedOrderId: string | null;
   clientSearch: string;
   clientId: string | null;
   newClient: NewClient | null;
@@ -54,6 +56,7 @@ export const ORDER_FIELD_KEYS = [
 ] as const;
 
 export interface OrderFormOutput extends Pick<Order, (typeof ORDER_FIELD_KEYS)[number]>, Nameplate {
+  reservedOrderId: string | null;
   originalNameplate: Nameplate;
   clientId: string | null;
   newClient: NewClient | null;
@@ -63,6 +66,7 @@ export interface OrderFormOutput extends Pick<Order, (typeof ORDER_FIELD_KEYS)[n
 
 export const EMPTY_ORDER_FORM: OrderFormValues = {
   ...NO_VISIT,
+  reservedOrderId: null,
   clientSearch: '',
   clientId: null,
   newClient: null,
@@ -84,6 +88,7 @@ const optionalIdSchema = string().nullable().defined();
 
 export function createOrderSchema(defaultCountry: string): Schema<OrderFormOutput> {
   return optionalVisitSchema.shape({
+    reservedOrderId: optionalIdSchema,
     clientId: optionalIdSchema.test(
       'client',
       'client_required',

@@ -26,8 +26,6 @@ import { useUnfinishedOrder } from './useUnfinishedOrder';
 export interface OrderFormOptions {
   /** The order to edit. */
   orderId?: string;
-  /** The id that a dispatcher draft has reserved for the new order. */
-  reservedOrderId?: string;
   initialForm: InitialOrderForm;
   onSaved: (orderId: string) => void;
 }
@@ -43,7 +41,6 @@ interface OrderFormControls {
 
 export function useOrderForm({
   orderId,
-  reservedOrderId,
   initialForm,
   onSaved,
 }: OrderFormOptions): OrderFormControls {
@@ -59,7 +56,7 @@ export function useOrderForm({
       await updateOrderFromForm(database, orderId, schema.cast(initialForm.values), output);
       return orderId;
     }
-    const newOrderId = await createOrderFromForm(database, output, reservedOrderId);
+    const newOrderId = await createOrderFromForm(database, output);
     await unfinishedOrder.clear();
     return newOrderId;
   }

@@ -37,7 +37,6 @@ export function OrderEditorScreen({
         <OrderForm
           title={title}
           orderId={editedOrderId}
-          reservedOrderId={route.params?.draft?.orderId}
           initialForm={initialForm}
           onSaved={handleSaved}
         />
