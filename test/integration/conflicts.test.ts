@@ -168,6 +168,18 @@ describe('a stock of 3', () => {
     expect(await syncAndRead(readStock)).toEqual([3000, 3000, 3000]);
   });
 
+  it('follows only the later of two quantity edits made after a recount', async () => {
+    const lineItem = await addTestLineItem(first.database, { partId });
+    await recountStock(first.database, partId, 2000);
+    await syncDevices(first, second);
+
+    await updateLineItem(first.database, lineItem.id, { qtyMilli: 3000 });
+    await delay(EDIT_INTERVAL_MS);
+    await updateLineItem(second.database, lineItem.id, { qtyMilli: 2000 });
+
+    expect(await syncAndRead(readStock)).toEqual([1000, 1000, 1000]);
+  });
+
   it('is 2 after two devices each recount to 2', async () => {
     await recountStock(first.database, partId, 2000);
     await recountStock(second.database, partId, 2000);

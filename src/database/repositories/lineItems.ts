@@ -1,5 +1,4 @@
 import { and, eq, not } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
 
 import { toCalendarDate } from '../../domain/dates';
 import { assertAmountWithinLimit } from '../../domain/money';
@@ -8,7 +7,7 @@ import type { Fields, LineItem } from '../../domain/records';
 import { RuleError } from '../../domain/ruleError';
 import type { Database } from '../database';
 import { getRecord } from '../recordStorage';
-import { insertRecord, updateRecord } from '../recordWrites';
+import { insertRecord, updateRecord, type NewRecord } from '../recordWrites';
 import { lineItems } from '../schema/orders';
 import { createStockTimestamp, findLatestRecountTime } from './stock';
 
@@ -55,9 +54,15 @@ async function isRecountedSinceUse(
   return recountTime !== null && recountTime >= createdAt;
 }
 
+/** Devices that replace the same line item offline derive the same id, so their edits merge. */
+function deriveReplacementId(lineItemId: string): string {
+  const nextPrefix = (parseInt(lineItemId.slice(0, 8), 16) + 1) % 2 ** 32;
+  return nextPrefix.toString(16).padStart(8, '0') + lineItemId.slice(8);
+}
+
 async function insertLineItem(
   database: Database,
-  fields: Omit<Fields<LineItem>, 'removedAt'>,
+  fields: Omit<NewRecord<'lineItems'>, 'removedAt'>,
 ): Promise<LineItem> {
   const createdAt = await createMoveTimestamp(database, fields.partId);
   return insertRecord(database, 'lineItems', { ...fields, removedAt: null, createdAt });
@@ -119,7 +124,7 @@ export function updateLineItem(
       (await isRecountedSinceUse(transaction, lineItem))
     ) {
       await deleteLineItem(transaction, lineItem);
-      await insertLineItem(transaction, omit(editedLineItem, ['id']));
+      await insertLineItem(transaction, { ...editedLineItem, id: deriveReplacementId(lineItemId) });
       return;
     }
     await updateRecord(transaction, 'lineItems', lineItemId, changes);
@@ -149,7 +154,7 @@ export function restoreLineItem(database: Database, lineItemId: string): Promise
     if (!lineItem.deleted) return;
     await assertSubtotalWithinLimit(transaction, lineItem);
     if (await isRecountedSinceUse(transaction, lineItem)) {
-      await insertLineItem(transaction, omit(lineItem, ['id']));
+      await insertLineItem(transaction, { ...lineItem, id: deriveReplacementId(lineItemId) });
       return;
     }
     await updateRecord(transaction, 'lineItems', lineItemId, { deleted: false, removedAt: null });

@@ -7,6 +7,7 @@ import {
 import { updateOrder } from '../../../src/database/repositories/orders';
 import { deletePayment, updatePayment } from '../../../src/database/repositories/payments';
 import { receiveStock, recountStock } from '../../../src/database/repositories/stock';
+import type { LineItem } from '../../../src/domain/records';
 import {
   addTestLineItem,
   addTestPayment,
@@ -96,8 +97,10 @@ const removePayment: Action = async (context) => {
   payment.entry.deleted = true;
 };
 
-function recordLineItem({ model, step }: StepContext, id: string, partId: string) {
-  model.lineItems.push({ id, partId, usedAtStep: step });
+function recordLineItem({ model, step }: StepContext, { id, createdAt }: LineItem, partId: string) {
+  const entry = model.lineItems.find((lineItem) => lineItem.id === id);
+  if (entry) entry.creations.push({ step, createdAt });
+  else model.lineItems.push({ id, partId, creations: [{ step, createdAt }] });
   recordWrite(model, id, 'qtyMilli', step);
 }
 
@@ -105,12 +108,12 @@ const consumePart: Action = async (context) => {
   const order = await pickRecord(context, 'orders');
   const part = await pickRecord(context, 'parts');
   if (!order || !part) return;
-  const { id } = await addTestLineItem(context.device.database, {
+  const lineItem = await addTestLineItem(context.device.database, {
     orderId: order.row.id,
     partId: part.row.id,
     qtyMilli: context.step,
   });
-  recordLineItem(context, id, part.row.id);
+  recordLineItem(context, lineItem, part.row.id);
 };
 
 const editQuantity: Action = async (context) => {
@@ -125,7 +128,7 @@ const editQuantity: Action = async (context) => {
   const replacement = lineItems.find(({ id, qtyMilli }) => qtyMilli === step && id !== row.id);
   if (!replacement) return recordWrite(model, row.id, 'qtyMilli', step, row.qtyMilli);
   entry.removedAtStep = step;
-  recordLineItem(context, replacement.id, entry.partId);
+  recordLineItem(context, replacement, entry.partId);
 };
 
 const returnPart: Action = async (context) => {

@@ -1,5 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
+import type { LineItem } from '../../../src/domain/records';
+
 // What the users did, in the order in which they did it. It shares no code with the app.
 
 interface FieldWrite {
@@ -18,7 +20,8 @@ export interface FieldHistory {
 interface ModelLineItem {
   id: string;
   partId: string;
-  usedAtStep: number;
+  /** Several devices create one line item when each replaces the same line offline. */
+  creations: { step: number; createdAt: string }[];
   removedAtStep?: number;
 }
 
@@ -62,19 +65,30 @@ export function listAllowedValues({ hasExactClocks }: Model, { writes }: FieldHi
   return values.filter((value) => !writes.some((write) => write.replacedValue === value));
 }
 
-/** `getQtyMilli` returns the quantity that won for a line item. */
+function listLineItemMoves({ creations, removedAtStep }: ModelLineItem, winner?: LineItem) {
+  const qtyMilli = winner?.qtyMilli ?? NaN;
+  const creation =
+    creations.find(({ createdAt }) => createdAt === winner?.createdAt) ?? creations[0];
+  const use = { step: creation?.step ?? NaN, qtyMilli: -qtyMilli };
+  const isRecreated = creations.length > 1 && !winner?.deleted;
+  if (removedAtStep === undefined || isRecreated) return [use];
+  return [use, { step: removedAtStep, qtyMilli }];
+}
+
+/** `serverLineItems` only tell which of several conflicting writes won. */
 export function calculateStockMilli(
   model: Model,
   { id, lastRecount, receipts }: ModelPart,
-  getQtyMilli: (lineItemId: string) => number,
+  serverLineItems: LineItem[],
 ) {
   const lineItemMoves = model.lineItems
     .filter((lineItem) => lineItem.partId === id)
-    .flatMap(({ id: lineItemId, usedAtStep, removedAtStep }) => {
-      const qtyMilli = getQtyMilli(lineItemId);
-      const use = { step: usedAtStep, qtyMilli: -qtyMilli };
-      return removedAtStep === undefined ? [use] : [use, { step: removedAtStep, qtyMilli }];
-    });
+    .flatMap((lineItem) =>
+      listLineItemMoves(
+        lineItem,
+        serverLineItems.find((winner) => winner.id === lineItem.id),
+      ),
+    );
   const laterMoves = [...receipts, ...lineItemMoves].filter(({ step }) => step > lastRecount.step);
   return lastRecount.countedMilli + sumBy(laterMoves, (move) => move.qtyMilli);
 }

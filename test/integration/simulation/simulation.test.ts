@@ -85,11 +85,9 @@ async function expectStockToMatchModel(
   records: ServerRecords,
   model: Model,
 ) {
-  const getQtyMilli = (lineItemId: string) =>
-    records.lineItems.find(({ id }) => id === lineItemId)?.qtyMilli ?? NaN;
   for (const part of model.parts) {
     expect(await getStockMilli(database, part.id)).toBe(
-      calculateStockMilli(model, part, getQtyMilli),
+      calculateStockMilli(model, part, records.lineItems),
     );
   }
 }
