@@ -1,4 +1,3 @@
-import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -21,12 +20,6 @@ import { createWorkspaceRouter } from './modules/workspace/routes.js';
 
 const MAX_JSON_BODY_BYTES = 5 * BYTES_PER_MEGABYTE;
 
-// Most bytes of a compressed page are random UUIDs, so a higher level costs time and saves little.
-const COMPRESSION_OPTIONS = {
-  level: 1,
-  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-};
-
 export interface AppOptions extends Omit<Dependencies, 'logger'> {
   logger?: Logger;
 }
@@ -37,7 +30,7 @@ export function createApp(options: AppOptions): Express {
   const app = express();
   app.set('trust proxy', config.trustProxy);
   app.set('etag', false);
-  app.use(logRequests(logger), helmet(), disableCaching, compression(COMPRESSION_OPTIONS));
+  app.use(logRequests(logger), helmet(), disableCaching, compression());
 
   app.use(createHealthRouter(dependencies));
   app.use(createAuthRouter(dependencies));
