@@ -167,7 +167,7 @@ CREATE TABLE `orders` (
 CREATE INDEX `orders_client` ON `orders` (`client_id`,`deleted`,`created_at`);--> statement-breakpoint
 CREATE INDEX `orders_appliance` ON `orders` (`appliance_id`);--> statement-breakpoint
 CREATE INDEX `orders_visit` ON `orders` (`visit_start`);--> statement-breakpoint
-CREATE INDEX `orders_created` ON `orders` (`created_at`);--> statement-breakpoint
+CREATE INDEX `orders_created` ON `orders` (`created_at`,`deleted`,`client_id`,`search_text`);--> statement-breakpoint
 CREATE INDEX `orders_temporary_number` ON `orders` (`temporary_number`);--> statement-breakpoint
 CREATE INDEX `orders_status_changed` ON `orders` (`status`,`deleted`,`status_changed_at`);--> statement-breakpoint
 CREATE INDEX `orders_status_balance` ON `orders` (`status`,`deleted`,`balance_minor`);--> statement-breakpoint

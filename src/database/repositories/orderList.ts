@@ -78,9 +78,11 @@ function matchesSearch(database: Database, searchQuery: SearchQuery): SQL | unde
   const conditions = searchQuery.map((spellings) => {
     const isInClient = containsAnyOf(clients.searchText, spellings);
     const isInOrder = containsAnyOf(orders.searchText, spellings);
-    if (spellings !== longestTerm) return or(isInOrder, isInClient);
+    if (spellings !== longestTerm && spellings !== searchQuery.at(-1))
+      return or(isInOrder, isInClient);
 
-    // One scan of the clients for the most selective term rules out most orders before the join.
+    // These two terms tend to be the most selective, such as a street and a flat. A scan of the
+    // clients for each rules out most orders before the join.
     const clientIds = database.orm.select({ id: clients.id }).from(clients).where(isInClient);
     return or(isInOrder, inArray(orders.clientId, clientIds));
   });

@@ -41,7 +41,8 @@ export const orders = sqliteTable(
     index('orders_client').on(table.clientId, table.deleted, table.createdAt),
     index('orders_appliance').on(table.applianceId),
     index('orders_visit').on(table.visitStart),
-    index('orders_created').on(table.createdAt),
+    // A search scans this index, and its last three columns save reading the table for each order.
+    index('orders_created').on(table.createdAt, table.deleted, table.clientId, table.searchText),
     index('orders_temporary_number').on(table.temporaryNumber),
     index('orders_status_changed').on(table.status, table.deleted, table.statusChangedAt),
     index('orders_status_balance').on(table.status, table.deleted, table.balanceMinor),
