@@ -85,6 +85,14 @@ describe('filters', () => {
     expect(await listFaults('overdue')).toEqual(['yesterday']);
   });
 
+  it('lists the largest debt first', async () => {
+    const order = await createOrderWithStatus('done', { fault: 'larger' });
+    await addTestLineItem(database, { orderId: order.id });
+    await createOrderWithStatus('done', { fault: 'smaller' });
+
+    expect(await listFaults('unpaid')).toEqual(['larger', 'smaller']);
+  });
+
   it('treats only a done order with a balance as unpaid', async () => {
     await createOrderWithStatus('in_progress');
     await createOrderWithStatus('done', { fault: 'unpaid' });
@@ -114,7 +122,7 @@ describe('filters', () => {
 });
 
 describe('search', () => {
-  it.each(['елкин петр', '8 916 555', '01-02', 'САДОВАЯ', 'садовая пётр'])(
+  it.each(['елкин петр', '8 916 555', '01-02', 'САДОВАЯ', 'садовая пётр', 'пётр садовая 8'])(
     'finds an order by "%s"',
     async (searchText) => {
       const client = await createTestClient(database, {

@@ -1,8 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addWeeks } from 'date-fns';
+import { range } from 'es-toolkit';
 
+import { PAGE_SIZE } from '../../src/database/paging';
 import * as calendarRepository from '../../src/database/repositories/calendar';
-import { addTestPayment, createTestOrder } from '../support/factories';
+import * as clientRepository from '../../src/database/repositories/clients';
+import { addTestPayment, createTestClient, createTestOrder } from '../support/factories';
 import { pressButton } from '../support/interactions';
 import {
   answerDatePicker,
@@ -91,6 +95,20 @@ describe('a hidden tab', () => {
     await screen.findByText('Anna Ivanova');
 
     expect(listCalendarVisits).not.toHaveBeenCalled();
+  });
+
+  it('loads no further page of its list', async () => {
+    await Promise.all(range(PAGE_SIZE).map(() => createTestClient(device.database)));
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(FlashList).props.data).toHaveLength(PAGE_SIZE),
+    );
+    const list = screen.UNSAFE_getByType(FlashList);
+    await openRoute('Tabs', { screen: 'Today' });
+    const listClients = jest.spyOn(clientRepository, 'listClients');
+
+    await act(async () => list.props.onEndReached());
+
+    expect(listClients).not.toHaveBeenCalled();
   });
 
   it('shows the write when it is opened again', async () => {
