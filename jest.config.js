@@ -53,6 +53,10 @@ function createDeviceProject(platform) {
 module.exports = {
   // The first test of a file also pays for transforming React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores runs every file in a single process.
+  maxWorkers: '100%',
+  // Each screen test file loads its own copy of the app.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('node', ['domain', 'database', 'services']),
     createNodeProject('integration', ['integration']),
