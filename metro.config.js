@@ -11,4 +11,7 @@ const blockedDirectories = ['dev', 'server'].map(
 );
 config.resolver.blockList = [config.resolver.blockList, blockedDirectories].flat();
 
+// A DOM component's cached output holds an absolute path, so checkouts must not share the cache.
+config.cacheVersion = __dirname;
+
 module.exports = config;

@@ -15,4 +15,7 @@ config.resolver.blockList = [config.resolver.blockList, serverDirectory].flat();
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
+// A DOM component's cached output holds an absolute path, so checkouts must not share the cache.
+config.cacheVersion = __dirname;
+
 module.exports = config;
