@@ -43,9 +43,9 @@ export interface DialogContent extends DialogText {
 }
 
 interface DialogActions {
-  confirm: (request: ConfirmRequest) => Promise<boolean>;
+  requestConfirmation: (request: ConfirmRequest) => Promise<boolean>;
   /** Resolves to the chosen value, or to null when the user cancels. */
-  choose: <const Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
+  requestChoice: <const Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
 }
 
 const DialogActionsContext = createContext<DialogActions | null>(null);
@@ -55,7 +55,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   const [dialogQueue, setDialogQueue] = useState<DialogContent[]>([]);
 
   const actions = useMemo<DialogActions>(() => {
-    async function choose<Value>({
+    async function requestChoice<Value>({
       choices,
       ...text
     }: ChoiceRequest<Value>): Promise<Value | null> {
@@ -72,20 +72,20 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
       return chosenValue;
     }
 
-    async function confirm({
+    async function requestConfirmation({
       confirmLabel,
       isDestructive,
       ...text
     }: ConfirmRequest): Promise<boolean> {
       const variant = isDestructive ? 'danger' : 'primary';
-      const answer = await choose({
+      const answer = await requestChoice({
         ...text,
         choices: [{ value: true, label: confirmLabel, variant }],
       });
       return answer === true;
     }
 
-    return { choose, confirm };
+    return { requestChoice, requestConfirmation };
   }, []);
 
   return (
@@ -95,11 +95,11 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export function useConfirm(): DialogActions['confirm'] {
+export function useConfirm(): DialogActions['requestConfirmation'] {
   return useRequiredContext(DialogActionsContext, 'DialogProvider').confirm;
 }
 
-export function useChoose(): DialogActions['choose'] {
+export function useChoose(): DialogActions['requestChoice'] {
   return useRequiredContext(DialogActionsContext, 'DialogProvider').choose;
 }
 

@@ -4,9 +4,9 @@ import { useConfirm } from '../context/DialogContext';
 
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   return () =>
-    confirm({
+    requestConfirmation({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),

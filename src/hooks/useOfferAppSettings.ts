@@ -12,10 +12,13 @@ interface PermissionText {
 export function useOfferAppSettings(): (text: PermissionText) => Promise<void> {
   const { t } = useTranslation();
   const { links } = useServices();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   return async (text) => {
-    const isConfirmed = await confirm({ ...text, confirmLabel: t('common.openSettings') });
+    const isConfirmed = await requestConfirmation({
+      ...text,
+      confirmLabel: t('common.openSettings'),
+    });
     if (isConfirmed) await links.openAppSettings();
   };
 }

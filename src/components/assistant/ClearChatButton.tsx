@@ -15,9 +15,9 @@ interface ClearChatButtonProps {
 export function ClearChatButton({ mode }: ClearChatButtonProps): ReactElement {
   const { t } = useTranslation();
   const database = useDatabase();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const clearChat = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('assistant.clear.title', { mode: t(`assistant.${mode}.label`) }),
       message: t('assistant.clear.message'),
       confirmLabel: t('common.clear'),

@@ -20,7 +20,7 @@ export function PickContactButton({ onPick }: PickContactButtonProps): ReactElem
   const { t } = useTranslation();
   const { contacts } = useServices();
   const { country } = useWorkspace();
-  const choose = useChoose();
+  const requestChoice = useChoose();
   const offerAppSettings = useOfferAppSettings();
 
   async function choosePhone(contact: DeviceContact): Promise<void> {
@@ -28,7 +28,7 @@ export function PickContactButton({ onPick }: PickContactButtonProps): ReactElem
     const phones = uniqBy(contact.phones, (phone) => normalizePhoneNumber(phone, country) ?? phone);
     if (phones.length <= 1) return onPick({ ...contact, phones });
 
-    const chosenPhone = await choose({
+    const chosenPhone = await requestChoice({
       title: t('clients.contacts.choosePhone'),
       message: contact.name,
       choices: phones.map((phone) => ({ label: phone, value: phone, variant: 'tonal' })),

@@ -20,11 +20,11 @@ export function useAccountRemoval(): AccountRemoval {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const userId = useUserId();
 
   async function offerOwnershipTransfer(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('account.transferFirst.title'),
       message: t('account.transferFirst.message'),
       confirmLabel: t('account.transferFirst.confirm'),
@@ -45,7 +45,7 @@ export function useAccountRemoval(): AccountRemoval {
     const unsyncedWarning =
       unsyncedCount > 0 &&
       `${t('account.unsynced.count', { count: unsyncedCount })}. ${t('account.unsynced.warning')}`;
-    return confirm({
+    return requestConfirmation({
       title: t(`account.${kind}.title`, { name }),
       message: isLastMember
         ? t('account.lastMember.message')

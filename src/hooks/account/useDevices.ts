@@ -25,7 +25,7 @@ export function useDevices(): Devices {
   const { t } = useTranslation();
   const { apiClient } = useRuntime();
   const isOnline = useIsOnline();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const [result, setResult] = useState<DevicesResult>({});
@@ -43,7 +43,7 @@ export function useDevices(): Devices {
   }, [isOnline]);
 
   const revocation = useAsyncAction(async ({ id, name }: Device) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('account.devices.revokeTitle', { name }),
       message: t('account.devices.revokeMessage'),
       confirmLabel: t('account.devices.revokeConfirm'),

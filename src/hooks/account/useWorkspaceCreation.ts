@@ -31,7 +31,7 @@ interface WorkspaceCreation {
 export function useWorkspaceCreation(): WorkspaceCreation {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const sendEmailCode = useSendEmailCode();
   const confirmedEmail = useAppSelector((state) => state.account.email);
   const [pendingCreation, setPendingCreation] = useState<PendingCreation | null>(null);
@@ -41,7 +41,7 @@ export function useWorkspaceCreation(): WorkspaceCreation {
     title: string,
     cancelLabel?: string,
   ): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title,
       message: t('account.setup.noEmail.message'),
       confirmLabel: t('account.setup.noEmail.confirm'),
@@ -75,7 +75,7 @@ export function useWorkspaceCreation(): WorkspaceCreation {
   }
 
   async function offerExistingAccount(confirmation: EmailConfirmation): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('account.emailCode.inUse.title'),
       message: t('account.emailCode.inUse.message'),
       confirmLabel: t('account.emailCode.inUse.confirm'),

@@ -25,12 +25,12 @@ export function useInviteCode(): InviteCode {
   const { formatShortDate, formatTime } = useFormat();
   const { shareText } = useShare();
   const { showToast } = useToast();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const isExpired = isAfter(useNow(), inviteCodeExpiresAt);
   const expiryText = `${formatShortDate(inviteCodeExpiresAt)}, ${formatTime(inviteCodeExpiresAt)}`;
 
   function confirmRenewal(): Promise<boolean> {
-    return confirm({
+    return requestConfirmation({
       title: t('settings.invite.renewal.title'),
       message: t('settings.invite.renewal.message', { code }),
       confirmLabel: t('settings.invite.renewal.confirm'),

@@ -12,12 +12,12 @@ type MemberActionName = 'removeMember' | 'transferOwnership';
 export function useMemberAction(): AsyncAction<[MemberActionName, Member]> {
   const { t } = useTranslation();
   const workspaceActions = useWorkspaceActions();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { showToast } = useToast();
 
   return useAsyncAction(
     async (actionName: MemberActionName, { userId, displayName: name }: Member) => {
-      const isConfirmed = await confirm({
+      const isConfirmed = await requestConfirmation({
         title: t(`settings.members.${actionName}.title`, { name }),
         message: t(`settings.members.${actionName}.message`),
         confirmLabel: t(`settings.members.${actionName}.confirm`),

@@ -7,11 +7,11 @@ import { useFormat } from '../useFormat';
 export function useConfirmUnpaid(): (balanceMinor: number) => Promise<boolean> {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   return async (balanceMinor) => {
     if (balanceMinor <= 0) return true;
-    return confirm({
+    return requestConfirmation({
       title: t('finishOrder.unpaid.title', { amount: formatMoney(balanceMinor) }),
       message: t('finishOrder.unpaid.message'),
       confirmLabel: t('finishOrder.unpaid.confirm'),

@@ -32,7 +32,7 @@ export function useOrderWorkflow(
   const navigation = useNavigation();
   const database = useDatabase();
   const { defaultWarrantyMonths } = useWorkspace();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const confirmUnpaid = useConfirmUnpaid();
   const { showToast } = useToast();
   const { playWarning } = useHaptics();
@@ -40,7 +40,7 @@ export function useOrderWorkflow(
 
   async function reportMissingLineItems(): Promise<void> {
     playWarning();
-    const shouldAddLineItem = await confirm({
+    const shouldAddLineItem = await requestConfirmation({
       title: t('orderCard.noItems'),
       message: t('rules.order_has_no_line_items'),
       confirmLabel: t('lineItems.add'),

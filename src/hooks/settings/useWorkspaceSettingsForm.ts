@@ -26,11 +26,11 @@ export function useWorkspaceSettingsForm(): FormikContextType<WorkspaceSettings>
   const workspace = useWorkspace();
   const { updateWorkspace } = useWorkspaceActions();
   const { formatMoney } = useFormat();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { showToast } = useToast();
 
   function confirmCurrency(currency: string): Promise<boolean> {
-    return confirm({
+    return requestConfirmation({
       title: t('settings.workspace.currencyChange.title', { currency }),
       message: t('settings.workspace.currencyChange.message', {
         before: formatMoney(EXAMPLE_AMOUNT_MINOR),

@@ -19,11 +19,11 @@ function getDiscardEffect({
 export function useDiscardChange(): AsyncAction<[PendingChange]> {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { showToast } = useToast();
 
   return useAsyncAction(async (change: PendingChange) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('sync.discard.title'),
       message: t(`sync.discard.${getDiscardEffect(change)}`),
       confirmLabel: t('sync.discard.confirm'),

@@ -21,7 +21,7 @@ export function PartCardScreen({ route, navigation }: StackScreenProps<'PartCard
   const { partId } = route.params;
   const { t } = useTranslation();
   const refresh = useSyncRefresh();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const deletePart = useRecordDeletion('parts', {
     message: t('parts.card.deletedToast'),
     onDeleted: navigation.goBack,
@@ -30,7 +30,7 @@ export function PartCardScreen({ route, navigation }: StackScreenProps<'PartCard
   const stockLogQuery = useStockLogInfiniteQuery(partId);
 
   async function handleDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('parts.card.deleteTitle'),
       message: t('parts.card.deletedMessage'),
       confirmLabel: t('common.delete'),
