@@ -96,11 +96,11 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 export function useConfirm(): DialogActions['requestConfirmation'] {
-  return useRequiredContext(DialogActionsContext, 'DialogProvider').confirm;
+  return useRequiredContext(DialogActionsContext, 'DialogProvider').requestConfirmation;
 }
 
 export function useChoose(): DialogActions['requestChoice'] {
-  return useRequiredContext(DialogActionsContext, 'DialogProvider').choose;
+  return useRequiredContext(DialogActionsContext, 'DialogProvider').requestChoice;
 }
 
 export function useCurrentDialog(): DialogContent | undefined {
