@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, pickBy } from 'es-toolkit';
 
 import { SYNCED_TABLES } from '../../src/database/syncedTables';
 import type { Change } from '../../src/services/api/types';
@@ -12,20 +12,27 @@ export interface RecordStore {
   getVersion: () => number;
 }
 
-/** Unlike the real server, it validates nothing, and the last write wins per record. */
+/** Unlike the real server, it validates nothing. The last write wins, field by field. */
 export function createRecordStore(): RecordStore {
   const tables = mapValues(SYNCED_TABLES, () => new Map<string, StoredRecord>());
+  const timestampByField = new Map<string, string>();
   let version = 0;
 
   return {
     applyChange({ table, recordId, payload, updatedAt }) {
       const records = tables[table];
       const record = records.get(recordId);
-      const winner =
-        record && record.updatedAt > updatedAt ? record : { ...record, ...payload, updatedAt };
+      const winningFields = pickBy(
+        { ...payload, updatedAt },
+        (_, field) => updatedAt >= (timestampByField.get(`${recordId}.${field}`) ?? ''),
+      );
+      for (const field of Object.keys(winningFields)) {
+        timestampByField.set(`${recordId}.${field}`, updatedAt);
+      }
+      const fields = { updatedAt, ...record, ...winningFields };
       const orderFields = table === 'orders' && { number: record?.number ?? records.size + 1 };
       version += 1;
-      records.set(recordId, { ...winner, ...orderFields, id: recordId, version });
+      records.set(recordId, { ...fields, ...orderFields, id: recordId, version });
     },
     findRecord: (recordId) =>
       Object.values(tables)

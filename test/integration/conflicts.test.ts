@@ -78,6 +78,34 @@ describe('edits of one order', () => {
     expect(await syncAndRead(readStatus)).toEqual(['cancelled', 'cancelled', 'cancelled']);
   });
 
+  it("keeps a colleague's status when the device edits the order before it plans the visit", async () => {
+    await changeOrderStatus(first.database, orderId, 'cancelled');
+    await delay(EDIT_INTERVAL_MS);
+    await updateOrder(second.database, orderId, { notes: 'Call first' });
+    await updateOrder(second.database, orderId, VISIT);
+
+    expect(await syncAndRead(readStatus)).toEqual(['cancelled', 'cancelled', 'cancelled']);
+  });
+
+  it("keeps a colleague's status when the device plans a visit and then removes it", async () => {
+    await changeOrderStatus(first.database, orderId, 'cancelled');
+    await delay(EDIT_INTERVAL_MS);
+    await updateOrder(second.database, orderId, VISIT);
+    await updateOrder(second.database, orderId, { visitStart: null, visitEnd: null });
+
+    expect(await syncAndRead(readStatus)).toEqual(['cancelled', 'cancelled', 'cancelled']);
+  });
+
+  it('schedules an order that a colleague has reopened', async () => {
+    await changeOrderStatus(first.database, orderId, 'cancelled');
+    await changeOrderStatus(first.database, orderId, 'new');
+    await syncDevices(first, second);
+
+    await updateOrder(second.database, orderId, VISIT);
+
+    expect(await syncAndRead(readStatus)).toEqual(['scheduled', 'scheduled', 'scheduled']);
+  });
+
   it('keeps the later edit of a field although it is pushed first', async () => {
     await updateOrder(second.database, orderId, { notes: 'Earlier' });
     await delay(EDIT_INTERVAL_MS);

@@ -1,4 +1,4 @@
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds, max } from 'date-fns';
 import { eq } from 'drizzle-orm';
 
 import type { OrderStatus } from '../../domain/enumerations';
@@ -62,6 +62,16 @@ export function createOrder(database: Database, fields: NewOrder): Promise<Order
   );
 }
 
+/** `statusChangedAt` is also the change's timestamp, so it tells what the next status must beat. */
+function writeStatus(
+  database: Database,
+  orderId: string,
+  status: OrderStatus,
+  statusChangedAt: string,
+): Promise<void> {
+  return updateRecord(database, 'orders', orderId, { status, statusChangedAt }, statusChangedAt);
+}
+
 export function changeOrderStatus(
   database: Database,
   orderId: string,
@@ -76,10 +86,12 @@ export function changeOrderStatus(
         `Order ${orderId} needs a line item for status done`,
       );
     }
-    await updateRecord(transaction, 'orders', orderId, {
+    await writeStatus(
+      transaction,
+      orderId,
       status,
-      statusChangedAt: transaction.clock.createTimestamp(),
-    });
+      transaction.clock.createTimestamp(order.updatedAt),
+    );
   });
 }
 
@@ -95,9 +107,8 @@ async function updateStatusForVisit(
   const status = getStatusForVisit(order.status, visitStart);
   if (status === order.status) return;
 
-  const fields = { status, statusChangedAt: database.clock.createTimestamp() };
-  const earliestTimestamp = addMilliseconds(order.updatedAt, 1).toISOString();
-  await updateRecord(database, 'orders', order.id, fields, earliestTimestamp);
+  const storedStatusTime = max([order.createdAt, order.statusChangedAt ?? order.createdAt]);
+  await writeStatus(database, order.id, status, addMilliseconds(storedStatusTime, 1).toISOString());
 }
 
 export function updateOrder(
@@ -110,7 +121,9 @@ export function updateOrder(
     if (changes.visitStart !== undefined && changes.visitStart !== order.visitStart) {
       await updateStatusForVisit(transaction, order, changes.visitStart);
     }
-    await updateRecord(transaction, 'orders', orderId, changes);
+    // An automatic status moves the stored `updatedAt` back, so the bound comes from `order`.
+    const timestamp = transaction.clock.createTimestamp(order.updatedAt);
+    await updateRecord(transaction, 'orders', orderId, changes, timestamp);
   });
 }
 
