@@ -2,16 +2,16 @@ import type { Database } from '../../src/database/database';
 import { deleteRecord, updateRecord } from '../../src/database/recordWrites';
 import { listClientAppliances } from '../../src/database/repositories/appliances';
 import { findOrderDetails } from '../../src/database/repositories/orderDetails';
-import {
-  applyOrderDraft,
-  loadOrderForm,
-  unfinishedOrderForm,
-} from '../../src/database/repositories/orderFormValues';
+import { applyOrderDraft, loadOrderForm } from '../../src/database/repositories/orderFormValues';
 import {
   createOrderFromForm,
   updateOrderFromForm,
 } from '../../src/database/repositories/orderFormWrites';
 import { updateOrder } from '../../src/database/repositories/orders';
+import {
+  deleteUnfinishedOrder,
+  storeUnfinishedOrder,
+} from '../../src/database/repositories/unfinishedOrders';
 import { pendingChanges } from '../../src/database/schema/device';
 import {
   createOrderSchema,
@@ -205,7 +205,7 @@ describe('loadOrderForm', () => {
   it("saves an unfinished dispatcher draft under the draft's id after a restart", async () => {
     const draft = { ...EMPTY_DRAFT, clientName: 'Anna', phone: '+79001234567', fault: 'Leaks' };
     const draftForm = await loadOrderForm(database, { userId: 'user', draft });
-    await unfinishedOrderForm.write(database, draftForm?.values ?? EMPTY_ORDER_FORM);
+    await storeUnfinishedOrder(database, 'form', draftForm?.values ?? EMPTY_ORDER_FORM);
 
     const restoredForm = await loadOrderForm(database, { userId: 'user' });
     const orderId = await createOrderFromForm(
@@ -217,7 +217,7 @@ describe('loadOrderForm', () => {
   });
 
   it("restores the user's edits when their dispatcher draft is opened again", async () => {
-    await unfinishedOrderForm.write(database, {
+    await storeUnfinishedOrder(database, 'form', {
       ...EMPTY_ORDER_FORM,
       reservedOrderId: 'draft',
       fault: 'Leaks',
@@ -229,11 +229,30 @@ describe('loadOrderForm', () => {
   });
 
   it('prefers a dispatcher draft to an unfinished order', async () => {
-    await unfinishedOrderForm.write(database, { ...EMPTY_ORDER_FORM, fault: 'Leaks' });
+    await storeUnfinishedOrder(database, 'form', { ...EMPTY_ORDER_FORM, fault: 'Leaks' });
 
     expect(
       (await loadOrderForm(database, { userId: 'user', draft: EMPTY_DRAFT }))?.restoredValues,
     ).toBeNull();
+  });
+
+  it('restores the latest of two unfinished orders', async () => {
+    await storeUnfinishedOrder(database, 'first', { ...EMPTY_ORDER_FORM, fault: 'Leaks' });
+    await storeUnfinishedOrder(database, 'second', { ...EMPTY_ORDER_FORM, fault: 'Noisy' });
+
+    const form = await loadOrderForm(database, { userId: 'user' });
+
+    expect(form?.restoredValues?.fault).toBe('Noisy');
+  });
+
+  it('restores the earlier unfinished order once the latest is deleted', async () => {
+    await storeUnfinishedOrder(database, 'first', { ...EMPTY_ORDER_FORM, fault: 'Leaks' });
+    await storeUnfinishedOrder(database, 'second', { ...EMPTY_ORDER_FORM, fault: 'Noisy' });
+    await deleteUnfinishedOrder(database, 'second');
+
+    const form = await loadOrderForm(database, { userId: 'user' });
+
+    expect(form?.restoredValues?.fault).toBe('Leaks');
   });
 
   it('returns null for a deleted order', async () => {

@@ -12,7 +12,7 @@ import { toVisitSelection } from '../../domain/visit';
 import type { Database } from '../database';
 import { findRecord, getRecord } from '../recordStorage';
 import { listClientAppliances } from './appliances';
-import { defineLocalValue } from './localValues';
+import { listUnfinishedOrders, type UnfinishedOrder } from './unfinishedOrders';
 
 /** `orderId` edits that order. The other properties prefill a new one. */
 export interface OrderFormSource {
@@ -28,11 +28,9 @@ export interface InitialOrderForm {
   values: OrderFormValues;
   /** What the user had entered into a new order when the app last stopped. */
   restoredValues: OrderFormValues | null;
-  /** False for a saved order, and while `unfinishedOrderForm` holds another order. */
-  ownsStoredForm: boolean;
+  /** The id under which a new order is stored until it is saved. Null for a saved order. */
+  formId: string | null;
 }
-
-export const unfinishedOrderForm = defineLocalValue<OrderFormValues>('unfinishedOrderForm');
 
 async function copyClientAndAppliance(
   database: Database,
@@ -110,6 +108,19 @@ async function findPrefilledValues(
   return clientId ? replaceClient(database, values, clientId) : null;
 }
 
+/** A blank form resumes the latest unfinished order, and a dispatcher draft resumes its own. */
+async function findUnfinishedOrder(
+  database: Database,
+  prefilledValues: OrderFormValues | null,
+): Promise<UnfinishedOrder | undefined> {
+  const unfinishedOrders = await listUnfinishedOrders(database);
+  if (!prefilledValues) return unfinishedOrders[0];
+
+  const { reservedOrderId } = prefilledValues;
+  if (reservedOrderId === null) return undefined;
+  return unfinishedOrders.find(({ values }) => values.reservedOrderId === reservedOrderId);
+}
+
 /** Returns null when the order to edit has been deleted. */
 export async function loadOrderForm(
   database: Database,
@@ -117,7 +128,7 @@ export async function loadOrderForm(
 ): Promise<InitialOrderForm | null> {
   if (source.orderId) {
     const values = await findEditedValues(database, source.orderId);
-    return values && { values, restoredValues: null, ownsStoredForm: false };
+    return values && { values, restoredValues: null, formId: null };
   }
 
   const blankValues = {
@@ -126,21 +137,10 @@ export async function loadOrderForm(
     visitDate: source.visitDate ?? null,
   };
   const prefilledValues = await findPrefilledValues(database, blankValues, source);
-  const storedValues = await unfinishedOrderForm.read(database);
-  if (
-    prefilledValues?.reservedOrderId &&
-    prefilledValues.reservedOrderId === storedValues?.reservedOrderId
-  ) {
-    return { values: prefilledValues, restoredValues: storedValues, ownsStoredForm: true };
-  }
-  if (prefilledValues) {
-    return { values: prefilledValues, restoredValues: null, ownsStoredForm: storedValues === null };
-  }
-
-  // Values stored by an earlier version of the app may lack a field.
+  const unfinishedOrder = await findUnfinishedOrder(database, prefilledValues);
   return {
-    values: blankValues,
-    restoredValues: storedValues && { ...blankValues, ...storedValues },
-    ownsStoredForm: true,
+    values: prefilledValues ?? blankValues,
+    restoredValues: unfinishedOrder?.values ?? null,
+    formId: unfinishedOrder?.formId ?? database.createId(),
   };
 }

@@ -49,7 +49,7 @@ export function useOrderForm({
   const confirmDiscard = useConfirmDiscard();
   const schema = useMemo(() => createOrderSchema(country), [country]);
   const [isRestored, setIsRestored] = useState(initialForm.restoredValues !== null);
-  const unfinishedOrder = useUnfinishedOrder(initialForm.ownsStoredForm);
+  const unfinishedOrder = useUnfinishedOrder(initialForm.formId);
 
   async function saveOrder(output: OrderFormOutput): Promise<string> {
     if (orderId) {

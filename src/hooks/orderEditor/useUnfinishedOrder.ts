@@ -1,19 +1,22 @@
 import { useMemo } from 'react';
 
 import { useRuntime } from '../../context/RuntimeContext';
-import { unfinishedOrderForm } from '../../database/repositories/orderFormValues';
+import {
+  deleteUnfinishedOrder,
+  storeUnfinishedOrder,
+} from '../../database/repositories/unfinishedOrders';
 import type { OrderFormValues } from '../../domain/forms/orderForm';
 
-interface UnfinishedOrder {
+interface UnfinishedOrderControls {
   store: (values: OrderFormValues) => Promise<void>;
   clear: () => Promise<void>;
 }
 
 /**
  * Keeps a new order's form on the device, because the system may stop the app during a call.
- * Both functions do nothing unless `ownsStoredForm` is true.
+ * Both functions do nothing when `formId` is null.
  */
-export function useUnfinishedOrder(ownsStoredForm: boolean): UnfinishedOrder {
+export function useUnfinishedOrder(formId: string | null): UnfinishedOrderControls {
   const { database, services } = useRuntime();
 
   return useMemo(() => {
@@ -22,11 +25,11 @@ export function useUnfinishedOrder(ownsStoredForm: boolean): UnfinishedOrder {
 
     return {
       store: async (values) => {
-        if (ownsStoredForm) await unfinishedOrderForm.write(database, values).catch(logFailure);
+        if (formId) await storeUnfinishedOrder(database, formId, values).catch(logFailure);
       },
       clear: async () => {
-        if (ownsStoredForm) await unfinishedOrderForm.clear(database).catch(logFailure);
+        if (formId) await deleteUnfinishedOrder(database, formId).catch(logFailure);
       },
     };
-  }, [database, services, ownsStoredForm]);
+  }, [database, services, formId]);
 }

@@ -3,8 +3,8 @@ import {
   type InitialOrderForm,
   loadOrderForm,
   type OrderFormSource,
-  unfinishedOrderForm,
 } from '../../database/repositories/orderFormValues';
+import { listUnfinishedOrders } from '../../database/repositories/unfinishedOrders';
 import type { Client } from '../../domain/records';
 import { databaseApi } from '../databaseApi';
 
@@ -21,7 +21,7 @@ export const { useInitialOrderFormQuery, useHasUnfinishedOrderQuery, useOrderFor
         providesTags: ['clients'],
       }),
       hasUnfinishedOrder: build.query<boolean, void>({
-        query: () => async (database) => (await unfinishedOrderForm.read(database)) !== null,
+        query: () => async (database) => (await listUnfinishedOrders(database)).length > 0,
       }),
     }),
   });
