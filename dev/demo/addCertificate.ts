@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { calculateOrderTotals } from '../../src/domain/orderTotals';
 import type { Signature } from '../../src/domain/signature';

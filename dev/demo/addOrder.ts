@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { addHours, addMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { calculateOrderTotals } from '../../src/domain/orderTotals';
 import type { Client, LineItem, Order, Part, Payment, Visit } from '../../src/domain/records';

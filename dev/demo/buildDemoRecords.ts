@@ -1,4 +1,6 @@
-import { mapValues, range, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { range } from 'es-toolkit/math/range';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { toCalendarDate } from '../../src/domain/dates';
 import type { Client, Order, Part } from '../../src/domain/records';

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, set, startOfToday } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
+import { startOfToday } from 'date-fns/startOfToday';
 
 import type {
   Fields,

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { type ExpenseCategory, PAYMENT_METHODS } from '../../src/domain/enumerations';
 import type { DemoAppliance } from './clients';

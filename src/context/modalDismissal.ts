@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { Platform } from 'react-native';
 
 // UIKit drops a presentation (a Modal, the share sheet, a picker) that starts while another view

@@ -1,6 +1,8 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { compact, mapValues, omit } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
 
 import type { RecordByTable, SyncedTableName } from '../domain/records';
 import { RuleError } from '../domain/ruleError';

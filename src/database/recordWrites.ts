@@ -1,5 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
-import { omit, pick } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 
 import { getChangedFields } from '../domain/changedFields';
 import type { Fields, RecordByTable, SyncedRecord, SyncedTableName } from '../domain/records';

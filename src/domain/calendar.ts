@@ -1,4 +1,8 @@
-import { addDays, eachDayOfInterval, endOfISOWeek, parseISO, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { type Period, toCalendarDate } from './dates';
 import type { OrderStatus } from './enumerations';

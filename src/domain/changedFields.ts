@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 // Sync merges field by field, so fields that form one value have to be written together.
 const FIELD_GROUPS: PropertyKey[][] = [

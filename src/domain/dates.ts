@@ -1,4 +1,9 @@
-import { addDays, endOfMonth, lightFormat, parseISO, startOfDay, startOfMonth } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 /** An inclusive range of calendar dates (`YYYY-MM-DD`) in the device's time zone. */
 export interface Period {

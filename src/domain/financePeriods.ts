@@ -1,14 +1,12 @@
-import {
-  eachDayOfInterval,
-  eachMonthOfInterval,
-  eachWeekOfInterval,
-  eachYearOfInterval,
-  differenceInCalendarDays,
-  max,
-  parseISO,
-  subDays,
-} from 'date-fns';
-import { isEqual } from 'es-toolkit';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
+import { max } from 'date-fns/max';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getMonthPeriod, toCalendarDate, type Period } from './dates';
 

@@ -1,4 +1,4 @@
-import { escapeRegExp } from 'es-toolkit';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 
 import { CURRENCIES, getCurrencySymbol } from './currencies';
 import { parseDecimal, SINGLE_GROUP_PATTERN, type DecimalResult } from './decimal';

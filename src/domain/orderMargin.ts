@@ -1,4 +1,5 @@
-import { partition, sumBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { calculateAppliedWaiver } from './balance';
 import { calculateSubtotal } from './orderTotals';

@@ -1,4 +1,5 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { LineItemKind } from './enumerations';
 import { normalizeErrorCode, normalizeIdentifier } from './errorCode/normalization';

@@ -1,5 +1,11 @@
-import { addMinutes, differenceInMinutes, parseISO, set, setHours } from 'date-fns';
-import { range, sortBy, uniq } from 'es-toolkit';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
+import { setHours } from 'date-fns/setHours';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
 
 import { toCalendarDate } from './dates';
 import type { Order, Visit } from './records';

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { isSameMinute } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 

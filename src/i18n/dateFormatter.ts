@@ -1,15 +1,13 @@
-import {
-  differenceInCalendarDays,
-  format,
-  isSameDay,
-  isSameMonth,
-  isSameYear,
-  isThisYear,
-  parseISO,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
+import { isThisYear } from 'date-fns/isThisYear';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ru } from 'date-fns/locale/ru';
-import { upperFirst } from 'es-toolkit';
+import { parseISO } from 'date-fns/parseISO';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { TFunction } from 'i18next';
 
 import type { Period } from '../domain/dates';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { Language } from '../domain/enumerations';
 import { MINOR_PER_UNIT } from '../domain/money';

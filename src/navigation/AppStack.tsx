@@ -1,32 +1,8 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` with `require` evaluates a screen's modules when it first opens, not at start-up. */
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { DevicesScreen } from '../screens/account/DevicesScreen';
-import { RecoveryEmailScreen } from '../screens/account/RecoveryEmailScreen';
-import { AssistantScreen } from '../screens/assistant/AssistantScreen';
-import { CertificateScreen } from '../screens/certificate/CertificateScreen';
-import { EstimateScreen } from '../screens/certificate/EstimateScreen';
-import { ClientCardScreen } from '../screens/client/ClientCardScreen';
-import { ClientEditorScreen } from '../screens/client/ClientEditorScreen';
-import { ContactImportScreen } from '../screens/client/ContactImportScreen';
-import { ErrorCodeScreen } from '../screens/errorCode/ErrorCodeScreen';
-import { DebtsScreen } from '../screens/finance/DebtsScreen';
-import { ExpenseEditorScreen } from '../screens/finance/ExpenseEditorScreen';
-import { HelpScreen } from '../screens/help/HelpScreen';
-import { FinishOrderScreen } from '../screens/order/FinishOrderScreen';
-import { OrderCardScreen } from '../screens/order/OrderCardScreen';
-import { OrderEditorScreen } from '../screens/order/OrderEditorScreen';
-import { PartCardScreen } from '../screens/part/PartCardScreen';
-import { PartEditorScreen } from '../screens/part/PartEditorScreen';
-import { PhotoViewerScreen } from '../screens/photo/PhotoViewerScreen';
-import { PriceListScreen } from '../screens/priceList/PriceListScreen';
-import { CertificateHeaderScreen } from '../screens/settings/CertificateHeaderScreen';
-import { MembersScreen } from '../screens/settings/MembersScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { WorkspaceSettingsScreen } from '../screens/settings/WorkspaceSettingsScreen';
-import { SyncScreen } from '../screens/sync/SyncScreen';
 import { AppTabs } from './AppTabs';
-import { loadExportScreen, loadImportScreen } from './lazyScreens';
 import type { StackParamList } from './routes';
 import { renderScreenLayout } from './screenLayout';
 
@@ -37,34 +13,116 @@ export function AppStack(): ReactElement {
   return (
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={AppTabs} />
-      <Stack.Screen name="OrderCard" component={OrderCardScreen} />
-      <Stack.Screen name="Certificate" component={CertificateScreen} />
-      <Stack.Screen name="Estimate" component={EstimateScreen} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-      <Stack.Screen name="ErrorCode" component={ErrorCodeScreen} />
-      <Stack.Screen name="ClientCard" component={ClientCardScreen} />
-      <Stack.Screen name="ContactImport" component={ContactImportScreen} />
-      <Stack.Screen name="PartCard" component={PartCardScreen} />
-      <Stack.Screen name="Debts" component={DebtsScreen} />
-      <Stack.Screen name="Assistant" component={AssistantScreen} />
-      <Stack.Screen name="Sync" component={SyncScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="WorkspaceSettings" component={WorkspaceSettingsScreen} />
-      <Stack.Screen name="CertificateHeader" component={CertificateHeaderScreen} />
-      <Stack.Screen name="Members" component={MembersScreen} />
-      <Stack.Screen name="Devices" component={DevicesScreen} />
-      <Stack.Screen name="RecoveryEmail" component={RecoveryEmailScreen} />
-      <Stack.Screen name="PriceList" component={PriceListScreen} />
-      <Stack.Screen name="Import" getComponent={loadImportScreen} />
-      <Stack.Screen name="Export" getComponent={loadExportScreen} />
-      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen
+        name="OrderCard"
+        getComponent={() => require('../screens/order/OrderCardScreen').OrderCardScreen}
+      />
+      <Stack.Screen
+        name="Certificate"
+        getComponent={() => require('../screens/certificate/CertificateScreen').CertificateScreen}
+      />
+      <Stack.Screen
+        name="Estimate"
+        getComponent={() => require('../screens/certificate/EstimateScreen').EstimateScreen}
+      />
+      <Stack.Screen
+        name="PhotoViewer"
+        getComponent={() => require('../screens/photo/PhotoViewerScreen').PhotoViewerScreen}
+      />
+      <Stack.Screen
+        name="ErrorCode"
+        getComponent={() => require('../screens/errorCode/ErrorCodeScreen').ErrorCodeScreen}
+      />
+      <Stack.Screen
+        name="ClientCard"
+        getComponent={() => require('../screens/client/ClientCardScreen').ClientCardScreen}
+      />
+      <Stack.Screen
+        name="ContactImport"
+        getComponent={() => require('../screens/client/ContactImportScreen').ContactImportScreen}
+      />
+      <Stack.Screen
+        name="PartCard"
+        getComponent={() => require('../screens/part/PartCardScreen').PartCardScreen}
+      />
+      <Stack.Screen
+        name="Debts"
+        getComponent={() => require('../screens/finance/DebtsScreen').DebtsScreen}
+      />
+      <Stack.Screen
+        name="Assistant"
+        getComponent={() => require('../screens/assistant/AssistantScreen').AssistantScreen}
+      />
+      <Stack.Screen
+        name="Sync"
+        getComponent={() => require('../screens/sync/SyncScreen').SyncScreen}
+      />
+      <Stack.Screen
+        name="Settings"
+        getComponent={() => require('../screens/settings/SettingsScreen').SettingsScreen}
+      />
+      <Stack.Screen
+        name="WorkspaceSettings"
+        getComponent={() =>
+          require('../screens/settings/WorkspaceSettingsScreen').WorkspaceSettingsScreen
+        }
+      />
+      <Stack.Screen
+        name="CertificateHeader"
+        getComponent={() =>
+          require('../screens/settings/CertificateHeaderScreen').CertificateHeaderScreen
+        }
+      />
+      <Stack.Screen
+        name="Members"
+        getComponent={() => require('../screens/settings/MembersScreen').MembersScreen}
+      />
+      <Stack.Screen
+        name="Devices"
+        getComponent={() => require('../screens/account/DevicesScreen').DevicesScreen}
+      />
+      <Stack.Screen
+        name="RecoveryEmail"
+        getComponent={() => require('../screens/account/RecoveryEmailScreen').RecoveryEmailScreen}
+      />
+      <Stack.Screen
+        name="PriceList"
+        getComponent={() => require('../screens/priceList/PriceListScreen').PriceListScreen}
+      />
+      <Stack.Screen
+        name="Import"
+        getComponent={() => require('../screens/dataTransfer/ImportScreen').ImportScreen}
+      />
+      <Stack.Screen
+        name="Export"
+        getComponent={() => require('../screens/dataTransfer/ExportScreen').ExportScreen}
+      />
+      <Stack.Screen
+        name="Help"
+        getComponent={() => require('../screens/help/HelpScreen').HelpScreen}
+      />
       {/* Not `presentation: 'modal'`: on iOS it would cover the toasts and dialogs at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-        <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
-        <Stack.Screen name="FinishOrder" component={FinishOrderScreen} />
-        <Stack.Screen name="ClientEditor" component={ClientEditorScreen} />
-        <Stack.Screen name="PartEditor" component={PartEditorScreen} />
-        <Stack.Screen name="ExpenseEditor" component={ExpenseEditorScreen} />
+        <Stack.Screen
+          name="OrderEditor"
+          getComponent={() => require('../screens/order/OrderEditorScreen').OrderEditorScreen}
+        />
+        <Stack.Screen
+          name="FinishOrder"
+          getComponent={() => require('../screens/order/FinishOrderScreen').FinishOrderScreen}
+        />
+        <Stack.Screen
+          name="ClientEditor"
+          getComponent={() => require('../screens/client/ClientEditorScreen').ClientEditorScreen}
+        />
+        <Stack.Screen
+          name="PartEditor"
+          getComponent={() => require('../screens/part/PartEditorScreen').PartEditorScreen}
+        />
+        <Stack.Screen
+          name="ExpenseEditor"
+          getComponent={() => require('../screens/finance/ExpenseEditorScreen').ExpenseEditorScreen}
+        />
       </Stack.Group>
     </Stack.Navigator>
   );

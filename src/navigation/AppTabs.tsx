@@ -1,10 +1,7 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` with `require` evaluates a screen's modules when it first opens, not at start-up. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { ClientsScreen } from '../screens/client/ClientsScreen';
-import { FinancesScreen } from '../screens/finance/FinancesScreen';
-import { OrdersScreen } from '../screens/order/OrdersScreen';
-import { PartsScreen } from '../screens/part/PartsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from './routes';
 import { renderScreenLayout } from './screenLayout';
@@ -20,10 +17,22 @@ export function AppTabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Orders" component={OrdersScreen} />
-      <Tab.Screen name="Clients" component={ClientsScreen} />
-      <Tab.Screen name="Parts" component={PartsScreen} />
-      <Tab.Screen name="Finances" component={FinancesScreen} />
+      <Tab.Screen
+        name="Orders"
+        getComponent={() => require('../screens/order/OrdersScreen').OrdersScreen}
+      />
+      <Tab.Screen
+        name="Clients"
+        getComponent={() => require('../screens/client/ClientsScreen').ClientsScreen}
+      />
+      <Tab.Screen
+        name="Parts"
+        getComponent={() => require('../screens/part/PartsScreen').PartsScreen}
+      />
+      <Tab.Screen
+        name="Finances"
+        getComponent={() => require('../screens/finance/FinancesScreen').FinancesScreen}
+      />
     </Tab.Navigator>
   );
 }

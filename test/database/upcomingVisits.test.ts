@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { updateRecord } from '../../src/database/recordWrites';
 import { listUpcomingVisits } from '../../src/database/repositories/upcomingVisits';

@@ -1,4 +1,5 @@
-import { flattenObject, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { flattenObject } from 'es-toolkit/object/flattenObject';
 
 import { en } from '../../src/i18n/en/catalogue';
 import { ru } from '../../src/i18n/ru/catalogue';

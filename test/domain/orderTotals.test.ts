@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { sum } from 'es-toolkit/math/sum';
 import fc from 'fast-check';
 
 import { calculateOrderTotals } from '../../src/domain/orderTotals';

@@ -1,4 +1,5 @@
-import { range, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { range } from 'es-toolkit/math/range';
 
 import { deleteRecord, updateRecord } from '../../src/database/recordWrites';
 import { recreateWorkspace, rejoinWorkspace } from '../../src/services/account/workspaceSetup';

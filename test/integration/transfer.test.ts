@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { FIRST_PAGE } from '../../src/database/paging';
 import { getRecord } from '../../src/database/recordStorage';

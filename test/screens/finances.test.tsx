@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { subMonths } from 'date-fns';
+import { subMonths } from 'date-fns/subMonths';
 
 import { getRecord } from '../../src/database/recordStorage';
 import { changeOrderStatus } from '../../src/database/repositories/orders';

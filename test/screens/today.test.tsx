@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addWeeks } from 'date-fns';
-import { range } from 'es-toolkit';
+import { addWeeks } from 'date-fns/addWeeks';
+import { range } from 'es-toolkit/math/range';
 
 import { PAGE_SIZE } from '../../src/database/paging';
 import * as calendarRepository from '../../src/database/repositories/calendar';

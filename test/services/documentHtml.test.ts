@@ -1,4 +1,5 @@
-import { range, unescape } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
+import { unescape } from 'es-toolkit/string/unescape';
 
 import { createClock } from '../../src/database/clock';
 import type { Database } from '../../src/database/database';

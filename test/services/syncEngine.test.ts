@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { createFakeServer, type FakeServer } from '../../dev/fakeServer/fakeServer';
 import { createClock } from '../../src/database/clock';

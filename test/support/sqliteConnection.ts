@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import Libsql from 'libsql';
 
 import type { SqliteConnection, SqlValue } from '../../src/database/connection';

@@ -1,4 +1,7 @@
-import { addDays, addHours, setHours, startOfToday } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { setHours } from 'date-fns/setHours';
+import { startOfToday } from 'date-fns/startOfToday';
 
 /** Returns a one-hour visit. A `start` string without an offset is local time. */
 export function buildTestVisit(start: Date | string) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, isFuture } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { isFuture } from 'date-fns/isFuture';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,7 @@
-import { difference, noop, union, xor } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { xor } from 'es-toolkit/array/xor';
+import { noop } from 'es-toolkit/function/noop';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

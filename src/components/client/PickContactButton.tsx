@@ -1,4 +1,5 @@
-import { uniqBy, without } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { without } from 'es-toolkit/array/without';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

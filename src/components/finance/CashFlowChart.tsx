@@ -1,5 +1,5 @@
-import { parseISO } from 'date-fns';
-import { uniq } from 'es-toolkit';
+import { parseISO } from 'date-fns/parseISO';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { isFuture } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
 import { useEffect } from 'react';
 
 import { useRuntime } from '../../context/RuntimeContext';

@@ -1,4 +1,4 @@
-import { hoursToMinutes } from 'date-fns';
+import { hoursToMinutes } from 'date-fns/hoursToMinutes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
-import { parseISO } from 'date-fns';
-import { range } from 'es-toolkit';
+import { parseISO } from 'date-fns/parseISO';
+import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { startOfHour } from 'date-fns';
+import { startOfHour } from 'date-fns/startOfHour';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
 

@@ -1,6 +1,6 @@
 import { and, eq, gte, lt, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { type Period, toInstantRange } from '../../domain/dates';
 import type { Visit } from '../../domain/records';

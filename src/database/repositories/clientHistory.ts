@@ -1,5 +1,5 @@
 import { and, desc, eq, not } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { Appliance, LineItem } from '../../domain/records';
 import type { Database } from '../database';

@@ -1,5 +1,5 @@
 import { and, count, eq, not, or, sql } from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import { toCalendarDate } from '../../domain/dates';
 import type { Client } from '../../domain/records';

@@ -1,5 +1,6 @@
 import { and, count, eq, gte, lt, lte, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { orderBy, sumBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { toInstantRange, type Period } from '../../domain/dates';
 import { divideHalfUp } from '../../domain/decimal';

@@ -1,5 +1,6 @@
 import { not } from 'drizzle-orm';
-import { chunk, omit } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { omit } from 'es-toolkit/object/omit';
 
 import type { ImportedPart, ImportedRecord, ImportKind } from '../../domain/import/importedRecords';
 import { selectNewRecords } from '../../domain/import/recordMatching';

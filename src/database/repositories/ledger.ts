@@ -1,6 +1,7 @@
 import { desc, eq, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/sqlite-core';
-import { compact, keyBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { keyBy } from 'es-toolkit/array/keyBy';
 
 import { toInstantRange, type Period } from '../../domain/dates';
 import type { OrderNumbers } from '../../domain/orderNumber';

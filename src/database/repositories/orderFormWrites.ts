@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import { getChangedFields } from '../../domain/changedFields';
 import { ORDER_FIELD_KEYS, type OrderFormOutput } from '../../domain/forms/orderForm';

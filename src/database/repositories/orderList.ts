@@ -1,6 +1,7 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import { and, count, desc, eq, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { ORDER_STATUSES } from '../../domain/enumerations';
 import { ACTIVE_ORDER_STATUSES, isActiveStatus, type OrderFilter } from '../../domain/orderStatus';

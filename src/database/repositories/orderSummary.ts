@@ -1,5 +1,5 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { ApplianceCategory } from '../../domain/enumerations';
 import { appliances, clients } from '../schema/clients';

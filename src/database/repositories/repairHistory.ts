@@ -1,5 +1,5 @@
 import { and, desc, eq, ne, not, sql } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { ApplianceCategory } from '../../domain/enumerations';
 import { normalizeBrand } from '../../domain/errorCode/brand';

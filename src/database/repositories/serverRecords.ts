@@ -1,5 +1,8 @@
 import { eq, gt, sql } from 'drizzle-orm';
-import { groupBy, keyBy, partition, pickBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { partition } from 'es-toolkit/array/partition';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { getChangedFields } from '../../domain/changedFields';
 import type { RecordByTable, SyncedRecord, SyncedTableName } from '../../domain/records';

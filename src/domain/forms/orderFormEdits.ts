@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { ApplianceCategory } from '../enumerations';
 import type { OrderDraft } from '../orderDraft';

@@ -1,4 +1,8 @@
-import { getDate, getMonth, getYear, parseISO, set } from 'date-fns';
+import { getDate } from 'date-fns/getDate';
+import { getMonth } from 'date-fns/getMonth';
+import { getYear } from 'date-fns/getYear';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
 import { object, string, type ObjectSchema } from 'yup';
 
 import { toCalendarDate } from '../dates';

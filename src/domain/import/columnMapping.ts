@@ -1,4 +1,5 @@
-import { mapValues, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { CURRENCIES } from '../currencies';
 import { foldText } from '../text';

@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../context/DialogContext';

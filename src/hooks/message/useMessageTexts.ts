@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderRow } from '../../database/schema/orders';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import type { FormikContextType } from 'formik';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';

@@ -1,4 +1,5 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { defineLocalValue } from '../../database/repositories/localValues';
 import { deleteWorkspaceData } from '../../database/repositories/workspaceData';

@@ -1,5 +1,6 @@
-import { lightFormat, parseISO } from 'date-fns';
-import { pick } from 'es-toolkit';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { pick } from 'es-toolkit/object/pick';
 
 import { findDraftClient } from '../../database/repositories/draftClient';
 import type { AssistantReply } from '../../domain/assistant';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { convert as convertRoublesToWords } from 'number-to-words-ru';
 
 import { MINOR_PER_UNIT } from '../../domain/money';

@@ -1,4 +1,5 @@
-import { compact, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { formatPhoneNumber } from '../../domain/phone';
 import { joinText } from '../../domain/text';

@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { escape } from 'es-toolkit/string/escape';
 
 /** Markup that `html` built, and that is therefore safe to insert unescaped. */
 export interface Html {

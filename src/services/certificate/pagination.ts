@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 // WebKit, which prints on iOS, neither repeats a table header nor keeps a row on one page. So the
 // template starts each page itself, from estimates that err towards a shorter page.

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import Papa from 'papaparse';
 
 import { HEADER_SEARCH_ROW_COUNT, scoreTable } from '../../domain/import/columnMapping';

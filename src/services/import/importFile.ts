@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { findHeader, scoreTable } from '../../domain/import/columnMapping';
 import type { ImportKind } from '../../domain/import/importedRecords';

@@ -1,4 +1,5 @@
-import { chunk, delay } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { delay } from 'es-toolkit/promise/delay';
 
 import type { Database } from '../../database/database';
 import { listStoredRecords } from '../../database/repositories/importedRecords';

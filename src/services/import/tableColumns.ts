@@ -1,5 +1,5 @@
 import { utils } from '@e965/xlsx';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 import { MAX_COLUMN_COUNT, type TableRow } from '../../domain/import/table';
 

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Database } from '../../database/database';
 import { storedClockOffsetMs } from '../../database/repositories/syncCheckpoint';

@@ -1,4 +1,5 @@
-import { delay, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { deleteAcknowledgedChanges } from '../../database/repositories/pendingChanges';
 import { storeServerRecords } from '../../database/repositories/serverRecords';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { listUpcomingVisits, type UpcomingVisit } from '../../database/repositories/upcomingVisits';
 import { databaseApi } from '../databaseApi';

@@ -1,4 +1,6 @@
-import { delay, range, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { range } from 'es-toolkit/math/range';
+import { delay } from 'es-toolkit/promise/delay';
 import { constantFrom, nat, record, sample } from 'fast-check';
 
 import { getStockMilli } from '../../../src/database/repositories/stock';

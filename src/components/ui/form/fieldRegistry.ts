@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { createContext, type RefObject } from 'react';
 import type { TextInput, View } from 'react-native';
 
