@@ -35,6 +35,6 @@ export async function createExportFile(
   return {
     fileName: `${context.t(`dataTransfer.export.${scope.kind}.fileName`, { dates })}.xlsx`,
     mimeType: XLSX_MIME_TYPE,
-    bytes: writeWorkbook(await createSheets(database, scope, context)),
+    bytes: await writeWorkbook(await createSheets(database, scope, context)),
   };
 }

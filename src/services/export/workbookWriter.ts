@@ -1,12 +1,11 @@
-import { utils, writeXLSX, type CellObject, type WorkSheet } from '@e965/xlsx';
-import { parseISO } from 'date-fns';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { parseISO } from 'date-fns/parseISO';
+import writeExcelFile, { type Cell } from 'write-excel-file/universal-single-thread';
 
 import { MINOR_PER_UNIT } from '../../domain/money';
 import { MILLI_PER_UNIT } from '../../domain/quantity';
 import type { CellType, CellValue, Sheet } from './sheet';
 
-const BLANK_CELL: CellObject = { t: 'z' };
 const UNIX_EPOCH_SERIAL_DATE = 25_569;
 const FILTER_BUTTON_WIDTH = 4;
 /** In characters. */
@@ -26,43 +25,40 @@ function toSerialDate(isoText: string): number {
   return UNIX_EPOCH_SERIAL_DATE + localTimeMs / millisecondsInDay;
 }
 
-function createCell(type: CellType, value: CellValue): CellObject {
-  if (value === null || value === undefined || value === '') return BLANK_CELL;
+function createCell(type: CellType, value: CellValue): Cell {
+  if (value === null || value === undefined) return null;
   switch (type) {
     case 'money':
-      return { t: 'n', v: Number(value) / MINOR_PER_UNIT, z: '#,##0.00' };
+      return { value: Number(value) / MINOR_PER_UNIT, format: '#,##0.00' };
     case 'quantity':
-      return { t: 'n', v: Number(value) / MILLI_PER_UNIT };
+      return Number(value) / MILLI_PER_UNIT;
     // These two are built-in formats, which Excel displays in the reader's own locale.
     case 'date':
-      return { t: 'n', v: toSerialDate(String(value)), z: 'm/d/yy' };
+      return { value: toSerialDate(String(value)), format: 'mm-dd-yy' };
     case 'dateTime':
-      return { t: 'n', v: toSerialDate(String(value)), z: 'm/d/yy h:mm' };
+      return { value: toSerialDate(String(value)), format: 'm/d/yy h:mm' };
     // A string cell is never evaluated, whatever it starts with.
     case 'text':
     case 'longText':
-      return { t: typeof value === 'number' ? 'n' : 's', v: value };
+      return value;
   }
 }
 
-function createWorksheet({ columns, rows }: Sheet): WorkSheet {
-  const range = utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: columns.length - 1 });
-  return {
-    '!ref': range,
-    '!autofilter': { ref: range },
-    '!cols': columns.map(({ header, type }) => ({
-      wch: Math.max(COLUMN_WIDTHS[type], header.length + FILTER_BUTTON_WIDTH),
+export async function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
+  const worksheets = sheets.map(({ name, columns, rows }) => ({
+    sheet: name,
+    autoFilter: {
+      from: { row: 1, column: 1 },
+      to: { row: rows.length + 1, column: columns.length },
+    },
+    stickyRowsCount: 1,
+    columns: columns.map(({ header, type }) => ({
+      width: Math.max(COLUMN_WIDTHS[type], header.length + FILTER_BUTTON_WIDTH),
     })),
-    '!data': [
-      columns.map(({ header }) => createCell('text', header)),
+    data: [
+      columns.map(({ header }): Cell => ({ value: header, fontWeight: 'bold' })),
       ...rows.map((row) => columns.map(({ type }, index) => createCell(type, row[index]))),
     ],
-  };
-}
-
-export function writeWorkbook(sheets: Sheet[]): Uint8Array {
-  const workbook = utils.book_new();
-  for (const sheet of sheets) utils.book_append_sheet(workbook, createWorksheet(sheet), sheet.name);
-  // Numbers on iOS needs the shared string table.
-  return new Uint8Array(writeXLSX(workbook, { type: 'array', bookSST: true, compression: true }));
+  }));
+  return new Uint8Array(await writeExcelFile(worksheets).toArrayBuffer());
 }
