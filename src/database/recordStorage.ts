@@ -1,10 +1,11 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { omit } from 'es-toolkit/object/omit';
 
-import type { RecordByTable, SyncedTableName } from '../domain/records';
+import { listIds, type RecordByTable, type SyncedTableName } from '../domain/records';
 import { RuleError } from '../domain/ruleError';
 import { buildSearchText } from '../domain/search';
 import { buildBulkUpsert } from './bulkInsert';
@@ -51,7 +52,7 @@ const DERIVATIONS: { [Name in SyncedTableName]?: Derivation<RecordByTable[Name]>
 
 const AGGREGATE_KEYS: Partial<Record<SyncedTableName, string[]>> = {
   orders: ['totalMinor', 'paidMinor', 'balanceMinor'],
-  parts: ['stockMilli'],
+  parts: ['stockMilli', 'lastUsedAt'],
 };
 
 const RECORD_QUERIES = mapValues(SYNCED_TABLES, (table) =>
@@ -111,6 +112,10 @@ export async function findRecord<Name extends SyncedTableName>(
   return record ?? null;
 }
 
+function createMissingRecordError(tableName: SyncedTableName, recordId: string): RuleError {
+  return new RuleError('record_deleted', `${tableName} has no record with id ${recordId}`);
+}
+
 /** Like `findRecord`, but throws when the record is absent. */
 export async function getRecord<Name extends SyncedTableName>(
   database: Database,
@@ -118,7 +123,18 @@ export async function getRecord<Name extends SyncedTableName>(
   recordId: string,
 ): Promise<StoredRow<Name>> {
   const record = await findRecord(database, tableName, recordId);
-  if (!record)
-    throw new RuleError('record_deleted', `${tableName} has no record with id ${recordId}`);
+  if (!record) throw createMissingRecordError(tableName, recordId);
   return record;
+}
+
+/** Like `findRecords`, but throws when a record is absent. */
+export async function getRecords<Name extends SyncedTableName>(
+  database: Database,
+  tableName: Name,
+  recordIds: string[],
+): Promise<StoredRow<Name>[]> {
+  const records = await findRecords(database, tableName, recordIds);
+  const [missingId] = difference(recordIds, listIds(records));
+  if (missingId !== undefined) throw createMissingRecordError(tableName, missingId);
+  return records;
 }

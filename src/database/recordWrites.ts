@@ -7,7 +7,7 @@ import type { Fields, RecordByTable, SyncedRecord, SyncedTableName } from '../do
 import { removeUnstorableCharacters } from '../domain/text';
 import { buildBulkInsert } from './bulkInsert';
 import type { Database, Transaction } from './database';
-import { getRecord, storeRecords } from './recordStorage';
+import { getRecords, storeRecords } from './recordStorage';
 import { pendingChanges, type PendingChange } from './schema/device';
 
 // Every user edit goes through this module, which stores the record and queues its pending change
@@ -111,6 +111,31 @@ export function insertRecords<Name extends SyncedTableName>(
  * the user changed (see `getChangedFields`), so that it never reverts a colleague's edit.
  * `timestamp` decides conflicts; it defaults to the current time.
  */
+export function updateRecords<Name extends SyncedTableName>(
+  database: Database,
+  table: Name,
+  recordIds: string[],
+  fields: Partial<RecordByTable[Name]>,
+  timestamp?: string,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const records: RecordByTable[Name][] = await getRecords(transaction, table, recordIds);
+    const editedRecords: RecordByTable[Name][] = [];
+    const changes: NewPendingChange[] = [];
+    for (const record of records) {
+      const payload = getChangedFields(record, sanitizeFields(fields));
+      if (Object.keys(payload).length === 0) continue;
+
+      const updatedAt = timestamp ?? transaction.clock.createTimestamp(record.updatedAt);
+      const op = payload.deleted ? 'delete' : 'upsert';
+      editedRecords.push({ ...record, ...payload, updatedAt });
+      changes.push({ table, recordId: record.id, op, payload, createdAt: updatedAt });
+    }
+    await storeRecords(transaction, table, editedRecords);
+    await queueChanges(transaction, changes);
+  });
+}
+
 export function updateRecord<Name extends SyncedTableName>(
   database: Database,
   table: Name,
@@ -118,16 +143,7 @@ export function updateRecord<Name extends SyncedTableName>(
   fields: Partial<RecordByTable[Name]>,
   timestamp?: string,
 ): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const record: RecordByTable[Name] = await getRecord(transaction, table, recordId);
-    const payload = getChangedFields(record, sanitizeFields(fields));
-    if (Object.keys(payload).length === 0) return;
-
-    const updatedAt = timestamp ?? transaction.clock.createTimestamp(record.updatedAt);
-    const op = payload.deleted ? 'delete' : 'upsert';
-    await storeRecords(transaction, table, [{ ...record, ...payload, updatedAt }]);
-    await queueChanges(transaction, [{ table, recordId, op, payload, createdAt: updatedAt }]);
-  });
+  return updateRecords(database, table, [recordId], fields, timestamp);
 }
 
 export function deleteRecord(

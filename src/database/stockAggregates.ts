@@ -3,8 +3,9 @@ import { sql } from 'drizzle-orm';
 import type { Transaction } from './database';
 
 /**
- * Recomputes the stored stock: the latest recount plus the moves made after it. A line item is a
- * `used` move at its creation time and, once deleted, a `return` move at its removal time.
+ * Recomputes each part's time of last use, and its stock: the latest recount plus the moves made
+ * after it. A line item is a `used` move at its creation time and, once deleted, a `return` move at
+ * its removal time.
  */
 export async function refreshStockAggregates(
   transaction: Transaction,
@@ -29,7 +30,8 @@ export async function refreshStockAggregates(
       - (select coalesce(sum(qty_milli), 0) from line_items
          where part_id = parts.id and created_at > counted_at)
       + (select coalesce(sum(qty_milli), 0) from line_items
-         where part_id = parts.id and deleted = 1 and coalesce(removed_at, updated_at) > counted_at)
+         where part_id = parts.id and deleted = 1 and coalesce(removed_at, updated_at) > counted_at),
+      last_used_at = (select max(created_at) from line_items where part_id = parts.id and deleted = 0)
     from recounts where parts.id = recounts.part_id`);
   transaction.markChanged('parts');
 }

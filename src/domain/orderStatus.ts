@@ -1,10 +1,11 @@
 import type { OrderStatus } from './enumerations';
 
+/** In the order in which lists show them. */
 export const ACTIVE_ORDER_STATUSES: OrderStatus[] = [
-  'new',
-  'scheduled',
   'in_progress',
+  'scheduled',
   'waiting_parts',
+  'new',
 ];
 
 /** A subset of orders that the Orders screen can list. */

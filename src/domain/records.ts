@@ -166,3 +166,7 @@ export type SyncedTableName = keyof RecordByTable;
 
 /** The fields of a record that are not sync metadata. */
 export type Fields<Entity extends SyncedRecord> = Omit<Entity, keyof SyncedRecord>;
+
+export function listIds(records: Pick<SyncedRecord, 'id'>[]): string[] {
+  return records.map((record) => record.id);
+}

@@ -18,13 +18,21 @@ function foldSearchText(text: string): string {
   return foldText(text).replace(NUMBER_SIGN, '#');
 }
 
+/** A spelling that contains another one, as `+7104` contains `104`, would find nothing more. */
+function listSpellings(term: string, defaultCountry: string): string[] {
+  const spellings = uniq([term, ...getPhoneFragments(term, defaultCountry)]);
+  return spellings.filter(
+    (spelling) => !spellings.some((other) => other !== spelling && spelling.includes(other)),
+  );
+}
+
 export function parseSearchQuery(text: string, defaultCountry: string): SearchQuery {
   const terms = foldSearchText(text).match(TERM_PATTERN) ?? [];
   return terms
     .map((term) => term.replace(SURROUNDING_PUNCTUATION, ''))
     .filter((term) => term !== '')
     .slice(0, MAX_TERM_COUNT)
-    .map((term) => uniq([term, ...getPhoneFragments(term, defaultCountry)]));
+    .map((term) => listSpellings(term, defaultCountry));
 }
 
 /** Line breaks sort before every character of a name, so the result also sorts by the first value. */

@@ -98,6 +98,15 @@ describe('closeOrderWithDiagnosticFee', () => {
     expect((await getOrder()).balanceMinor).toBe(-20_000);
   });
 
+  it('refuses an order that a colleague has finished meanwhile', async () => {
+    await addTestLineItem(database, { orderId });
+    await changeOrderStatus(database, orderId, 'done');
+
+    await expect(closeOrderWithDiagnosticFee(database, orderId, PAID_FEE)).rejects.toMatchObject({
+      code: 'last_line_item_of_done_order',
+    });
+  });
+
   it('leaves an unpaid fee owed', async () => {
     await closeOrderWithDiagnosticFee(database, orderId, { ...PAID_FEE, payment: null });
 

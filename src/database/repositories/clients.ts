@@ -2,7 +2,7 @@ import { and, count, eq, not, or, sql } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit/array/keyBy';
 
 import { toCalendarDate } from '../../domain/dates';
-import type { Client } from '../../domain/records';
+import { listIds, type Client } from '../../domain/records';
 import type { SearchQuery } from '../../domain/search';
 import type { Database } from '../database';
 import type { Page } from '../paging';
@@ -31,7 +31,6 @@ const EMPTY_TOTALS: ClientTotals = {
 };
 
 async function summarizeClients(database: Database, records: Client[]): Promise<ClientSummary[]> {
-  const clientIds = records.map((client) => client.id);
   const isWarrantyRunning = sql`${orders.status} = 'done' and ${orders.warrantyUntil} >= ${toCalendarDate(new Date())}`;
   const rows = await database.orm
     .select({
@@ -44,7 +43,7 @@ async function summarizeClients(database: Database, records: Client[]): Promise<
       >`max(${orders.warrantyUntil}) filter (where ${isWarrantyRunning})`,
     })
     .from(orders)
-    .where(and(isOneOf(orders.clientId, clientIds), not(orders.deleted)))
+    .where(and(isOneOf(orders.clientId, listIds(records)), not(orders.deleted)))
     .groupBy(orders.clientId);
   const totalsById = keyBy(rows, (row) => row.id);
   return records.map((client) => ({ ...client, ...(totalsById[client.id] ?? EMPTY_TOTALS) }));

@@ -20,7 +20,9 @@ async function findOnlyClientNamed(database: Database, name: string): Promise<Dr
   const candidates = await database.orm
     .select({ id: clients.id, name: clients.name, phone: clients.phone })
     .from(clients)
-    .where(and(not(clients.deleted), matchesSearchQuery(clients.searchText, searchQuery)));
+    .where(and(not(clients.deleted), matchesSearchQuery(clients.searchText, searchQuery)))
+    // In this order SQLite scans the search index, which is smaller than the table.
+    .orderBy(clients.searchText);
   // The search also finds Ivanova and Ivanov Street for Ivanov, so whole words are compared.
   const [client, secondClient] = candidates.filter((candidate) =>
     words.every((word) => splitWords(candidate.name).includes(word)),

@@ -5,7 +5,7 @@ import { keyBy } from 'es-toolkit/array/keyBy';
 
 import { toInstantRange, type Period } from '../../domain/dates';
 import type { OrderNumbers } from '../../domain/orderNumber';
-import type { Expense, Payment } from '../../domain/records';
+import { listIds, type Expense, type Payment } from '../../domain/records';
 import type { Database } from '../database';
 import type { Page } from '../paging';
 import { findRecord, findRecords } from '../recordStorage';
@@ -32,24 +32,28 @@ export type LedgerEntry = PaymentEntry | ExpenseEntry;
 
 async function listEntryIds({ orm }: Database, period: Period, page: Page): Promise<string[]> {
   const { start, end } = toInstantRange(period);
+  const latestExpenses = orm
+    .select({
+      id: expenses.id,
+      // An expense has only a date, so it sorts as noon of that day, and then by creation time.
+      sortKey: sql<string>`${expenses.spentAt} || 'T12' || ${expenses.createdAt}`.as('sort_key'),
+    })
+    .from(expenses)
+    .where(isExpenseInPeriod(period.firstDate, period.lastDate))
+    .orderBy(desc(expenses.spentAt), desc(expenses.createdAt), expenses.id)
+    .limit(page.offset + page.limit)
+    .as('latest_expenses');
   const rows = await unionAll(
     orm
       .select({ id: payments.id, sortKey: sql<string>`${payments.paidAt}`.as('sort_key') })
       .from(payments)
       .where(isPaymentInRange(start, end)),
-    // An expense has only a date, so it sorts as noon of that day, and then by creation time.
-    orm
-      .select({
-        id: expenses.id,
-        sortKey: sql<string>`${expenses.spentAt} || 'T12' || ${expenses.createdAt}`.as('sort_key'),
-      })
-      .from(expenses)
-      .where(isExpenseInPeriod(period.firstDate, period.lastDate)),
+    orm.select().from(latestExpenses),
   )
     .orderBy(desc(sql`sort_key`), sql`id`)
     .limit(page.limit)
     .offset(page.offset);
-  return rows.map((row) => row.id);
+  return listIds(rows);
 }
 
 async function findPaymentEntries(

@@ -1,15 +1,24 @@
 import { and, eq, not } from 'drizzle-orm';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import { toCalendarDate } from '../../domain/dates';
 import { assertAmountWithinLimit } from '../../domain/money';
 import { calculateLineAmount, calculateSubtotal, type PricedLine } from '../../domain/orderTotals';
-import type { Fields, LineItem } from '../../domain/records';
+import { listIds, type Fields, type LineItem } from '../../domain/records';
 import { RuleError } from '../../domain/ruleError';
 import type { Database } from '../database';
-import { getRecord } from '../recordStorage';
-import { insertRecord, updateRecord, type NewRecord } from '../recordWrites';
+import { getRecord, getRecords } from '../recordStorage';
+import {
+  insertRecord,
+  insertRecords,
+  updateRecord,
+  updateRecords,
+  type NewRecord,
+} from '../recordWrites';
 import { lineItems } from '../schema/orders';
-import { createStockTimestamp, findLatestRecountTime } from './stock';
+import { createStockTimestamp, findLatestRecountTimes } from './stock';
 
 export interface NewLineItem extends Omit<Fields<LineItem>, 'removedAt' | 'unitCostMinor'> {
   /** The cost of a free-form part. A stock part's cost is copied from its purchase price. */
@@ -30,28 +39,27 @@ export async function listLineItems(database: Database, orderId: string): Promis
     .orderBy(lineItems.createdAt, lineItems.id);
 }
 
+/** Each of `changedLines` is new, or replaces the order's line item with the same id. */
 async function assertSubtotalWithinLimit(
   database: Database,
-  line: PricedLine & { id?: string; orderId: string },
+  orderId: string,
+  changedLines: (PricedLine & { id?: string })[],
 ): Promise<void> {
-  const otherLines = (await listLineItems(database, line.orderId)).filter(
-    ({ id }) => id !== line.id,
-  );
-  assertAmountWithinLimit(calculateSubtotal([...otherLines, line]));
+  const storedLines = await listLineItems(database, orderId);
+  const otherLines = differenceBy(storedLines, changedLines, (line) => line.id);
+  assertAmountWithinLimit(calculateSubtotal([...otherLines, ...changedLines]));
 }
 
-async function createMoveTimestamp(database: Database, partId: string | null): Promise<string> {
-  return partId === null
-    ? database.clock.createTimestamp()
-    : createStockTimestamp(database, partId);
+function listPartIds(lines: Pick<LineItem, 'partId'>[]): string[] {
+  return compact(lines.map((line) => line.partId));
 }
 
-async function isRecountedSinceUse(
-  database: Database,
-  { partId, createdAt }: LineItem,
-): Promise<boolean> {
-  const recountTime = partId === null ? null : await findLatestRecountTime(database, partId);
-  return recountTime !== null && recountTime >= createdAt;
+async function listRecountedSinceUse(database: Database, lines: LineItem[]): Promise<LineItem[]> {
+  const recountTimes = await findLatestRecountTimes(database, listPartIds(lines));
+  return lines.filter(({ partId, createdAt }) => {
+    const recountTime = partId === null ? undefined : recountTimes.get(partId);
+    return recountTime !== undefined && recountTime >= createdAt;
+  });
 }
 
 /** Devices that replace the same line item offline derive the same id, so their edits merge. */
@@ -64,13 +72,27 @@ async function insertLineItem(
   database: Database,
   fields: Omit<NewRecord<'lineItems'>, 'removedAt'>,
 ): Promise<LineItem> {
-  const createdAt = await createMoveTimestamp(database, fields.partId);
+  const createdAt = await createStockTimestamp(database, listPartIds([fields]));
   return insertRecord(database, 'lineItems', { ...fields, removedAt: null, createdAt });
 }
 
-async function deleteLineItem(database: Database, { id, partId }: LineItem): Promise<void> {
-  const removedAt = await createMoveTimestamp(database, partId);
-  await updateRecord(database, 'lineItems', id, { deleted: true, removedAt });
+async function insertReplacements(database: Database, lines: LineItem[]): Promise<void> {
+  const createdAt = await createStockTimestamp(database, listPartIds(lines));
+  await insertRecords(
+    database,
+    'lineItems',
+    lines.map((line) => ({
+      ...line,
+      id: deriveReplacementId(line.id),
+      removedAt: null,
+      createdAt,
+    })),
+  );
+}
+
+async function deleteLineItems(database: Database, lines: LineItem[]): Promise<void> {
+  const removedAt = await createStockTimestamp(database, listPartIds(lines));
+  await updateRecords(database, 'lineItems', listIds(lines), { deleted: true, removedAt });
 }
 
 /** Records the cost of a free-form part as a `parts` expense, unless it is absent or 0. */
@@ -95,7 +117,7 @@ export function addLineItem(
   { shouldRecordExpense, unitCostMinor = null, ...fields }: NewLineItem,
 ): Promise<LineItem> {
   return database.runTransaction(async (transaction) => {
-    await assertSubtotalWithinLimit(transaction, fields);
+    await assertSubtotalWithinLimit(transaction, fields.orderId, [fields]);
     if (fields.partId !== null) {
       const part = await getRecord(transaction, 'parts', fields.partId);
       return insertLineItem(transaction, { ...fields, unitCostMinor: part.purchasePriceMinor });
@@ -116,19 +138,29 @@ export function updateLineItem(
     if (lineItem.deleted)
       throw new RuleError('record_deleted', `Line item ${lineItemId} is deleted`);
     const editedLineItem = { ...lineItem, ...changes };
-    await assertSubtotalWithinLimit(transaction, editedLineItem);
+    await assertSubtotalWithinLimit(transaction, lineItem.orderId, [editedLineItem]);
 
     // A recount has superseded the original `used` move, so the new quantity needs new moves.
     if (
       editedLineItem.qtyMilli !== lineItem.qtyMilli &&
-      (await isRecountedSinceUse(transaction, lineItem))
+      (await listRecountedSinceUse(transaction, [lineItem])).length > 0
     ) {
-      await deleteLineItem(transaction, lineItem);
-      await insertLineItem(transaction, { ...editedLineItem, id: deriveReplacementId(lineItemId) });
+      await deleteLineItems(transaction, [lineItem]);
+      await insertReplacements(transaction, [editedLineItem]);
       return;
     }
     await updateRecord(transaction, 'lineItems', lineItemId, changes);
   });
+}
+
+async function assertOrderCanBeEmpty(database: Database, orderId: string): Promise<void> {
+  const order = await getRecord(database, 'orders', orderId);
+  if (order.status === 'done') {
+    throw new RuleError(
+      'last_line_item_of_done_order',
+      `Order ${orderId} has status done and must keep a line item`,
+    );
+  }
 }
 
 /** Removing a stock part's line item returns the part to stock. */
@@ -136,36 +168,46 @@ export function removeLineItem(database: Database, lineItemId: string): Promise<
   return database.runTransaction(async (transaction) => {
     const lineItem = await getRecord(transaction, 'lineItems', lineItemId);
     if (lineItem.deleted) return;
-    const order = await getRecord(transaction, 'orders', lineItem.orderId);
-    if (order.status === 'done' && (await listLineItems(transaction, order.id)).length === 1) {
-      throw new RuleError(
-        'last_line_item_of_done_order',
-        `Line item ${lineItemId} is the last one of done order ${order.id}`,
-      );
-    }
-    await deleteLineItem(transaction, lineItem);
+    const isLast = (await listLineItems(transaction, lineItem.orderId)).length === 1;
+    if (isLast) await assertOrderCanBeEmpty(transaction, lineItem.orderId);
+    await deleteLineItems(transaction, [lineItem]);
   });
 }
 
-/** Undoes `removeLineItem`. */
-export function restoreLineItem(database: Database, lineItemId: string): Promise<void> {
+export function removeAllLineItems(database: Database, orderId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const lineItem = await getRecord(transaction, 'lineItems', lineItemId);
-    if (!lineItem.deleted) return;
-    await assertSubtotalWithinLimit(transaction, lineItem);
-    if (await isRecountedSinceUse(transaction, lineItem)) {
-      await insertLineItem(transaction, { ...lineItem, id: deriveReplacementId(lineItemId) });
-      return;
-    }
-    await updateRecord(transaction, 'lineItems', lineItemId, { deleted: false, removedAt: null });
+    await assertOrderCanBeEmpty(transaction, orderId);
+    await deleteLineItems(transaction, await listLineItems(transaction, orderId));
   });
 }
 
 /** Removes every line item of the order that took a part from stock. */
 export function returnOrderPartsToStock(database: Database, orderId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    for (const lineItem of await listLineItems(transaction, orderId)) {
-      if (lineItem.partId !== null) await deleteLineItem(transaction, lineItem);
-    }
+    const lines = await listLineItems(transaction, orderId);
+    await deleteLineItems(
+      transaction,
+      lines.filter((line) => line.partId !== null),
+    );
   });
+}
+
+/** Undoes the removal of line items of one order. */
+export function restoreLineItems(database: Database, lineItemIds: string[]): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const lines = await getRecords(transaction, 'lineItems', lineItemIds);
+    const removedLines = lines.filter((line) => line.deleted);
+    const orderId = removedLines[0]?.orderId;
+    if (orderId === undefined) return;
+    await assertSubtotalWithinLimit(transaction, orderId, removedLines);
+
+    const recountedLines = await listRecountedSinceUse(transaction, removedLines);
+    const otherIds = listIds(difference(removedLines, recountedLines));
+    await insertReplacements(transaction, recountedLines);
+    await updateRecords(transaction, 'lineItems', otherIds, { deleted: false, removedAt: null });
+  });
+}
+
+export function restoreLineItem(database: Database, lineItemId: string): Promise<void> {
+  return restoreLineItems(database, [lineItemId]);
 }

@@ -1,15 +1,15 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import { and, count, desc, eq, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
-import { ORDER_STATUSES } from '../../domain/enumerations';
+import { ORDER_STATUSES, type OrderStatus } from '../../domain/enumerations';
 import { ACTIVE_ORDER_STATUSES, isActiveStatus, type OrderFilter } from '../../domain/orderStatus';
 import type { SearchQuery } from '../../domain/search';
 import type { Database } from '../database';
 import type { Page } from '../paging';
 import { appliances, clients } from '../schema/clients';
-import { orders } from '../schema/orders';
+import { orders, statusRank } from '../schema/orders';
 import { containsAnyOf } from '../sqlExpressions';
 import { isOrderUnpaid } from './debts';
 import { type OrderSummary, orderSummaryColumns } from './orderSummary';
@@ -24,14 +24,21 @@ export type OrderCounts = Partial<Record<OrderFilter, number>>;
 export const ATTENTION_FILTERS = ['overdue', 'unscheduled', 'unpaid', 'waiting_parts'] as const;
 
 const isNotDeleted = eq(orders.deleted, false);
-const needsVisit = and(inArray(orders.status, ['new', 'scheduled', 'in_progress']), isNotDeleted);
+
+/** Compares ranks, so that SQLite reads the active orders from their index, already sorted. */
+function hasActiveStatus(statuses: OrderStatus[]): SQL | undefined {
+  const ranks = statuses.map((status) => ACTIVE_ORDER_STATUSES.indexOf(status));
+  return and(inArray(statusRank, ranks), isNotDeleted);
+}
+
+const needsVisit = hasActiveStatus(['new', 'scheduled', 'in_progress']);
 
 function matchesFilter(filter: OrderFilter, now: Date): SQL | undefined {
   switch (filter) {
     case 'all':
       return isNotDeleted;
     case 'active':
-      return and(inArray(orders.status, ACTIVE_ORDER_STATUSES), isNotDeleted);
+      return hasActiveStatus(ACTIVE_ORDER_STATUSES);
     case 'overdue':
       return and(
         needsVisit,
@@ -46,8 +53,11 @@ function matchesFilter(filter: OrderFilter, now: Date): SQL | undefined {
     case 'deleted':
       // Listing every status lets SQLite use the (status, deleted) indexes.
       return and(inArray(orders.status, ORDER_STATUSES), eq(orders.deleted, true));
-    default:
+    case 'done':
+    case 'cancelled':
       return and(eq(orders.status, filter), isNotDeleted);
+    default:
+      return hasActiveStatus([filter]);
   }
 }
 
@@ -64,10 +74,10 @@ function getSortOrder(filter: OrderFilter): SQL[] {
       // The unary plus stops SQLite from scanning a whole index in sort order to find these few rows.
       return [desc(sql`+${orders.createdAt}`)];
     default:
-      // Open orders come in working order: begun, then by visit, then waiting, then unscheduled.
       return [
-        sql`case ${orders.status} when 'in_progress' then 0 when 'scheduled' then 1 when 'waiting_parts' then 2 else 3 end`,
-        sql`${orders.visitStart} nulls last`,
+        statusRank,
+        isNull(orders.visitStart),
+        asc(orders.visitStart),
         desc(orders.createdAt),
       ];
   }

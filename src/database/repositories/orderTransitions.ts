@@ -1,10 +1,11 @@
 import type { PaymentMethod } from '../../domain/enumerations';
 import { NO_DISCOUNT } from '../../domain/forms/discountForm';
 import { MILLI_PER_UNIT } from '../../domain/quantity';
+import { listIds } from '../../domain/records';
 import type { Database } from '../database';
 import { getRecord } from '../recordStorage';
-import { restoreRecord } from '../recordWrites';
-import { addLineItem, listLineItems, removeLineItem, restoreLineItem } from './lineItems';
+import { updateRecords } from '../recordWrites';
+import { addLineItem, removeAllLineItems, restoreLineItems } from './lineItems';
 import { markOrderDone } from './orderCompletion';
 import type { OrderDetails } from './orderDetails';
 import { changeOrderStatus, restoreOrder, setOrderDiscount, updateOrder } from './orders';
@@ -35,9 +36,7 @@ export function closeOrderWithDiagnosticFee(
   { lineItemName, feeMinor, payment }: DiagnosticFee,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    for (const lineItem of await listLineItems(transaction, orderId)) {
-      await removeLineItem(transaction, lineItem.id);
-    }
+    await removeAllLineItems(transaction, orderId);
     await addLineItem(transaction, {
       orderId,
       kind: 'work',
@@ -68,8 +67,8 @@ export function undoOrderDeletion(
 ): Promise<void> {
   const { order, lineItems, payments } = detailsBeforeDeletion;
   return database.runTransaction(async (transaction) => {
-    for (const lineItem of lineItems) await restoreLineItem(transaction, lineItem.id);
-    for (const payment of payments) await restoreRecord(transaction, 'payments', payment.id);
+    await restoreLineItems(transaction, listIds(lineItems));
+    await updateRecords(transaction, 'payments', listIds(payments), { deleted: false });
     await restoreOrder(transaction, order.id);
   });
 }

@@ -1,4 +1,5 @@
-import { addMilliseconds, max } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { max } from 'date-fns/max';
 import { eq } from 'drizzle-orm';
 
 import type { OrderStatus } from '../../domain/enumerations';
@@ -6,11 +7,17 @@ import { FULL_PERCENT } from '../../domain/money';
 import { createTemporaryNumber } from '../../domain/orderNumber';
 import { getStatusForVisit } from '../../domain/orderStatus';
 import { calculateSubtotal } from '../../domain/orderTotals';
-import type { Discount, Order, Visit } from '../../domain/records';
+import { listIds, type Discount, type Order, type Visit } from '../../domain/records';
 import { RuleError } from '../../domain/ruleError';
 import type { Database } from '../database';
 import { getRecord } from '../recordStorage';
-import { deleteRecord, insertRecord, restoreRecord, updateRecord } from '../recordWrites';
+import {
+  deleteRecord,
+  insertRecord,
+  restoreRecord,
+  updateRecord,
+  updateRecords,
+} from '../recordWrites';
 import { orders } from '../schema/orders';
 import { listLineItems, returnOrderPartsToStock } from './lineItems';
 import { listPayments } from './payments';
@@ -164,9 +171,8 @@ async function cleanUpOrder(
 ): Promise<void> {
   if (cleanup.shouldReturnParts) await returnOrderPartsToStock(database, orderId);
   if (!cleanup.shouldDeletePayments) return;
-  for (const payment of await listPayments(database, orderId)) {
-    await deleteRecord(database, 'payments', payment.id);
-  }
+  const paymentIds = listIds(await listPayments(database, orderId));
+  await updateRecords(database, 'payments', paymentIds, { deleted: true });
 }
 
 export function cancelOrder(

@@ -1,9 +1,8 @@
-import { and, count, desc, eq, lte, max, not, type SQL } from 'drizzle-orm';
+import { and, count, desc, lte, not, type SQL } from 'drizzle-orm';
 
 import type { SearchQuery } from '../../domain/search';
 import type { Database } from '../database';
 import { PAGE_SIZE, type Page } from '../paging';
-import { lineItems } from '../schema/orders';
 import { parts, type PartRow } from '../schema/parts';
 import { matchesSearchQuery, sumOrZero } from '../sqlExpressions';
 
@@ -53,14 +52,10 @@ export async function listPartSuggestions(
   database: Database,
   searchQuery: SearchQuery,
 ): Promise<PartRow[]> {
-  const lastUsedAt = database.orm
-    .select({ createdAt: max(lineItems.createdAt) })
-    .from(lineItems)
-    .where(and(eq(lineItems.partId, parts.id), eq(lineItems.deleted, false)));
   return database.orm
     .select()
     .from(parts)
     .where(matchesPart(searchQuery))
-    .orderBy(desc(lastUsedAt), parts.searchText)
+    .orderBy(desc(parts.lastUsedAt), parts.searchText)
     .limit(PAGE_SIZE);
 }

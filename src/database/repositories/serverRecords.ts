@@ -5,7 +5,12 @@ import { partition } from 'es-toolkit/array/partition';
 import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { getChangedFields } from '../../domain/changedFields';
-import type { RecordByTable, SyncedRecord, SyncedTableName } from '../../domain/records';
+import {
+  listIds,
+  type RecordByTable,
+  type SyncedRecord,
+  type SyncedTableName,
+} from '../../domain/records';
 import type { Database, Transaction } from '../database';
 import { refreshOrderAggregates } from '../orderAggregates';
 import type { Page } from '../paging';
@@ -58,7 +63,7 @@ export async function storeServerRecords<Name extends SyncedTableName>(
   serverRecords: RecordByTable[Name][],
 ): Promise<void> {
   if (serverRecords.length === 0) return;
-  const recordIds = serverRecords.map(({ id }) => id);
+  const recordIds = listIds(serverRecords);
   const localRecords = await findRecords(transaction, tableName, recordIds);
   if (localRecords.length === 0) return storeRecords(transaction, tableName, serverRecords);
 

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, max, not, sql } from 'drizzle-orm';
+import { and, isNotNull, not, sql } from 'drizzle-orm';
 
 import { toCalendarDate } from '../../domain/dates';
 import { assertAmountWithinLimit } from '../../domain/money';
@@ -9,6 +9,7 @@ import { getRecord } from '../recordStorage';
 import { insertRecord, updateRecord } from '../recordWrites';
 import { lineItems } from '../schema/orders';
 import { stockMoves } from '../schema/parts';
+import { isOneOf } from '../sqlExpressions';
 
 export interface NewPart extends Fields<Part> {
   openingStockMilli: number;
@@ -26,30 +27,33 @@ export async function getStockMilli(database: Database, partId: string): Promise
   return part.stockMilli;
 }
 
-export async function findLatestRecountTime(
+/** Returns the time of the latest recount by part id, for the parts that have been recounted. */
+export async function findLatestRecountTimes(
   database: Database,
-  partId: string,
-): Promise<string | null> {
-  const [row] = await database.orm
-    .select({ createdAt: max(stockMoves.createdAt) })
+  partIds: string[],
+): Promise<Map<string, string>> {
+  const rows = await database.orm
+    .select({ partId: stockMoves.partId, createdAt: sql<string>`max(${stockMoves.createdAt})` })
     .from(stockMoves)
     .where(
       and(
-        eq(stockMoves.partId, partId),
+        isOneOf(stockMoves.partId, partIds),
         isNotNull(stockMoves.countedMilli),
         not(stockMoves.deleted),
       ),
-    );
-  return row?.createdAt ?? null;
+    )
+    .groupBy(stockMoves.partId);
+  return new Map(rows.map((row) => [row.partId, row.createdAt]));
 }
 
 /** Stock depends on the order of moves, so a new move follows every known one, whatever the clock says. */
-export async function createStockTimestamp(database: Database, partId: string): Promise<string> {
+export async function createStockTimestamp(database: Database, partIds: string[]): Promise<string> {
+  const isOfParts = isOneOf(sql`part_id`, partIds);
   const [latestMoveTime] = await database.orm.get<[string | null]>(sql`
     select max(moved_at) from (
-      select created_at as moved_at from ${stockMoves} where part_id = ${partId}
-      union all select created_at from ${lineItems} where part_id = ${partId}
-      union all select removed_at from ${lineItems} where part_id = ${partId} and deleted = 1
+      select created_at as moved_at from ${stockMoves} where ${isOfParts}
+      union all select created_at from ${lineItems} where ${isOfParts}
+      union all select removed_at from ${lineItems} where ${isOfParts} and deleted = 1
     )`);
   return database.clock.createTimestamp(latestMoveTime);
 }
@@ -65,7 +69,7 @@ export function recountStock(
       reason: 'adjust',
       deltaMilli: countedMilli - (await getStockMilli(transaction, partId)),
       countedMilli,
-      createdAt: await createStockTimestamp(transaction, partId),
+      createdAt: await createStockTimestamp(transaction, [partId]),
     });
   });
 }
@@ -96,7 +100,7 @@ export function receiveStock(
       reason: 'purchase',
       deltaMilli: qtyMilli,
       countedMilli: null,
-      createdAt: await createStockTimestamp(transaction, partId),
+      createdAt: await createStockTimestamp(transaction, [partId]),
     });
     if (!shouldRecordExpense || amountMinor === 0) return;
     await insertRecord(transaction, 'expenses', {

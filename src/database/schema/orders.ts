@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -6,7 +7,13 @@ import {
   ORDER_STATUSES,
   PHOTO_KINDS,
 } from '../../domain/enumerations';
+import { ACTIVE_ORDER_STATUSES } from '../../domain/orderStatus';
 import { syncedColumns } from './columns';
+
+const rankCases = ACTIVE_ORDER_STATUSES.map((status, rank) => `when '${status}' then ${rank}`);
+
+/** The index of the order's status in `ACTIVE_ORDER_STATUSES`, or null. */
+export const statusRank = sql.raw(`case status ${rankCases.join(' ')} end`);
 
 export const orders = sqliteTable(
   'orders',
@@ -45,7 +52,15 @@ export const orders = sqliteTable(
     index('orders_created').on(table.createdAt, table.deleted, table.clientId, table.searchText),
     index('orders_temporary_number').on(table.temporaryNumber),
     index('orders_status_changed').on(table.status, table.deleted, table.statusChangedAt),
-    index('orders_status_balance').on(table.status, table.deleted, table.balanceMinor),
+    index('orders_status_balance').on(
+      table.status,
+      table.deleted,
+      table.balanceMinor,
+      table.clientId,
+    ),
+    index('orders_active')
+      .on(statusRank, sql`visit_start is null`, table.visitStart, sql`created_at desc`)
+      .where(sql`${statusRank} is not null`),
   ],
 );
 

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { APPLIANCE_CATEGORIES, STORED_STOCK_MOVE_REASONS } from '../../domain/enumerations';
@@ -14,10 +15,14 @@ export const parts = sqliteTable(
     purchasePriceMinor: integer('purchase_price_minor').notNull(),
     salePriceMinor: integer('sale_price_minor').notNull(),
     searchText: text('search_text').notNull(),
-    // An aggregate that `refreshStockAggregates` maintains on this device.
+    // Aggregates that `refreshStockAggregates` maintains on this device.
     stockMilli: integer('stock_milli').notNull().default(0),
+    lastUsedAt: text('last_used_at'),
   },
-  (table) => [index('parts_search').on(table.searchText, table.deleted, table.id)],
+  (table) => [
+    index('parts_search').on(table.searchText, table.deleted, table.id),
+    index('parts_last_used').on(sql`last_used_at desc`, table.searchText),
+  ],
 );
 
 export type PartRow = typeof parts.$inferSelect;

@@ -1,5 +1,5 @@
 import type { SqliteConnection } from '../../src/database/connection';
-import { openNodeSqliteConnection } from '../../test/support/sqliteConnection';
+import { openNodeSqliteConnection } from './sqliteConnection';
 
 export interface CountingConnection extends SqliteConnection {
   getStatementCount: () => number;
