@@ -13,6 +13,7 @@ import { createI18n } from './src/i18n/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { StartupFailureScreen } from './src/screens/account/StartupFailureScreen';
 import type { Services } from './src/services/device/types';
+import { ThemeProvider } from './src/theme/ThemeProvider';
 import { useAppFonts } from './src/theme/useAppFonts';
 
 interface AppProps {
@@ -54,13 +55,15 @@ export function App({ services }: AppProps): ReactElement {
   const [systemI18n] = useState(() => createI18n(services.deviceInfo.getLanguageCode()));
 
   return (
-    <I18nextProvider i18n={systemI18n}>
-      <ErrorBoundary
-        FallbackComponent={StartupFailureScreen}
-        onError={(error) => services.logger.logError('Start-up failed', error)}
-      >
-        <AppContent services={services} />
-      </ErrorBoundary>
-    </I18nextProvider>
+    <ThemeProvider>
+      <I18nextProvider i18n={systemI18n}>
+        <ErrorBoundary
+          FallbackComponent={StartupFailureScreen}
+          onError={(error) => services.logger.logError('Start-up failed', error)}
+        >
+          <AppContent services={services} />
+        </ErrorBoundary>
+      </I18nextProvider>
+    </ThemeProvider>
   );
 }

@@ -1,14 +1,18 @@
-import { useMemo } from 'react';
+import { memoize } from 'es-toolkit/function/memoize';
 import { useTranslation } from 'react-i18next';
 
 import { createFormatter, type Formatter } from '../i18n/formatter';
+import { resolveLanguage } from '../i18n/i18n';
 import { useWorkspace } from './account/useWorkspace';
-import { useLanguage } from './useLanguage';
+
+// `t` is left out of the key because it depends only on `language`.
+const getFormatter = memoize(createFormatter, {
+  getCacheKey: ({ language, currency }) => `${language} ${currency}`,
+});
 
 /** Formats values in the app's language and the workspace's currency. */
 export function useFormat(): Formatter {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, i18n } = useTranslation();
   const { currency } = useWorkspace();
-  return useMemo(() => createFormatter({ t, language, currency }), [t, language, currency]);
+  return getFormatter({ t, language: resolveLanguage(i18n.language), currency });
 }

@@ -1,7 +1,8 @@
-import { useColorScheme } from 'react-native';
+import { useContext } from 'react';
 
-import { darkTheme, lightTheme, type Theme } from './theme';
+import type { Theme } from './theme';
+import { ThemeContext } from './ThemeProvider';
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }

@@ -14,6 +14,7 @@ import {
   renderApp,
   type TestDevice,
 } from '../support/renderApp';
+import { trackControlRenders } from '../support/renderTracking';
 import { buildTestVisit, getTomorrowAt } from '../support/visits';
 
 let device: TestDevice;
@@ -29,6 +30,18 @@ describe('Order editor', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Pick a client or add a new one')).toBeOnTheScreen();
+  });
+
+  it.each(['Fault', 'Address', 'Notes'])('renders only %s for a key typed in it', async (label) => {
+    await createTestOrder(device.database, buildTestVisit(getTomorrowAt(10)));
+    await renderApp(device, 'OrderEditor');
+    await selectOption('Tomorrow');
+    await selectOption('10:00 busy');
+    const listRenderedControls = trackControlRenders();
+
+    await fillField(label, 'x');
+
+    expect(listRenderedControls()).toEqual([label]);
   });
 
   it('saves once on a double tap', async () => {

@@ -7,19 +7,23 @@ import { formatPhoneNumber } from '../../domain/phone';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
+import { memoByValue } from '../ui/memoByValue';
 import { Row } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
 import { ClientBadges } from './ClientBadges';
 
 interface ClientRowProps {
   client: ClientSummary;
-  onPress: () => void;
+  onPress: (client: ClientSummary) => void;
 }
 
-export function ClientRow({ client, onPress }: ClientRowProps): ReactElement {
+export const ClientRow = memoByValue(function ClientRow({
+  client,
+  onPress,
+}: ClientRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => onPress(client)} style={styles.row}>
       <Avatar name={client.name} />
       <View style={styles.body}>
         <AppText variant="bodyStrong">{client.name}</AppText>
@@ -35,7 +39,7 @@ export function ClientRow({ client, onPress }: ClientRowProps): ReactElement {
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { useOrderListInfiniteQuery } from '../../store/queries/orderListQueries';
+import { DebouncedSearchField } from '../ui/DebouncedSearchField';
 import { Sheet } from '../ui/overlay/Sheet';
 import { RadioRow } from '../ui/RadioRow';
 import { RowGroup } from '../ui/RowGroup';
-import { SearchField } from '../ui/SearchField';
 import { NoResults } from '../ui/state/NoResults';
 import { QueryView } from '../ui/state/QueryView';
 
@@ -33,7 +33,7 @@ export function OrderPickerSheet({
 
   return (
     <Sheet title={t('finances.expense.pickOrder')} onClose={onClose}>
-      <SearchField
+      <DebouncedSearchField
         placeholder={t('orderList.search')}
         value={searchText}
         onChangeText={setSearchText}

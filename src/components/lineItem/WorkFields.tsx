@@ -6,7 +6,7 @@ import type { ApplianceCategory } from '../../domain/enumerations';
 import type { NewLineItemFormValues } from '../../domain/forms/lineItemForm';
 import type { PriceListItem } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
-import { useSearchQuery } from '../../hooks/useSearchQuery';
+import { useDebouncedSearchQuery } from '../../hooks/useSearchQuery';
 import { useWorkSuggestionsQuery } from '../../store/queries/priceListQueries';
 import { CheckboxRow } from '../ui/CheckboxRow';
 import { TextField } from '../ui/form/TextField';
@@ -25,7 +25,7 @@ export function WorkFields({ category }: WorkFieldsProps): ReactElement {
   const [searchText, setSearchText] = useState(values.name);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const suggestionsQuery = useWorkSuggestionsQuery({
-    searchQuery: useSearchQuery(searchText),
+    searchQuery: useDebouncedSearchQuery(searchText),
     category,
   });
   const isTypedWork = selectedId === null && values.name.trim() !== '';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderFilter } from '../../domain/orderStatus';
@@ -33,7 +33,7 @@ const FILTERS: OrderFilter[] = [
 ];
 const FILTERS_HIDDEN_WHEN_EMPTY: OrderFilter[] = ['overdue', 'unscheduled', 'unpaid', 'deleted'];
 
-export function OrderFilterChips({
+export const OrderFilterChips = memo(function OrderFilterChips({
   value,
   hasCounts,
   onChange,
@@ -64,4 +64,4 @@ export function OrderFilterChips({
       })}
     </ChipRow>
   );
-}
+});

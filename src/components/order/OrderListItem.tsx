@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { memo, type ReactElement } from 'react';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +10,13 @@ import { hasDebt } from '../../domain/orderProgress';
 import { isActiveStatus } from '../../domain/orderStatus';
 import { useOrderDescription } from '../../hooks/order/useOrderDescription';
 import { useFormat } from '../../hooks/useFormat';
+import type { Formatter } from '../../i18n/formatter';
 import { getApplianceIcon } from '../ui/applianceIcon';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
+import { memoByValue } from '../ui/memoByValue';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { StatusPill } from '../ui/StatusPill';
@@ -22,14 +25,15 @@ interface OrderListItemProps {
   order: OrderSummary;
 }
 
-export const OrderListItem = memo(function OrderListItem({
+export const OrderListItem = memoByValue(function OrderListItem({
   order,
 }: OrderListItemProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatOrderNumber } = useFormat();
+  const formatter = useFormat();
+  const { formatMoney, formatOrderNumber } = formatter;
   const description = useOrderDescription(order);
-  const timeText = useOrderTimeText(order);
+  const timeText = formatOrderTime(order, formatter, t);
 
   return (
     <Card
@@ -83,10 +87,11 @@ export const OrderListItem = memo(function OrderListItem({
   );
 });
 
-function useOrderTimeText({ status, statusChangedAt, visitStart }: OrderSummary): string {
-  const { t } = useTranslation();
-  const { formatDateTime, formatShortDate } = useFormat();
-
+function formatOrderTime(
+  { status, statusChangedAt, visitStart }: OrderSummary,
+  { formatDateTime, formatShortDate }: Formatter,
+  t: TFunction,
+): string {
   if (statusChangedAt !== null && status === 'waiting_parts') {
     const dayCount = differenceInCalendarDays(new Date(), statusChangedAt);
     return dayCount > 0 ? t('orderList.dayCount', { count: dayCount }) : t('orderList.sinceToday');

@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useFormikContext } from 'formik';
-import { useCallback, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApplianceCategory } from '../../domain/enumerations';
@@ -12,32 +11,46 @@ import { Card } from '../ui/Card';
 import { FaultField } from './FaultField';
 import { KnownApplianceChips } from './KnownApplianceChips';
 import { NameplateFields } from './NameplateFields';
+import type { SetValues } from './orderFormSetters';
 import { WarrantyCallbackField } from './WarrantyCallbackField';
 
-interface ApplianceSectionProps {
+interface ApplianceSectionProps extends Pick<
+  OrderFormValues,
+  'clientId' | 'applianceId' | 'category'
+> {
   orderId?: string;
+  setValues: SetValues;
 }
 
-export function ApplianceSection({ orderId }: ApplianceSectionProps): ReactElement {
+export const ApplianceSection = memo(function ApplianceSection({
+  orderId,
+  clientId,
+  applianceId,
+  category,
+  setValues,
+}: ApplianceSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { values, setValues } = useFormikContext<OrderFormValues>();
-  const { currentData: appliances } = useClientAppliancesQuery(values.clientId ?? skipToken);
+  const { currentData: appliances } = useClientAppliancesQuery(clientId ?? skipToken);
   const warrantyOrder =
-    appliances?.find((appliance) => appliance.id === values.applianceId)?.warrantyOrder ?? null;
+    appliances?.find((appliance) => appliance.id === applianceId)?.warrantyOrder ?? null;
 
-  const setCategory = useCallback(
-    (category: ApplianceCategory) =>
-      setValues((current) => selectCategory(current, category, appliances ?? [])),
-    [setValues, appliances],
-  );
+  function setCategory(nextCategory: ApplianceCategory): void {
+    void setValues((values) => selectCategory(values, nextCategory, appliances ?? []));
+  }
 
   return (
     <Card title={t('orderEditor.applianceAndFault')}>
-      {appliances && appliances.length > 0 && <KnownApplianceChips appliances={appliances} />}
-      <ApplianceCategoryPicker value={values.category} onChange={setCategory} />
+      {appliances && appliances.length > 0 && (
+        <KnownApplianceChips
+          appliances={appliances}
+          selectedId={applianceId}
+          setValues={setValues}
+        />
+      )}
+      <ApplianceCategoryPicker value={category} onChange={setCategory} />
       <WarrantyCallbackField warrantyOrder={warrantyOrder?.id === orderId ? null : warrantyOrder} />
-      <FaultField />
+      <FaultField name="fault" category={category} />
       <NameplateFields />
     </Card>
   );
-}
+});

@@ -1,13 +1,10 @@
-import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { OrderFormValues } from '../../domain/forms/orderForm';
-import { startNewClient } from '../../domain/forms/orderFormEdits';
+import { type KnownClient, startNewClient } from '../../domain/forms/orderFormEdits';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
-import { usePickClient } from '../../hooks/orderEditor/usePickClient';
-import { useSearchQuery } from '../../hooks/useSearchQuery';
+import { useDebouncedSearchQuery } from '../../hooks/useSearchQuery';
 import type { DeviceContact } from '../../services/device/types';
 import { useClientListInfiniteQuery } from '../../store/queries/clientQueries';
 import { spacing } from '../../theme/tokens';
@@ -15,26 +12,42 @@ import { ClientRow } from '../client/ClientRow';
 import { PickContactButton } from '../client/PickContactButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Field, useFieldError } from '../ui/form/Field';
+import { Field } from '../ui/form/Field';
 import { LinkButton } from '../ui/LinkButton';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { SearchField } from '../ui/SearchField';
+import type { SetFieldValue, SetValues } from './orderFormSetters';
+
+interface ClientMatchesProps {
+  searchText: string;
+  onPick: (client: KnownClient) => void;
+}
+
+interface ClientSearchCardProps extends ClientMatchesProps {
+  isInvalid: boolean;
+  setValues: SetValues;
+  setFieldValue: SetFieldValue;
+}
 
 const MAX_MATCH_COUNT = 5;
 
-export function ClientSearchCard(): ReactElement {
+export const ClientSearchCard = memo(function ClientSearchCard({
+  searchText,
+  isInvalid,
+  setValues,
+  setFieldValue,
+  onPick,
+}: ClientSearchCardProps): ReactElement {
   const { t } = useTranslation();
   const { country } = useWorkspace();
-  const { values, setValues, setFieldValue } = useFormikContext<OrderFormValues>();
-  const error = useFieldError('clientId');
 
   function handleContact({ name, phones: [phone = ''], address }: DeviceContact): void {
-    void setValues({
+    void setValues((values) => ({
       ...values,
       newClient: { name, phone },
       address: values.address || (address ?? ''),
-    });
+    }));
   }
 
   return (
@@ -43,30 +56,28 @@ export function ClientSearchCard(): ReactElement {
         <SearchField
           autoFocus
           placeholder={t('clients.search')}
-          value={values.clientSearch}
-          isInvalid={error !== undefined}
+          value={searchText}
+          isInvalid={isInvalid}
           autoCapitalize="words"
           onChangeText={(text) => setFieldValue('clientSearch', text)}
         />
       </Field>
-      <ClientMatches />
+      <ClientMatches searchText={searchText} onPick={onPick} />
       <Row justify="space-between" wrap style={styles.links}>
         <LinkButton
           icon="plus"
           label={t('clients.editor.newTitle')}
-          onPress={() => setValues(startNewClient(values, country))}
+          onPress={() => setValues((values) => startNewClient(values, country))}
         />
         <PickContactButton onPick={handleContact} />
       </Row>
     </Card>
   );
-}
+});
 
-function ClientMatches(): ReactElement | null {
+function ClientMatches({ searchText, onPick }: ClientMatchesProps): ReactElement | null {
   const { t } = useTranslation();
-  const { values } = useFormikContext<OrderFormValues>();
-  const pickClient = usePickClient();
-  const searchQuery = useSearchQuery(values.clientSearch);
+  const searchQuery = useDebouncedSearchQuery(searchText);
   const isSearching = searchQuery.length > 0;
   const { data } = useClientListInfiniteQuery(searchQuery, { skip: !isSearching });
   const clients = data?.pages[0];
@@ -83,7 +94,7 @@ function ClientMatches(): ReactElement | null {
       <View style={styles.matches}>
         <RowGroup isPlain>
           {clients.slice(0, MAX_MATCH_COUNT).map((client) => (
-            <ClientRow key={client.id} client={client} onPress={() => pickClient(client)} />
+            <ClientRow key={client.id} client={client} onPress={onPick} />
           ))}
         </RowGroup>
       </View>

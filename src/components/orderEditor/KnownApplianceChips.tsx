@@ -1,23 +1,27 @@
-import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClientAppliance } from '../../database/repositories/appliances';
-import type { OrderFormValues } from '../../domain/forms/orderForm';
 import { deselectAppliance, selectAppliance } from '../../domain/forms/orderFormEdits';
 import { useFormat } from '../../hooks/useFormat';
 import { getApplianceIcon } from '../ui/applianceIcon';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
+import type { SetValues } from './orderFormSetters';
 
 interface KnownApplianceChipsProps {
   appliances: ClientAppliance[];
+  selectedId: string | null;
+  setValues: SetValues;
 }
 
-export function KnownApplianceChips({ appliances }: KnownApplianceChipsProps): ReactElement {
+export function KnownApplianceChips({
+  appliances,
+  selectedId,
+  setValues,
+}: KnownApplianceChipsProps): ReactElement {
   const { t } = useTranslation();
   const { formatApplianceName } = useFormat();
-  const { values, setValues } = useFormikContext<OrderFormValues>();
 
   return (
     <ChipRow>
@@ -28,15 +32,17 @@ export function KnownApplianceChips({ appliances }: KnownApplianceChipsProps): R
           label={formatApplianceName(appliance)}
           detail={appliance.warrantyOrder ? t('orderEditor.warranty.badge') : undefined}
           tone={appliance.warrantyOrder ? 'success' : 'primary'}
-          isSelected={appliance.id === values.applianceId}
-          onPress={() => setValues(selectAppliance(values, appliance))}
+          isSelected={appliance.id === selectedId}
+          onPress={() => setValues((values) => selectAppliance(values, appliance))}
         />
       ))}
-      {values.applianceId !== null && (
+      {selectedId !== null && (
         <Chip
           icon="plus"
           label={t('orderEditor.otherAppliance')}
-          onPress={() => setValues({ ...deselectAppliance(values), category: values.category })}
+          onPress={() =>
+            setValues((values) => ({ ...deselectAppliance(values), category: values.category }))
+          }
         />
       )}
     </ChipRow>

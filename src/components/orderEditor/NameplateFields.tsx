@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderFormValues } from '../../domain/forms/orderForm';
@@ -8,15 +8,24 @@ import { FieldRow } from '../ui/form/FieldRow';
 import { IdentifierField } from '../ui/form/IdentifierField';
 import { LinkButton } from '../ui/LinkButton';
 
-export function NameplateFields(): ReactElement {
-  const { t } = useTranslation();
-  const { values } = useFormikContext<OrderFormValues>();
-  const [isExpanded, setIsExpanded] = useState(false);
+interface ExpandableFieldsProps {
+  mustExpand: boolean;
+}
 
+export function NameplateFields(): ReactElement {
+  const { values } = useFormikContext<OrderFormValues>();
   // A known appliance is named by its chip. Any other value would be invisible while collapsed.
   const hasNewNameplate =
     values.applianceId === null && [values.brand, values.model, values.serial].some(Boolean);
-  if (!isExpanded && (hasNewNameplate || values.errorCode !== '')) setIsExpanded(true);
+  return <ExpandableFields mustExpand={hasNewNameplate || values.errorCode !== ''} />;
+}
+
+const ExpandableFields = memo(function ExpandableFields({
+  mustExpand,
+}: ExpandableFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!isExpanded && mustExpand) setIsExpanded(true);
 
   if (!isExpanded)
     return (
@@ -35,4 +44,4 @@ export function NameplateFields(): ReactElement {
       </FieldRow>
     </>
   );
-}
+});

@@ -1,22 +1,26 @@
-import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { NewClient, OrderFormValues } from '../../domain/forms/orderForm';
-import { usePickClient } from '../../hooks/orderEditor/usePickClient';
+import type { NewClient } from '../../domain/forms/orderForm';
+import type { KnownClient } from '../../domain/forms/orderFormEdits';
 import { KnownPhoneNotice } from '../client/KnownPhoneNotice';
 import { Card } from '../ui/Card';
 import { PhoneField } from '../ui/form/PhoneField';
 import { TextField } from '../ui/form/TextField';
+import type { SetFieldValue } from './orderFormSetters';
 
 interface NewClientCardProps {
   newClient: NewClient;
+  setFieldValue: SetFieldValue;
+  onPick: (client: KnownClient) => void;
 }
 
-export function NewClientCard({ newClient }: NewClientCardProps): ReactElement {
+export const NewClientCard = memo(function NewClientCard({
+  newClient,
+  setFieldValue,
+  onPick,
+}: NewClientCardProps): ReactElement {
   const { t } = useTranslation();
-  const { setFieldValue } = useFormikContext<OrderFormValues>();
-  const pickClient = usePickClient();
 
   return (
     <Card
@@ -42,8 +46,8 @@ export function NewClientCard({ newClient }: NewClientCardProps): ReactElement {
       <KnownPhoneNotice
         phoneText={newClient.phone}
         actionLabel={t('orderEditor.client.useKnown')}
-        onSelect={pickClient}
+        onSelect={onPick}
       />
     </Card>
   );
-}
+});

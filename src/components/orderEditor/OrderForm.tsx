@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type OrderFormOptions, useOrderForm } from '../../hooks/orderEditor/useOrderForm';
@@ -21,10 +21,12 @@ export function OrderForm({ title, ...options }: OrderFormProps): ReactElement {
   const { form, hasUnsavedChanges, isRestored, resetForm, discardForm, applyDraft } =
     useOrderForm(options);
   const [isFillSheetOpen, setIsFillSheetOpen] = useState(false);
+  const openFillSheet = useCallback(() => setIsFillSheetOpen(true), []);
+  const { values, setValues } = form;
   const fillAction: Action = {
     icon: 'creation',
     label: t('orderEditor.fillFromText'),
-    onPress: () => setIsFillSheetOpen(true),
+    onPress: openFillSheet,
   };
 
   return (
@@ -44,8 +46,19 @@ export function OrderForm({ title, ...options }: OrderFormProps): ReactElement {
           />
         )}
         <ClientSection />
-        <ApplianceSection orderId={options.orderId} />
-        <VisitSection orderId={options.orderId} />
+        <ApplianceSection
+          orderId={options.orderId}
+          clientId={values.clientId}
+          applianceId={values.applianceId}
+          category={values.category}
+          setValues={setValues}
+        />
+        <VisitSection
+          orderId={options.orderId}
+          assignedTo={values.assignedTo}
+          hasVisit={values.visitDate !== null}
+          setValues={setValues}
+        />
         <Card>
           <TextField
             name="notes"

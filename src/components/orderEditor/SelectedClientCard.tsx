@@ -1,9 +1,7 @@
-import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { OrderFormValues } from '../../domain/forms/orderForm';
 import { deselectClient } from '../../domain/forms/orderFormEdits';
 import { formatPhoneNumber } from '../../domain/phone';
 import { useOrderFormClientQuery } from '../../store/queries/orderFormQueries';
@@ -12,14 +10,18 @@ import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
 import { ListRow } from '../ui/ListRow';
+import type { SetValues } from './orderFormSetters';
 
 interface SelectedClientCardProps {
   clientId: string;
+  setValues: SetValues;
 }
 
-export function SelectedClientCard({ clientId }: SelectedClientCardProps): ReactElement {
+export const SelectedClientCard = memo(function SelectedClientCard({
+  clientId,
+  setValues,
+}: SelectedClientCardProps): ReactElement {
   const { t } = useTranslation();
-  const { values, setValues } = useFormikContext<OrderFormValues>();
   const { currentData: client } = useOrderFormClientQuery(clientId);
 
   return (
@@ -27,7 +29,7 @@ export function SelectedClientCard({ clientId }: SelectedClientCardProps): React
       title={t('orderEditor.client.title')}
       action={{
         label: t('orderEditor.client.change'),
-        onPress: () => setValues(deselectClient(values, client?.address)),
+        onPress: () => setValues((values) => deselectClient(values, client?.address)),
       }}
     >
       <View style={styles.client}>
@@ -49,7 +51,7 @@ export function SelectedClientCard({ clientId }: SelectedClientCardProps): React
       ) : null}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The height is reserved so that the form does not shift when the client has been read.

@@ -1,8 +1,6 @@
-import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OrderFormValues } from '../../domain/forms/orderForm';
 import { NO_VISIT } from '../../domain/visit';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import type { Action } from '../ui/Button';
@@ -10,18 +8,26 @@ import { Card } from '../ui/Card';
 import { ChipField } from '../ui/form/ChipField';
 import { TextField } from '../ui/form/TextField';
 import { VisitFields } from '../visit/VisitFields';
+import type { SetValues } from './orderFormSetters';
 
 interface VisitSectionProps {
   orderId?: string;
+  assignedTo: string | null;
+  hasVisit: boolean;
+  setValues: SetValues;
 }
 
-export function VisitSection({ orderId }: VisitSectionProps): ReactElement {
+export const VisitSection = memo(function VisitSection({
+  orderId,
+  assignedTo,
+  hasVisit,
+  setValues,
+}: VisitSectionProps): ReactElement {
   const { t } = useTranslation();
   const { members } = useWorkspace();
-  const { values, setValues } = useFormikContext<OrderFormValues>();
   const clearAction: Action = {
     label: t('orderEditor.clearVisit'),
-    onPress: () => setValues({ ...values, ...NO_VISIT }),
+    onPress: () => setValues((values) => ({ ...values, ...NO_VISIT })),
   };
   const assigneeOptions = [
     ...members.map((member) => ({ value: member.userId, label: member.displayName })),
@@ -29,11 +35,8 @@ export function VisitSection({ orderId }: VisitSectionProps): ReactElement {
   ];
 
   return (
-    <Card
-      title={t('orderEditor.whenAndWhere')}
-      action={values.visitDate === null ? undefined : clearAction}
-    >
-      <VisitFields assignedTo={values.assignedTo} orderId={orderId} />
+    <Card title={t('orderEditor.whenAndWhere')} action={hasVisit ? clearAction : undefined}>
+      <VisitFields assignedTo={assignedTo} orderId={orderId} />
       <TextField
         name="address"
         label={t('labels.field.address')}
@@ -45,4 +48,4 @@ export function VisitSection({ orderId }: VisitSectionProps): ReactElement {
       )}
     </Card>
   );
-}
+});

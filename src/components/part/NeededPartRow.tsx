@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { NeededPart } from '../../database/repositories/purchaseList';
 import { useFormat } from '../../hooks/useFormat';
 import { ListRow } from '../ui/ListRow';
+import { memoByValue } from '../ui/memoByValue';
 import { Pill } from '../ui/Pill';
 import { STATUS_APPEARANCE } from '../ui/statusAppearance';
 
@@ -12,7 +13,9 @@ interface NeededPartRowProps {
   neededPart: NeededPart;
 }
 
-export function NeededPartRow({ neededPart }: NeededPartRowProps): ReactElement {
+export const NeededPartRow = memoByValue(function NeededPartRow({
+  neededPart,
+}: NeededPartRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatApplianceName, formatOrderNumber } = useFormat();
@@ -29,4 +32,4 @@ export function NeededPartRow({ neededPart }: NeededPartRowProps): ReactElement 
       onPress={() => navigation.navigate('OrderCard', { orderId: neededPart.id })}
     />
   );
-}
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PartCriteria } from '../../database/repositories/parts';
+import type { PartRow } from '../../database/schema/parts';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
 import { usePartsInfiniteQuery } from '../../store/queries/partQueries';
 import { EmptyState } from '../ui/state/EmptyState';
@@ -16,12 +17,16 @@ export function PartList({ searchQuery, isLowStockOnly }: PartCriteria): ReactEl
     <PagedList
       query={query}
       layout="grouped"
-      renderItem={(part) => <PartListRow part={part} />}
+      renderItem={renderPart}
       empty={isLowStockOnly ? <NoLowStock /> : <NoParts />}
       isSearching={searchQuery.length > 0}
       onRefresh={refresh}
     />
   );
+}
+
+function renderPart(part: PartRow): ReactElement {
+  return <PartListRow part={part} />;
 }
 
 function NoLowStock(): ReactElement {

@@ -7,13 +7,16 @@ import { joinText } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
 import { AmountWithPill } from '../ui/AmountWithPill';
 import { ListRow } from '../ui/ListRow';
+import { memoByValue } from '../ui/memoByValue';
 import { StockPill } from './StockPill';
 
 interface PartListRowProps {
   part: PartRow;
 }
 
-export function PartListRow({ part }: PartListRowProps): ReactElement {
+export const PartListRow = memoByValue(function PartListRow({
+  part,
+}: PartListRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
@@ -30,4 +33,4 @@ export function PartListRow({ part }: PartListRowProps): ReactElement {
       onPress={() => navigation.navigate('PartCard', { partId: part.id })}
     />
   );
-}
+});

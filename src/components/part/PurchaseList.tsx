@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PurchaseListItem } from '../../database/repositories/purchaseList';
 import type { SearchQuery } from '../../domain/search';
 import { useSharePurchaseList } from '../../hooks/part/useSharePurchaseList';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
@@ -38,13 +39,7 @@ export function PurchaseList({ searchQuery }: PurchaseListProps): ReactElement {
       query={query}
       layout="grouped"
       header={hasItems ? header : undefined}
-      renderItem={(item) =>
-        item.kind === 'neededPart' ? (
-          <NeededPartRow neededPart={item} />
-        ) : (
-          <PartListRow part={item} />
-        )
-      }
+      renderItem={renderPurchase}
       empty={
         <EmptyState
           icon="cart-check"
@@ -57,4 +52,9 @@ export function PurchaseList({ searchQuery }: PurchaseListProps): ReactElement {
       onRefresh={refresh}
     />
   );
+}
+
+function renderPurchase(item: PurchaseListItem): ReactElement {
+  if (item.kind === 'neededPart') return <NeededPartRow neededPart={item} />;
+  return <PartListRow part={item} />;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PartRow } from '../../database/schema/parts';
 import { joinText } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
-import { useSearchQuery } from '../../hooks/useSearchQuery';
+import { useDebouncedSearchQuery } from '../../hooks/useSearchQuery';
 import { usePartSuggestionsQuery } from '../../store/queries/partQueries';
 import { SuggestionList } from '../lineItem/SuggestionList';
 import { Field } from '../ui/form/Field';
@@ -29,7 +29,7 @@ export function StockPartPicker({
   const { t } = useTranslation();
   const { formatMoney, formatQuantity } = useFormat();
   const [{ value: partId }, , { setValue: setPartId }] = useField<string | null>('partId');
-  const suggestionsQuery = usePartSuggestionsQuery(useSearchQuery(searchText));
+  const suggestionsQuery = usePartSuggestionsQuery(useDebouncedSearchQuery(searchText));
 
   function handleSearch(text: string): void {
     // The new results may not include the selected part, and a hidden selection must not be saved.

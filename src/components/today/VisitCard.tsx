@@ -16,6 +16,7 @@ import { getApplianceIcon } from '../ui/applianceIcon';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconText } from '../ui/IconText';
+import { memoByValue } from '../ui/memoByValue';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { StatusPill } from '../ui/StatusPill';
@@ -30,7 +31,10 @@ interface AssigneeLineProps {
   assignedTo: string | null;
 }
 
-export function VisitCard({ visit, isCurrent }: VisitCardProps): ReactElement {
+export const VisitCard = memoByValue(function VisitCard({
+  visit,
+  isCurrent,
+}: VisitCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormat();
@@ -88,7 +92,7 @@ export function VisitCard({ visit, isCurrent }: VisitCardProps): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 function AssigneeLine({ assignedTo }: AssigneeLineProps): ReactElement | null {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +7,7 @@ import { toCalendarDate } from '../../domain/dates';
 import type { Calendar } from '../../hooks/today/useCalendar';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme/tokens';
-import { useContentBottomInset } from '../ui/layout/Screen';
-import { useRefreshControl } from '../ui/layout/useRefreshControl';
+import { RecyclingList } from '../ui/layout/RecyclingList';
 import { SectionHeader } from '../ui/SectionHeader';
 import { VisitCard } from './VisitCard';
 
@@ -23,8 +21,6 @@ interface VisitListProps {
 export function VisitList({ calendar, header, footer, onRefresh }: VisitListProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
-  const paddingBottom = useContentBottomInset();
-  const refreshControl = useRefreshControl(onRefresh);
 
   function renderVisit(visit: CalendarVisit): ReactElement {
     const dayVisits = calendar.visitsByDate[toCalendarDate(visit.visitStart)] ?? [];
@@ -43,22 +39,14 @@ export function VisitList({ calendar, header, footer, onRefresh }: VisitListProp
   }
 
   return (
-    <FlashList
+    <RecyclingList
       // Another date starts at the top of its list.
       key={calendar.selectedDate}
-      data={calendar.visits}
-      keyExtractor={(visit) => visit.id}
+      items={calendar.visits}
       renderItem={({ item }) => renderVisit(item)}
-      ListHeaderComponent={<View style={styles.section}>{header}</View>}
-      ListFooterComponent={<View style={styles.section}>{footer}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={{
-        paddingHorizontal: spacing.lg,
-        paddingTop: spacing.lg,
-        paddingBottom,
-      }}
+      header={<View style={styles.section}>{header}</View>}
+      footer={<View style={styles.section}>{footer}</View>}
+      onRefresh={onRefresh}
     />
   );
 }

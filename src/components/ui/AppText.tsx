@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { type TextVariant, typography } from '../../theme/typography';
-import { useTheme } from '../../theme/useTheme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -13,24 +14,32 @@ interface AppTextProps extends TextProps {
 
 const MAX_FONT_SCALE = 2;
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   align,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      // flexShrink makes text wrap inside a row instead of overflowing it.
-      style={[
-        typography[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
-        style,
-      ]}
+      style={[styles.text, styles[variant], colorStyles[color], align && styles[align], style]}
     />
   );
-}
+});
+
+const styles = StyleSheet.create({
+  ...typography,
+  // Makes text wrap inside a row instead of overflowing it.
+  text: { flexShrink: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  mapValues(colors, (color) => ({ color })),
+);

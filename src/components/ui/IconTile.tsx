@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, TONE_COLORS } from '../../theme/colors';
@@ -11,7 +11,10 @@ interface IconTileProps {
   tone?: Tone;
 }
 
-export function IconTile({ icon, tone = 'primary' }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'primary',
+}: IconTileProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -19,7 +22,7 @@ export function IconTile({ icon, tone = 'primary' }: IconTileProps): ReactElemen
       <Icon name={icon} color={foreground} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, TONE_COLORS } from '../../theme/colors';
@@ -13,7 +13,7 @@ interface PillProps {
   icon?: IconName;
 }
 
-export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -26,7 +26,7 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Keeps the pill at its content width when the parent stretches its children.

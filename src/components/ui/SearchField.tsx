@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 
-interface SearchFieldProps extends InputProps {
+export interface SearchFieldProps extends InputProps {
   /** Also the accessible name. */
   placeholder: string;
   value: string;

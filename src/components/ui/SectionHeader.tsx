@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText } from './AppText';
 import type { Action } from './Button';
@@ -12,7 +12,7 @@ interface SectionHeaderProps {
   variant?: 'heading' | 'bodyStrong';
 }
 
-export function SectionHeader({
+export const SectionHeader = memo(function SectionHeader({
   title,
   detail,
   action,
@@ -31,4 +31,4 @@ export function SectionHeader({
       {action && <LinkButton {...action} />}
     </Row>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderStatus } from '../../domain/enumerations';
@@ -9,7 +9,7 @@ interface StatusPillProps {
   status: OrderStatus;
 }
 
-export function StatusPill({ status }: StatusPillProps): ReactElement {
+export const StatusPill = memo(function StatusPill({ status }: StatusPillProps): ReactElement {
   const { t } = useTranslation();
   return <Pill label={t(`labels.orderStatus.${status}`)} {...STATUS_APPEARANCE[status]} />;
-}
+});

@@ -1,4 +1,5 @@
-import { useFormikContext } from 'formik';
+import { pick } from 'es-toolkit/object/pick';
+import { type FormikHelpers, useFormikContext } from 'formik';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,7 @@ import { useBusyVisits } from '../../hooks/visit/useBusyVisits';
 import { DateTimeButton } from '../ui/form/DateTimeButton';
 import { Field } from '../ui/form/Field';
 import { FieldRow } from '../ui/form/FieldRow';
+import { memoByValue } from '../ui/memoByValue';
 import { Notice } from '../ui/Notice';
 import { VisitDayChips } from './VisitDayChips';
 import { VisitTimeChips } from './VisitTimeChips';
@@ -27,15 +29,30 @@ interface VisitFieldsProps {
 }
 
 /** Edits the `VisitSelection` values of the enclosing form. */
-export function VisitFields({ assignedTo, orderId }: VisitFieldsProps): ReactElement {
+interface VisitPickerProps extends VisitFieldsProps {
+  visit: VisitSelection;
+  setValues: FormikHelpers<VisitSelection>['setValues'];
+}
+
+export function VisitFields(props: VisitFieldsProps): ReactElement {
+  const { values, setValues } = useFormikContext<VisitSelection>();
+  const visit = pick(values, ['visitDate', 'visitStart', 'visitEnd']);
+  return <VisitPicker {...props} visit={visit} setValues={setValues} />;
+}
+
+const VisitPicker = memoByValue(function VisitPicker({
+  assignedTo,
+  orderId,
+  visit,
+  setValues,
+}: VisitPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
-  const { values, setValues } = useFormikContext<VisitSelection>();
   const now = useNow();
   const today = toCalendarDate(now);
-  const { visitDate, visitStart, visitEnd } = values;
+  const { visitDate, visitStart, visitEnd } = visit;
   const busyVisits = useBusyVisits(visitDate ?? today, assignedTo, orderId);
-  const overlappingVisit = findOverlappingVisit(values, busyVisits);
+  const overlappingVisit = findOverlappingVisit(visit, busyVisits);
 
   const setDate = useCallback(
     (date: string) => setValues((current) => ({ ...current, ...changeVisitDate(current, date) })),
@@ -73,7 +90,9 @@ export function VisitFields({ assignedTo, orderId }: VisitFieldsProps): ReactEle
               label={t('visit.end')}
               mode="time"
               value={new Date(visitEnd)}
-              onChange={(time) => setValues({ ...values, ...changeVisitEnd(values, time) })}
+              onChange={(time) =>
+                setValues((current) => ({ ...current, ...changeVisitEnd(current, time) }))
+              }
             />
           </Field>
         </FieldRow>
@@ -92,4 +111,4 @@ export function VisitFields({ assignedTo, orderId }: VisitFieldsProps): ReactEle
       )}
     </>
   );
-}
+});

@@ -5,6 +5,7 @@ import { matchClientAppliance } from '../../database/repositories/orderFormValue
 import type { OrderFormValues } from '../../domain/forms/orderForm';
 import { type KnownClient, selectClient } from '../../domain/forms/orderFormEdits';
 import { useAsyncAction } from '../useAsyncAction';
+import { useStableCallback } from '../useStableCallback';
 
 export function usePickClient(): (client: KnownClient) => Promise<void> {
   const database = useDatabase();
@@ -12,5 +13,5 @@ export function usePickClient(): (client: KnownClient) => Promise<void> {
   const { run } = useAsyncAction(async (client: KnownClient) => {
     await setValues(await matchClientAppliance(database, selectClient(values, client)));
   });
-  return run;
+  return useStableCallback(run);
 }

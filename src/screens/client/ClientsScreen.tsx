@@ -1,14 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClientImportMenu } from '../../components/client/ClientImportMenu';
 import { ClientRow } from '../../components/client/ClientRow';
 import type { Action } from '../../components/ui/Button';
+import { DebouncedSearchField } from '../../components/ui/DebouncedSearchField';
 import { Screen } from '../../components/ui/layout/Screen';
 import { TabHeader } from '../../components/ui/layout/TabHeader';
-import { SearchField } from '../../components/ui/SearchField';
 import { EmptyState } from '../../components/ui/state/EmptyState';
 import { PagedList } from '../../components/ui/state/PagedList';
+import type { ClientSummary } from '../../database/repositories/clients';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -22,6 +23,14 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>): ReactE
   const query = useClientListInfiniteQuery(searchQuery);
   const refresh = useSyncRefresh();
 
+  const openClient = useCallback(
+    ({ id }: ClientSummary) => navigation.navigate('ClientCard', { clientId: id }),
+    [navigation],
+  );
+  const renderClient = useCallback(
+    (client: ClientSummary) => <ClientRow client={client} onPress={openClient} />,
+    [openClient],
+  );
   const openImportMenu = (): void => setIsImportMenuOpen(true);
   const addAction: Action = {
     label: t('clients.add'),
@@ -34,7 +43,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>): ReactE
       title={t('labels.tab.Clients')}
       action={{ label: t('dataTransfer.import.title'), onPress: openImportMenu }}
     >
-      <SearchField
+      <DebouncedSearchField
         placeholder={t('clients.search')}
         value={searchText}
         onChangeText={setSearchText}
@@ -47,12 +56,7 @@ export function ClientsScreen({ navigation }: TabScreenProps<'Clients'>): ReactE
       <PagedList
         query={query}
         layout="grouped"
-        renderItem={(client) => (
-          <ClientRow
-            client={client}
-            onPress={() => navigation.navigate('ClientCard', { clientId: client.id })}
-          />
-        )}
+        renderItem={renderClient}
         empty={
           <EmptyState
             icon="account-multiple-outline"

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactChecklist } from '../../components/client/ContactChecklist';
 import { ImportActionBar } from '../../components/dataTransfer/ImportActionBar';
+import { DebouncedSearchField } from '../../components/ui/DebouncedSearchField';
 import { Screen } from '../../components/ui/layout/Screen';
 import { StackHeader } from '../../components/ui/layout/StackHeader';
-import { SearchField } from '../../components/ui/SearchField';
 import { EmptyState } from '../../components/ui/state/EmptyState';
 import { QueryView } from '../../components/ui/state/QueryView';
 import { useServices } from '../../context/RuntimeContext';
@@ -32,7 +32,7 @@ export function ContactImportScreen({
   const header = (
     <StackHeader title={t('clients.import.fromContacts')}>
       {hasCandidates && (
-        <SearchField
+        <DebouncedSearchField
           placeholder={t('clients.search')}
           value={searchText}
           onChangeText={setSearchText}

@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { EmptyOrderList } from '../../components/order/EmptyOrderList';
 import { OrderFilterChips } from '../../components/order/OrderFilterChips';
 import { OrderListItem } from '../../components/order/OrderListItem';
+import { DebouncedSearchField } from '../../components/ui/DebouncedSearchField';
 import { Screen } from '../../components/ui/layout/Screen';
 import { TabHeader } from '../../components/ui/layout/TabHeader';
-import { SearchField } from '../../components/ui/SearchField';
 import { PagedList } from '../../components/ui/state/PagedList';
+import type { OrderSummary } from '../../database/repositories/orderSummary';
 import { useOrderListCriteria } from '../../hooks/order/useOrderListCriteria';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useOrderListInfiniteQuery } from '../../store/queries/orderListQueries';
+
+function renderOrder(order: OrderSummary): ReactElement {
+  return <OrderListItem order={order} />;
+}
 
 export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +31,7 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
     <Screen
       header={
         <TabHeader title={t('labels.tab.Orders')}>
-          <SearchField
+          <DebouncedSearchField
             placeholder={t('orderList.search')}
             value={searchText}
             onChangeText={setSearchText}
@@ -41,7 +46,7 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
     >
       <PagedList
         query={query}
-        renderItem={(order) => <OrderListItem order={order} />}
+        renderItem={renderOrder}
         isSearching={isSearching && filter === 'all'}
         empty={
           <EmptyOrderList

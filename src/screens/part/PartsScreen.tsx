@@ -6,9 +6,9 @@ import { PurchaseList } from '../../components/part/PurchaseList';
 import { ReceiveStockSheet } from '../../components/part/ReceiveStockSheet';
 import { Chip } from '../../components/ui/Chip';
 import { ChipRow } from '../../components/ui/ChipRow';
+import { DebouncedSearchField } from '../../components/ui/DebouncedSearchField';
 import { Screen } from '../../components/ui/layout/Screen';
 import { TabHeader } from '../../components/ui/layout/TabHeader';
-import { SearchField } from '../../components/ui/SearchField';
 import { useFormat } from '../../hooks/useFormat';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -31,7 +31,7 @@ export function PartsScreen({ navigation }: TabScreenProps<'Parts'>): ReactEleme
       title={t('labels.tab.Parts')}
       action={{ label: t('parts.receive.title'), onPress: () => setIsReceiving(true) }}
     >
-      <SearchField
+      <DebouncedSearchField
         placeholder={t('parts.search')}
         value={searchText}
         onChangeText={setSearchText}

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { PriceListCategoryChips } from '../../components/priceList/PriceListCategoryChips';
 import { PriceListItemSheet } from '../../components/priceList/PriceListItemSheet';
 import { getApplianceIcon } from '../../components/ui/applianceIcon';
+import { DebouncedSearchField } from '../../components/ui/DebouncedSearchField';
 import { IconTile } from '../../components/ui/IconTile';
 import { Screen } from '../../components/ui/layout/Screen';
 import { StackHeader } from '../../components/ui/layout/StackHeader';
 import { ListRow } from '../../components/ui/ListRow';
-import { SearchField } from '../../components/ui/SearchField';
 import { EmptyState } from '../../components/ui/state/EmptyState';
 import { PagedList } from '../../components/ui/state/PagedList';
 import type { ApplianceCategory } from '../../domain/enumerations';
@@ -32,7 +32,7 @@ export function PriceListScreen({ navigation }: StackScreenProps<'PriceList'>): 
 
   const header = (
     <StackHeader title={t('priceList.title')}>
-      <SearchField
+      <DebouncedSearchField
         placeholder={t('priceList.search')}
         value={searchText}
         onChangeText={setSearchText}

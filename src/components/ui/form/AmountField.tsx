@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../../hooks/useFormat';
@@ -13,7 +13,7 @@ interface AmountFieldProps extends TextFieldProps {
 }
 
 /** The form value is the text as typed. */
-export function AmountField({
+export const AmountField = memo(function AmountField({
   unit,
   isLarge = false,
   ...fieldProps
@@ -32,7 +32,7 @@ export function AmountField({
       {...fieldProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   regular: { fontFamily: fontFamily.semiBold },

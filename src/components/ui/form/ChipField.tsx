@@ -1,30 +1,29 @@
-import { useField } from 'formik';
 import type { ReactElement } from 'react';
 
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import type { IconName } from '../Icon';
 import type { Option } from '../SegmentedControl';
+import { type ConnectedProps, connectField } from './connectField';
 import { Field } from './Field';
 
 interface ChipOption<Value> extends Option<Value> {
   icon?: IconName;
 }
 
-interface ChipFieldProps<Value> {
-  name: string;
+interface ChipFieldProps<Value> extends ConnectedProps<Value> {
   label?: string;
   hint?: string;
   options: readonly ChipOption<Value>[];
   isStretched?: boolean;
 }
 
-export function ChipField<Value extends string | number | null>({
+export const ChipField = connectField(function ChipField<Value extends string | number | null>({
   options,
   isStretched,
+  field: { value, setValue },
   ...fieldProps
 }: ChipFieldProps<Value>): ReactElement {
-  const [{ value }, , { setValue }] = useField<Value>(fieldProps.name);
   return (
     <Field {...fieldProps}>
       <ChipRow wrap>
@@ -41,4 +40,4 @@ export function ChipField<Value extends string | number | null>({
       </ChipRow>
     </Field>
   );
-}
+});

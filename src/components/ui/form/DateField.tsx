@@ -1,19 +1,21 @@
 import { parseISO } from 'date-fns/parseISO';
-import { useField } from 'formik';
 import type { ReactElement } from 'react';
 
 import { toCalendarDate } from '../../../domain/dates';
+import { type ConnectedProps, connectField } from './connectField';
 import { DateTimeButton } from './DateTimeButton';
 import { Field } from './Field';
 
-interface DateFieldProps {
-  name: string;
+interface DateFieldProps extends ConnectedProps<string> {
   label: string;
 }
 
 /** The form value is a calendar date, `YYYY-MM-DD`. */
-export function DateField({ name, label }: DateFieldProps): ReactElement {
-  const [{ value }, , { setValue }] = useField<string>(name);
+export const DateField = connectField(function DateField({
+  name,
+  label,
+  field: { value, setValue },
+}: DateFieldProps): ReactElement {
   return (
     <Field name={name} label={label}>
       <DateTimeButton
@@ -24,4 +26,4 @@ export function DateField({ name, label }: DateFieldProps): ReactElement {
       />
     </Field>
   );
-}
+});

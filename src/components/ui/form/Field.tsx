@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, type TextInput, View } from 'react-native';
 
 import { useRequiredContext } from '../../../context/useRequiredContext';
@@ -14,11 +14,26 @@ interface FieldProps {
   children: ReactNode;
 }
 
+interface FieldLayoutProps extends FieldProps {
+  error: string | undefined;
+}
+
 /** Puts a label above any control, and the error of the form value `name` under it. */
-export function Field({ name, label, hint, inputRef, children }: FieldProps): ReactElement {
+export function Field(props: FieldProps): ReactElement {
+  const error = useFieldError(props.name);
+  return <FieldLayout {...props} error={error} />;
+}
+
+const FieldLayout = memo(function FieldLayout({
+  name,
+  label,
+  hint,
+  error,
+  inputRef,
+  children,
+}: FieldLayoutProps): ReactElement {
   const { registerField } = useRequiredContext(FieldRegistryContext, 'Form');
   const containerRef = useRef<View>(null);
-  const error = useFieldError(name);
 
   useEffect(() => registerField({ name, containerRef, inputRef }), [registerField, name, inputRef]);
 
@@ -47,7 +62,7 @@ export function Field({ name, label, hint, inputRef, children }: FieldProps): Re
       ) : null}
     </View>
   );
-}
+});
 
 /** Returns the field's error once the user has left the field or tried to submit. */
 export function useFieldError(name: string): string | undefined {

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import type { FormikContextType } from 'formik';
+import { memo, type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -13,9 +14,10 @@ import { ActionBar } from '../layout/ActionBar';
 import { Screen } from '../layout/Screen';
 import { StackHeader, type StackHeaderProps } from '../layout/StackHeader';
 import { Form } from './Form';
-import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
+import { SubmitButton, type SubmitButtonProps, type SubmitOptions } from './SubmitButton';
 
-interface FormScreenProps<Values> extends SubmitButtonProps<Values>, StackHeaderProps {
+interface FormScreenProps<Values> extends SubmitOptions, StackHeaderProps {
+  form: FormikContextType<Values>;
   /** Defaults to `form.dirty`. */
   hasUnsavedChanges?: boolean;
   onDiscard?: () => unknown;
@@ -35,21 +37,17 @@ export function FormScreen<Values>({
   children,
   ...headerProps
 }: FormScreenProps<Values>): ReactElement {
-  const insets = useSafeAreaInsets();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   useUnsavedChangesGuard(hasUnsavedChanges && !form.isSubmitting, onDiscard);
 
   const footer = (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <ActionBar>
-        <SubmitButton
-          form={form}
-          submitLabel={submitLabel}
-          submitIcon={submitIcon}
-          isSubmitDisabled={isSubmitDisabled}
-        />
-      </ActionBar>
-    </KeyboardStickyView>
+    <SubmitBar
+      submitLabel={submitLabel}
+      submitIcon={submitIcon}
+      isSubmitDisabled={isSubmitDisabled}
+      isSubmitting={form.isSubmitting}
+      onSubmit={form.submitForm}
+    />
   );
 
   return (
@@ -67,6 +65,17 @@ export function FormScreen<Values>({
     </Screen>
   );
 }
+
+const SubmitBar = memo(function SubmitBar(props: SubmitButtonProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <ActionBar>
+        <SubmitButton {...props} />
+      </ActionBar>
+    </KeyboardStickyView>
+  );
+});
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },

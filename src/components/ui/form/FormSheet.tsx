@@ -1,3 +1,4 @@
+import type { FormikContextType } from 'formik';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
@@ -5,9 +6,10 @@ import { type Action, Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Sheet } from '../overlay/Sheet';
 import { Form } from './Form';
-import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
+import { SubmitButton, type SubmitOptions } from './SubmitButton';
 
-interface FormSheetProps<Values> extends SubmitButtonProps<Values> {
+interface FormSheetProps<Values> extends SubmitOptions {
+  form: FormikContextType<Values>;
   title: string;
   subtitle?: string;
   /** Defaults to `form.dirty`. */
@@ -25,13 +27,17 @@ export function FormSheet<Values>({
   destructiveAction,
   onClose,
   children,
-  ...submitProps
+  ...submitOptions
 }: FormSheetProps<Values>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const footer = (
     <ButtonRow>
       {destructiveAction && <Button variant="danger" {...destructiveAction} />}
-      <SubmitButton form={form} {...submitProps} />
+      <SubmitButton
+        {...submitOptions}
+        isSubmitting={form.isSubmitting}
+        onSubmit={form.submitForm}
+      />
     </ButtonRow>
   );
 

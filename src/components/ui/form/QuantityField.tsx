@@ -1,4 +1,3 @@
-import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,20 +6,21 @@ import { MILLI_PER_UNIT, parseQuantity } from '../../../domain/quantity';
 import { useFormat } from '../../../hooks/useFormat';
 import { fontFamily } from '../../../theme/typography';
 import { IconButton } from '../IconButton';
+import { type ConnectedProps, connectField } from './connectField';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface QuantityFieldProps extends TextFieldProps {
+interface QuantityFieldProps extends TextFieldProps, ConnectedProps<string> {
   canStepToZero?: boolean;
 }
 
 /** The form value is the text as typed. */
-export function QuantityField({
+export const QuantityField = connectField(function QuantityField({
   canStepToZero = false,
+  field: { value, setValue },
   ...fieldProps
 }: QuantityFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
-  const [{ value }, , { setValue }] = useField<string>(fieldProps.name);
   const qtyMilli = parseQuantity(value) ?? 0;
   const canDecrease = canStepToZero ? qtyMilli >= MILLI_PER_UNIT : qtyMilli > MILLI_PER_UNIT;
 
@@ -53,7 +53,7 @@ export function QuantityField({
       {...fieldProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: { paddingHorizontal: 0, fontFamily: fontFamily.semiBold, textAlign: 'center' },

@@ -1,26 +1,25 @@
-import { useField } from 'formik';
 import { type ReactElement, useState } from 'react';
 
 import { type DescribedOption, OptionSheet } from '../overlay/OptionSheet';
+import { type ConnectedProps, connectField } from './connectField';
 import { Field } from './Field';
 import { PickerButton } from './PickerButton';
 
-interface SelectFieldProps<Value> {
-  name: string;
+interface SelectFieldProps<Value> extends ConnectedProps<Value> {
   label: string;
   hint?: string;
   placeholder?: string;
   options: readonly DescribedOption<Value>[];
 }
 
-export function SelectField<Value extends string | number | null>({
+export const SelectField = connectField(function SelectField<Value extends string | number | null>({
   name,
   label,
   hint,
   placeholder,
   options,
+  field: { value, setValue },
 }: SelectFieldProps<Value>): ReactElement {
-  const [{ value }, , { setValue }] = useField<Value>(name);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
@@ -43,4 +42,4 @@ export function SelectField<Value extends string | number | null>({
       )}
     </Field>
   );
-}
+});

@@ -1,34 +1,38 @@
-import type { FormikContextType } from 'formik';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { Button } from '../Button';
 import type { IconName } from '../Icon';
 
-export interface SubmitButtonProps<Values> {
-  form: FormikContextType<Values>;
+export interface SubmitOptions {
   /** Defaults to "Save". */
   submitLabel?: string;
   submitIcon?: IconName;
   isSubmitDisabled?: boolean;
 }
 
-export function SubmitButton<Values>({
-  form,
+export interface SubmitButtonProps extends SubmitOptions {
+  isSubmitting: boolean;
+  onSubmit: () => Promise<unknown>;
+}
+
+export const SubmitButton = memo(function SubmitButton({
   submitLabel,
   submitIcon,
   isSubmitDisabled,
-}: SubmitButtonProps<Values>): ReactElement {
+  isSubmitting,
+  onSubmit,
+}: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
-  const submit = useAsyncAction(form.submitForm);
+  const submit = useAsyncAction(onSubmit);
   return (
     <Button
       label={submitLabel ?? t('common.save')}
       icon={submitIcon}
       disabled={isSubmitDisabled}
-      isLoading={form.isSubmitting}
+      isLoading={isSubmitting}
       onPress={submit.run}
     />
   );
-}
+});

@@ -1,11 +1,11 @@
-import { useField } from 'formik';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { useRequiredContext } from '../../../context/useRequiredContext';
 import { Input, type InputProps } from '../Input';
-import { Field, useFieldError } from './Field';
+import { type ConnectedProps, connectField } from './connectField';
+import { Field } from './Field';
 import { FieldRegistryContext } from './fieldRegistry';
 
 export interface TextFieldProps extends Omit<InputProps, 'value' | 'ref' | 'onBlur'> {
@@ -14,18 +14,17 @@ export interface TextFieldProps extends Omit<InputProps, 'value' | 'ref' | 'onBl
   hint?: string;
 }
 
-export function TextField({
+export const TextField = connectField(function TextField({
   name,
   label,
   hint,
+  field: { value, isInvalid, setValue, setTouched },
   onChangeText,
   style,
   ...inputProps
-}: TextFieldProps): ReactElement {
+}: TextFieldProps & ConnectedProps<string>): ReactElement {
   const { t } = useTranslation();
-  const [{ value }, , { setValue, setTouched }] = useField<string>(name);
   const { focusNextField } = useRequiredContext(FieldRegistryContext, 'Form');
-  const error = useFieldError(name);
   const inputRef = useRef<TextInput>(null);
 
   const nextKeyProps: InputProps = {
@@ -54,14 +53,14 @@ export function TextField({
         {...(!inputProps.multiline && nextKeyProps)}
         {...inputProps}
         value={value}
-        isInvalid={error !== undefined}
+        isInvalid={isInvalid}
         onChangeText={handleChangeText}
         onBlur={handleBlur}
         style={[inputProps.multiline && styles.multiline, style]}
       />
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 72 },

@@ -5,6 +5,7 @@ import { spacing } from '../../../theme/tokens';
 import { AppText } from '../AppText';
 import type { Action } from '../Button';
 import { LinkButton } from '../LinkButton';
+import { memoByValue } from '../memoByValue';
 import { Row } from '../Row';
 import { BackButton } from './BackButton';
 import { HeaderSurface } from './HeaderSurface';
@@ -23,7 +24,7 @@ export interface StackHeaderProps {
   children?: ReactNode;
 }
 
-export function StackHeader({
+export const StackHeader = memoByValue(function StackHeader({
   title,
   subtitle,
   backKind = 'back',
@@ -63,7 +64,7 @@ export function StackHeader({
     </Row>
   );
   return <HeaderSurface titleBar={titleBar}>{children}</HeaderSurface>;
-}
+});
 
 const styles = StyleSheet.create({
   titleBar: { paddingLeft: spacing.xs, paddingRight: spacing.xs },

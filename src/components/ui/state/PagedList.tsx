@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/tokens';
 import { Divider } from '../Divider';
-import { useContentBottomInset } from '../layout/Screen';
+import { RecyclingList } from '../layout/RecyclingList';
 import { ScrollContent } from '../layout/ScrollContent';
-import { useRefreshControl } from '../layout/useRefreshControl';
 import { ErrorState } from './ErrorState';
 import { NoResults } from './NoResults';
 import type { QueryState } from './QueryView';
@@ -23,7 +23,10 @@ interface InfiniteQueryState<Item> extends QueryState<{ pages: Item[][] }> {
 
 interface PagedListProps<Item> {
   query: InfiniteQueryState<Item>;
-  /** Rows are recycled, so they must keep no state of their own. */
+  /**
+   * Rows are recycled, so they must keep no state of their own. All the visible rows render again
+   * when the identity of this function changes.
+   */
   renderItem: (item: Item) => ReactElement;
   /** `cards` separates the items; `grouped` joins `ListRow`s into one card. */
   layout?: 'cards' | 'grouped';
@@ -45,15 +48,32 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const paddingBottom = useContentBottomInset();
-  const refreshControl = useRefreshControl(onRefresh);
-  const listRef = useRef<FlashListRef<Item>>(null);
   const items = useMemo(() => query.data?.pages.flat(), [query.data]);
-  const queryKey = JSON.stringify(query.originalArgs);
+  // FlashList does not render a row again when only its index changes, so the ends are found by id.
+  const firstId = items?.[0]?.id;
+  const lastId = query.hasNextPage ? undefined : items?.at(-1)?.id;
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [queryKey]);
+  const renderCell = useCallback(
+    ({ item }: ListRenderItemInfo<Item>) => {
+      const isFirst = item.id === firstId;
+      if (layout === 'cards')
+        return <View style={!isFirst && styles.cardGap}>{renderItem(item)}</View>;
+      return (
+        <View
+          style={[styles.row, isFirst && styles.firstRow, item.id === lastId && styles.lastRow]}
+        >
+          {!isFirst && <Divider />}
+          {renderItem(item)}
+        </View>
+      );
+    },
+    [renderItem, layout, firstId, lastId, styles],
+  );
+
+  const handleEndReached = useStableCallback(() => {
+    // The rows of a hidden screen may have no height, which puts the list at its end for good.
+    if (navigation.isFocused() && query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  });
 
   if (query.isError) return <ErrorState onRetry={query.refetch} />;
   if (!items) return <Skeleton />;
@@ -66,45 +86,14 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
-  const lastIndex = items.length - 1;
-
-  function handleEndReached(): void {
-    // The rows of a hidden screen may have no height, which puts the list at its end for good.
-    if (navigation.isFocused() && query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
-
-  function renderCell(item: Item, index: number): ReactElement {
-    if (layout === 'cards')
-      return <View style={index > 0 && styles.cardGap}>{renderItem(item)}</View>;
-    return (
-      <View
-        style={[styles.row, index === 0 && styles.firstRow, index === lastIndex && styles.lastRow]}
-      >
-        {index > 0 && <Divider />}
-        {renderItem(item)}
-      </View>
-    );
-  }
-
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => renderCell(item, index)}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+    <RecyclingList
+      items={items}
+      renderItem={renderCell}
+      header={header && <View style={styles.header}>{header}</View>}
+      scrollResetKey={JSON.stringify(query.originalArgs)}
       onEndReached={handleEndReached}
-      onEndReachedThreshold={1}
-      // FlashList otherwise anchors the first visible row, which hides a row inserted above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={{
-        paddingHorizontal: spacing.lg,
-        paddingTop: spacing.lg,
-        paddingBottom,
-      }}
+      onRefresh={onRefresh}
     />
   );
 }
