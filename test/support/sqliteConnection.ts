@@ -6,6 +6,8 @@ import type { SqliteConnection, SqlValue } from '../../src/database/connection';
 /** Opens real SQLite under Node. Like the app's connection, it reuses prepared statements. */
 export function openNodeSqliteConnection(filePath = ':memory:'): SqliteConnection {
   const database = new Libsql(filePath);
+  // expo-sqlite is compiled with this default.
+  database.exec('pragma temp_store = memory');
   const prepareStatement = memoize((sql: string) => database.prepare(sql));
   return {
     async executeStatement(sql, parameters) {

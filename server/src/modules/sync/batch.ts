@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { mapValues } from 'es-toolkit';
+import { difference, mapValues } from 'es-toolkit';
 import type { Executor } from '../../database/connection.js';
 import { workspaces } from '../../database/schema/workspaces.js';
 import { ApiError } from '../../errors.js';
@@ -26,7 +26,7 @@ interface ParentReference {
 interface TableState {
   /** The rows that the batch writes, by id. */
   rows: Map<string, Row>;
-  /** The ids of the stored rows that the batch refers to as parents. */
+  /** The ids of the other stored rows that the batch refers to as parents. */
   parentIds: Set<string>;
 }
 
@@ -61,7 +61,12 @@ async function loadWorkingSet(
     const rows = await loadRows(transaction, table, workspaceId, recordIds);
     workingSet[tableName] = {
       rows: new Map(rows.map((row) => [row.id, row])),
-      parentIds: await findExistingIds(transaction, table, workspaceId, parentIds),
+      parentIds: await findExistingIds(
+        transaction,
+        table,
+        workspaceId,
+        difference(parentIds, recordIds),
+      ),
     };
   }
   return workingSet;

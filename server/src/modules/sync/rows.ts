@@ -1,6 +1,6 @@
-import { and, eq, getTableColumns, is, sql, type Column, type SQL } from 'drizzle-orm';
+import { getTableColumns, is, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { PgTimestamp } from 'drizzle-orm/pg-core';
-import { mapValues, memoize, omit, snakeCase } from 'es-toolkit';
+import { compact, mapValues, memoize, omit, snakeCase, uniq } from 'es-toolkit';
 import type { Executor } from '../../database/connection.js';
 import type { appliedChanges } from '../../database/schema/workspaces.js';
 import type { Row } from './merge.js';
@@ -32,29 +32,39 @@ function buildJsonObject(columns: Record<string, Column>): SQL {
   return sql.raw(`(select row_to_json(fields) from (select ${values.join(', ')}) as fields)`);
 }
 
+const buildRowJson = memoize((table: RecordTable): SQL => buildJsonObject(getTableColumns(table)));
+
 /** Builds the expression for the JSON text of a row as devices receive it. */
 export const buildRecordJson = memoize(
   (table: RecordTable): SQL<string> =>
     sql`${buildJsonObject(omit(getTableColumns(table), INTERNAL_COLUMNS))}::text`,
 );
 
-/** Unlike `inArray`, binds one parameter for all ids. */
-function buildIdCondition(table: KeyedTable, workspaceId: string, ids: string[]): SQL | undefined {
-  return and(eq(table.workspaceId, workspaceId), sql`${table.id} = any(${sql.param(ids)})`);
+/**
+ * Returns `value` for each of the `ids` that has a row. A subquery for each id always uses the
+ * primary key. Given `id = any(…)`, PostgreSQL scans a whole workspace whose size it underestimates.
+ */
+async function selectByIds<Value>(
+  database: Executor,
+  table: KeyedTable,
+  workspaceId: string,
+  ids: string[],
+  value: SQLWrapper,
+): Promise<Value[]> {
+  if (ids.length === 0) return [];
+  const { rows } = await database.execute<{ value: Value | null }>(sql`
+    select (select ${value} from ${table} where workspace_id = ${workspaceId} and id = row_id) as value
+    from unnest(${sql.param(uniq(ids))}::uuid[]) as row_id`);
+  return compact(rows.map((row) => row.value));
 }
 
-export async function loadRows(
+export function loadRows(
   database: Executor,
   table: RecordTable,
   workspaceId: string,
   ids: string[],
 ): Promise<Row[]> {
-  if (ids.length === 0) return [];
-  const results = await database
-    .select({ row: sql<Row>`${buildJsonObject(getTableColumns(table))}` })
-    .from(table)
-    .where(buildIdCondition(table, workspaceId, ids));
-  return results.map((result) => result.row);
+  return selectByIds(database, table, workspaceId, ids, buildRowJson(table));
 }
 
 export async function findExistingIds(
@@ -63,12 +73,7 @@ export async function findExistingIds(
   workspaceId: string,
   ids: string[],
 ): Promise<Set<string>> {
-  if (ids.length === 0) return new Set();
-  const rows = await database
-    .select({ id: table.id })
-    .from(table)
-    .where(buildIdCondition(table, workspaceId, ids));
-  return new Set(rows.map((row) => row.id));
+  return new Set(await selectByIds<string>(database, table, workspaceId, ids, table.id));
 }
 
 export async function saveRows(
