@@ -10,6 +10,9 @@ const serverDirectory = new RegExp(
 
 const config = getDefaultConfig(__dirname);
 
+// On two cores the default is one worker.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 config.watchFolders = [rootDirectory];
 config.resolver.blockList = [config.resolver.blockList, serverDirectory].flat();
 // expo-sqlite runs as WebAssembly in a browser.
