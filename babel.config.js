@@ -1,4 +1,5 @@
 module.exports = function configureBabel(api) {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  // Metro selects this profile itself. Under Jest the default is that of the previous Hermes.
+  const options = api.env('test') ? { unstable_transformProfile: 'hermes-stable' } : {};
+  return { presets: [['babel-preset-expo', options]] };
 };

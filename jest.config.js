@@ -1,9 +1,9 @@
-// Packages whose entry point is not CommonJS. Each name is a prefix.
-const TRANSFORMED_PACKAGES = [
-  'react-native',
-  '@react-native',
-  'expo',
-  '@expo',
+// These need Expo's Babel preset, for React Native's Flow syntax and the platform's constants.
+const BABEL_PACKAGES = ['react-native/', '@react-native', 'expo', '@expo'];
+
+// These only need their ES modules and TypeScript converted.
+const SUCRASE_PACKAGES = [
+  'react-native-',
   '@exodus/bytes',
   '@react-navigation',
   'standard-navigation',
@@ -15,9 +15,18 @@ const TRANSFORMED_PACKAGES = [
   'use-debounce',
 ];
 
+// With a cold cache, Babel would take longer than the tests.
+const SUCRASE = ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }];
+
+// `npm run test:app` sets this variable. Without it each screen test file loads the app for itself.
+const SCREEN_TESTS = process.env.COMBINE_SCREEN_TESTS
+  ? '<rootDir>/test/combinedScreens.test.ts'
+  : '<rootDir>/test/screens/*.test.tsx';
+
 const commonOptions = {
   roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/dev'],
   clearMocks: true,
+  restoreMocks: true,
   // In Jest's sandbox each access to a global goes through a slow interceptor.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Reflect'],
 };
@@ -27,8 +36,9 @@ function createNodeProject(displayName, directories) {
     ...commonOptions,
     displayName,
     testEnvironment: 'node',
-    transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
+    transform: { '\\.[jt]sx?$': SUCRASE },
+    transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
   };
 }
 
@@ -37,12 +47,13 @@ function createDeviceProject(platform) {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{screens,components,adapters}/**/*.test.{ts,tsx}'],
+    testMatch: [SCREEN_TESTS, '<rootDir>/test/{components,adapters}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
+    transform: { [`/node_modules/(${SUCRASE_PACKAGES.join('|')}).*\\.[jt]sx?$`]: SUCRASE },
     transformIgnorePatterns: [
-      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...SUCRASE_PACKAGES].join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
@@ -55,8 +66,6 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which on two cores runs every file in a single process.
   maxWorkers: '100%',
-  // Each screen test file loads its own copy of the app.
-  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('node', ['domain', 'database', 'services']),
     createNodeProject('integration', ['integration']),

@@ -35,5 +35,8 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   return library;
 });
 
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
