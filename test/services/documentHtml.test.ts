@@ -22,7 +22,12 @@ import {
   createTestPart,
 } from '../support/factories';
 
-const WORKSPACE = { name: 'Sever Service', currency: 'RUB', certificateHeader: 'Tax no. 77' };
+const WORKSPACE = {
+  name: 'Sever Service',
+  currency: 'RUB',
+  certificateHeader: 'Tax no. 77',
+  defaultWarrantyMonths: 0,
+};
 
 let database: Database;
 
@@ -201,6 +206,22 @@ describe('certificate', () => {
     await markOrderDone(database, orderId, 3);
 
     expect(await buildCertificateText(orderId, { language })).toContain(expected);
+  });
+
+  it('states the default warranty of an order that is not done yet', async () => {
+    const workspace = { ...WORKSPACE, defaultWarrantyMonths: 6 };
+
+    expect(await buildCertificateText(await createPricedOrder(), { workspace })).toContain(
+      'Warranty: 6 months, until 3 August 2027',
+    );
+  });
+
+  it('states no warranty for an order that was finished without one', async () => {
+    const workspace = { ...WORKSPACE, defaultWarrantyMonths: 6 };
+    const orderId = await createPricedOrder();
+    await markOrderDone(database, orderId, 0);
+
+    expect(await buildCertificateText(orderId, { workspace })).not.toContain('Warranty');
   });
 
   it('ends with both signature lines', async () => {

@@ -4,6 +4,11 @@ import { convert as convertRoublesToWords } from 'number-to-words-ru';
 import { MINOR_PER_UNIT } from '../../domain/money';
 import { buildSignaturePath, getSignatureBounds, type Signature } from '../../domain/signature';
 import { joinText } from '../../domain/text';
+import {
+  calculateWarranty,
+  getSuggestedWarrantyMonths,
+  type Warranty,
+} from '../../domain/warranty';
 import type { TemplateContext } from './documentInput';
 import { html, type Html } from './html';
 
@@ -67,10 +72,25 @@ export function renderTotalInWords({
   return html`<p><span class="muted">${t('certificate.document.totalInWords')}</span> ${words}</p>`;
 }
 
-export function renderWarranty({ t, format, details: { order } }: TemplateContext): Html | null {
-  if (order.warrantyUntil === null) return null;
-  const term = t('certificate.document.warrantyTerm', { count: order.warrantyMonths });
-  const date = format.formatLongDate(order.warrantyUntil);
+/** An order that is not done yet shows the warranty that marking it done would give it. */
+function getPrintedWarranty({
+  workspace,
+  details: { order },
+  issuedAt,
+}: TemplateContext): Warranty {
+  if (order.status === 'done') return order;
+  return calculateWarranty(
+    issuedAt,
+    getSuggestedWarrantyMonths(order, workspace.defaultWarrantyMonths),
+  );
+}
+
+export function renderWarranty(context: TemplateContext): Html | null {
+  const { t, format } = context;
+  const { warrantyMonths, warrantyUntil } = getPrintedWarranty(context);
+  if (warrantyUntil === null) return null;
+  const term = t('certificate.document.warrantyTerm', { count: warrantyMonths });
+  const date = format.formatLongDate(warrantyUntil);
   return html`<p class="warranty">
     <b>${term}</b>, ${t('certificate.document.warrantyScope', { date })}
   </p>`;

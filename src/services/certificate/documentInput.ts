@@ -8,7 +8,12 @@ import type { Formatter } from '../../i18n/formatter';
 export interface DocumentInput {
   t: TFunction;
   language: Language;
-  workspace: { name: string; currency: string; certificateHeader: string };
+  workspace: {
+    name: string;
+    currency: string;
+    certificateHeader: string;
+    defaultWarrantyMonths: number;
+  };
   technicianName: string;
   details: OrderDetails;
   /** Dates an estimate, and the certificate of an order that is not done yet. */
