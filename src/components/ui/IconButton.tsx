@@ -44,6 +44,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       hitSlop={spacing.xs}
+      isRepeatable
       onPress={handlePress}
       style={[styles.button, styles[variant]]}
     >

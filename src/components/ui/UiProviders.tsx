@@ -5,7 +5,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogProvider } from '../../context/DialogContext';
+import { RecentTapProvider } from '../../context/RecentTapContext';
 import { ToastProvider } from '../../context/ToastContext';
+import { DoubleTapBlocker } from './overlay/DoubleTapBlocker';
 import { OverlayHostProvider } from './overlay/OverlayHost';
 
 export function UiProviders({ children }: PropsWithChildren): ReactElement {
@@ -16,7 +18,10 @@ export function UiProviders({ children }: PropsWithChildren): ReactElement {
           <StatusBar style="auto" />
           <ToastProvider>
             <DialogProvider>
-              <OverlayHostProvider>{children}</OverlayHostProvider>
+              <RecentTapProvider>
+                <OverlayHostProvider>{children}</OverlayHostProvider>
+                <DoubleTapBlocker />
+              </RecentTapProvider>
             </DialogProvider>
           </ToastProvider>
         </KeyboardProvider>

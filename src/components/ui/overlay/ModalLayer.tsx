@@ -7,6 +7,7 @@ import {
   recordModalDismissal,
   waitForModalDismissal,
 } from '../../../context/modalDismissal';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 
 interface ModalLayerProps {
   /** The accessible name. */
@@ -41,7 +42,10 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
       onRequestClose={onRequestClose}
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView>
+        {children}
+        <DoubleTapBlocker />
+      </GestureHandlerRootView>
     </Modal>
   );
 }
