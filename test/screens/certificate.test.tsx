@@ -165,6 +165,19 @@ describe('a saved version', () => {
     expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
   });
 
+  it('is downloaded without a tap when the device reconnects', async () => {
+    const certificate = await insertCertificateWithoutFile();
+    device.server.setHandler('GET /certificates/:id/file', () => new Uint8Array(1).buffer);
+    device.server.setFailure('network_error');
+    await renderApp(device, 'Certificate', { orderId, certificateId: certificate.id });
+    await screen.findByText('Not on this phone yet');
+
+    device.server.setFailure(null);
+    await setOnline(device, true);
+
+    expect(await screen.findByRole('button', { name: 'Share', disabled: false })).toBeOnTheScreen();
+  });
+
   it('stays listed on a deleted order', async () => {
     await insertCertificateWithoutFile();
     await deleteRecord(device.database, 'orders', orderId);

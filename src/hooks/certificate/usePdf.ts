@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../context/RuntimeContext';
 import { ApiError } from '../../services/api/apiError';
+import { useIsOnline } from '../sync/useIsOnline';
 
 type PdfLoader = () => Promise<Uint8Array>;
 
@@ -9,6 +10,7 @@ interface LoadResult {
   loadPdf: PdfLoader;
   /** Null when loading failed. */
   bytes: Uint8Array | null;
+  wasOnline: boolean;
 }
 
 export interface PdfState {
@@ -20,29 +22,34 @@ export interface PdfState {
   retry: () => void;
 }
 
-/** Runs `loadPdf` whenever its identity changes, so it must be memoized. */
+/**
+ * Runs `loadPdf` whenever its identity changes, so it must be memoized. A load that failed offline
+ * is repeated on reconnect.
+ */
 export function usePdf(loadPdf: PdfLoader): PdfState {
   const { logger } = useServices();
   const [result, setResult] = useState<LoadResult | null>(null);
-  const isSettled = result?.loadPdf === loadPdf;
+  const isOnline = useIsOnline();
+  const hasFailedOffline = result?.bytes === null && !result.wasOnline;
+  const isSettled = result?.loadPdf === loadPdf && !(hasFailedOffline && isOnline);
 
   useEffect(() => {
     if (isSettled) return undefined;
     let isCurrent = true;
     loadPdf().then(
       (bytes) => {
-        if (isCurrent) setResult({ loadPdf, bytes });
+        if (isCurrent) setResult({ loadPdf, bytes, wasOnline: isOnline });
       },
       (error: unknown) => {
         // A failed download is routine offline, and the screen explains it.
         if (!(error instanceof ApiError)) logger.logError('Loading the PDF failed', error);
-        if (isCurrent) setResult({ loadPdf, bytes: null });
+        if (isCurrent) setResult({ loadPdf, bytes: null, wasOnline: isOnline });
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [isSettled, loadPdf, logger]);
+  }, [isSettled, isOnline, loadPdf, logger]);
 
   return {
     bytes: isSettled ? result.bytes : null,
