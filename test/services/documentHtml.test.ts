@@ -165,6 +165,17 @@ describe('certificate', () => {
     expect(await buildCertificateText(orderId)).toContain(expected);
   });
 
+  it('lists a refund apart from the payments', async () => {
+    const orderId = await createPricedOrder();
+    await addTestPayment(database, { orderId, amountMinor: 315_000 });
+    await markOrderDone(database, orderId, 0);
+    await addTestPayment(database, { orderId, kind: 'refund', amountMinor: 100_000 });
+
+    expect(await buildCertificateText(orderId)).toContain(
+      'Paid in cash 3,150.00 Refunded 1,000.00 Due 0.00',
+    );
+  });
+
   it.each([
     [315_000, 'Три тысячи сто пятьдесят рублей 00 копеек'],
     [2_100_222, 'Двадцать одна тысяча два рубля 22 копейки'],

@@ -60,6 +60,7 @@ export const certificate = {
     totalInWords: 'Total in words:',
     paid: 'Paid',
     paymentMethod: { cash: 'in cash', card: 'by card', transfer: 'by transfer' },
+    refunded: 'Refunded',
     due: 'Due',
     overpaid: 'Overpaid',
     warrantyTerm_one: 'Warranty: {{count}} month',

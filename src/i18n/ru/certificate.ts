@@ -60,6 +60,7 @@ export const certificate = {
     totalInWords: 'Сумма прописью:',
     paid: 'Оплачено',
     paymentMethod: { cash: 'наличными', card: 'картой', transfer: 'переводом' },
+    refunded: 'Возвращено',
     due: 'К оплате',
     overpaid: 'Переплата',
     warrantyTerm_one: 'Гарантия: {{count}} месяц',

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { convert as convertRoublesToWords } from 'number-to-words-ru';
 
 import { MINOR_PER_UNIT } from '../../domain/money';
@@ -43,8 +44,15 @@ function renderPaymentRows({ t, format, details: { order, payments } }: Template
     .map((payment) => t(`certificate.document.paymentMethod.${payment.method}`));
   const paidLabel = joinText([t('certificate.document.paid'), uniq(methods).join(', ')], ' ');
   const balanceLabel = t(`certificate.document.${order.balanceMinor < 0 ? 'overpaid' : 'due'}`);
+  const refunds = payments.filter((payment) => payment.kind === 'refund');
+  const refundedMinor = sumBy(refunds, (refund) => refund.amountMinor);
+  const refundRow = renderSumRow(
+    t('certificate.document.refunded'),
+    format.formatExactAmount(refundedMinor),
+  );
   return [
-    renderSumRow(paidLabel, format.formatExactAmount(order.paidMinor)),
+    renderSumRow(paidLabel, format.formatExactAmount(order.paidMinor + refundedMinor)),
+    ...(refundedMinor > 0 ? [refundRow] : []),
     renderSumRow(balanceLabel, format.formatExactAmount(Math.abs(order.balanceMinor))),
   ];
 }
