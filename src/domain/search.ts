@@ -11,7 +11,9 @@ const MAX_TERM_COUNT = 12;
 // Digit groups that start like a phone number (`8 900 123`, `123 45 67`) form one term. Shorter
 // groups, such as the house and flat in `14 52`, stay separate words.
 const TERM_PATTERN = /(?:\+?\d{1,3}[ (-]+|\()?\d{3}(?:[ ()-]*\d)*(?!\S)|\+\d(?:[ ()-]*\d)*|\S+/g;
-const SURROUNDING_PUNCTUATION = /^\(+|[,.;)]+$/g;
+// Addresses are often typed with no space after a separator: `ул.Лесная,14`. `1,5` stays whole.
+const WORD_SEPARATOR = /(?<=\D)[,.;]|[,.;](?=\D)/;
+const SURROUNDING_PUNCTUATION = /^[("«“„]+|[,.;)"»”“]+$/g;
 const NUMBER_SIGN = /[#№] ?/g;
 
 function foldSearchText(text: string): string {
@@ -29,6 +31,7 @@ function listSpellings(term: string, defaultCountry: string): string[] {
 export function parseSearchQuery(text: string, defaultCountry: string): SearchQuery {
   const terms = foldSearchText(text).match(TERM_PATTERN) ?? [];
   return terms
+    .flatMap((term) => term.split(WORD_SEPARATOR))
     .map((term) => term.replace(SURROUNDING_PUNCTUATION, ''))
     .filter((term) => term !== '')
     .slice(0, MAX_TERM_COUNT)
