@@ -1,5 +1,6 @@
 import {
   AsYouType,
+  findPhoneNumbersInText,
   isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
@@ -37,6 +38,12 @@ export function normalizePhoneNumber(text: string, defaultCountry: string): stri
     digits.length >= MIN_INTERNATIONAL_DIGIT_COUNT &&
     parsePhoneNumberFromString(`+${digits}`)?.isValid();
   return isForeignNumberWithoutPlus ? `+${digits}` : compactText;
+}
+
+/** Returns the first complete number in `text`, as it is written there, or null. */
+export function findPhoneText(text: string, defaultCountry: string): string | null {
+  const [match] = findPhoneNumbersInText(text, toCountryCode(defaultCountry));
+  return match ? text.slice(match.startsAt, match.endsAt) : null;
 }
 
 /** Formats a normalized number for display, as in `+7 900 123-45-67`. */

@@ -70,6 +70,9 @@ describe('choosing a client', () => {
   it.each([
     ['8 900 123', { name: '', phone: '8 900 123' }],
     ['Ivanova ', { name: 'Ivanova', phone: '' }],
+    ['Иванова, 8 (900) 123-45-67', { name: 'Иванова', phone: '8 (900) 123-45-67' }],
+    ['+79001234567 Anna', { name: 'Anna', phone: '+79001234567' }],
+    ['Cafe 24', { name: 'Cafe 24', phone: '' }],
   ])('starts a new client from the search text "%s"', (clientSearch, expectedClient) => {
     expect(startNewClient({ ...EMPTY_ORDER_FORM, clientSearch }, 'RU').newClient).toEqual(
       expectedClient,

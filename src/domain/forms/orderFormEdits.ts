@@ -1,8 +1,9 @@
 import { pick } from 'es-toolkit/object/pick';
+import { trim } from 'es-toolkit/string/trim';
 
 import type { ApplianceCategory } from '../enumerations';
 import type { OrderDraft } from '../orderDraft';
-import { formatPhoneNumber, getPhoneFragments } from '../phone';
+import { findPhoneText, formatPhoneNumber, getPhoneFragments } from '../phone';
 import type { Appliance, Client } from '../records';
 import { foldText } from '../text';
 import { changeVisitDate, toVisitSelection } from '../visit';
@@ -12,6 +13,8 @@ import { EMPTY_ORDER_FORM, type OrderFormValues } from './orderForm';
 
 type KnownAppliance = Pick<Appliance, 'id' | 'category' | 'brand' | 'model' | 'serial'>;
 export type KnownClient = Pick<Client, 'id' | 'address'>;
+
+const NAME_SEPARATORS = [' ', ',', ':', '-', '–', '—'];
 
 export function selectClient(values: OrderFormValues, client: KnownClient): OrderFormValues {
   return {
@@ -36,11 +39,13 @@ export function deselectClient(
   };
 }
 
-/** Carries the search text over to the name or the phone, whichever it looks like. */
+/** Carries the search text over to the name, the phone or both. */
 export function startNewClient(values: OrderFormValues, defaultCountry: string): OrderFormValues {
   const text = values.clientSearch.trim();
   const isPhone = getPhoneFragments(text, defaultCountry).length > 0;
-  return { ...values, newClient: isPhone ? { name: '', phone: text } : { name: text, phone: '' } };
+  const phone = isPhone ? text : (findPhoneText(text, defaultCountry) ?? '');
+  const name = trim(text.replace(phone, ''), NAME_SEPARATORS);
+  return { ...values, newClient: { name, phone } };
 }
 
 export function selectAppliance(
