@@ -122,5 +122,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['test/screens/*.tsx'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'jest',
+          property: 'mock',
+          message: 'Screen tests share one module registry. Put this test in test/components.',
+        },
+      ],
+    },
+  },
   prettierConfig,
 ]);
