@@ -1,5 +1,9 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+
+const QUERY_SUBSCRIPTION_TIMER_MS = 500;
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -40,3 +44,7 @@ Error.stackTraceLimit = 10;
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// Unmounting a query hook starts a timer in RTK Query, and Jest kills a worker that needs longer
+// than 500 ms to exit.
+afterAll(() => delay(QUERY_SUBSCRIPTION_TIMER_MS));
