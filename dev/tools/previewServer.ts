@@ -10,9 +10,15 @@ import { listenOnFreePort, type LocalServer } from './localServer';
 
 const EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 
-export async function exportPreview(): Promise<void> {
-  if (process.env.REUSE_EXPORT && existsSync(path.join(EXPORT_DIRECTORY, 'index.html'))) return;
-  const expo = spawnExpo(['export', '--platform', 'web', '--no-minify'], {
+interface ExportOptions {
+  /** Tests leave it off, because minifying makes a first export slower. */
+  isMinified?: boolean;
+}
+
+export async function exportPreview({ isMinified = false }: ExportOptions = {}): Promise<void> {
+  const canReuse = !isMinified && existsSync(path.join(EXPORT_DIRECTORY, 'index.html'));
+  if (process.env.REUSE_EXPORT && canReuse) return;
+  const expo = spawnExpo(['export', '--platform', 'web', ...(isMinified ? [] : ['--no-minify'])], {
     stdio: ['ignore', 'ignore', 'inherit'],
     variables: { EXPO_UNSTABLE_HEADLESS: '1' },
   });
