@@ -1,4 +1,5 @@
-import { mapValues, pickBy } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { SYNCED_TABLES } from '../../src/database/syncedTables';
 import type { Change } from '../../src/services/api/types';

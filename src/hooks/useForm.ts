@@ -30,7 +30,8 @@ function validateValues<Values>(
   t: TFunction,
 ): FormikErrors<Values> {
   try {
-    schema.validateSync(values, { abortEarly: false });
+    // This runs for every key, and capturing the errors' stack traces would take half of its time.
+    schema.validateSync(values, { abortEarly: false, disableStackTrace: true });
     return {};
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;

@@ -1,11 +1,7 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` with `require` evaluates a screen's modules when it first opens, not at start-up. */
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
-import { DeviceRevokedScreen } from '../screens/account/DeviceRevokedScreen';
-import { MemberRemovedScreen } from '../screens/account/MemberRemovedScreen';
-import { SignInScreen } from '../screens/account/SignInScreen';
-import { WorkspaceSetupScreen } from '../screens/account/WorkspaceSetupScreen';
-import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import type { AccountStage } from '../store/accountSlice';
 import { renderScreenLayout } from './screenLayout';
 
@@ -15,12 +11,12 @@ interface AccountStackProps {
   stage: Stage;
 }
 
-const SCREEN_BY_STAGE: Record<Stage, ComponentType> = {
-  signedOut: SignInScreen,
-  workspaceSetup: WorkspaceSetupScreen,
-  firstSync: FirstSyncScreen,
-  memberRemoved: MemberRemovedScreen,
-  deviceRevoked: DeviceRevokedScreen,
+const SCREEN_LOADERS: Record<Stage, () => ComponentType> = {
+  signedOut: () => require('../screens/account/SignInScreen').SignInScreen,
+  workspaceSetup: () => require('../screens/account/WorkspaceSetupScreen').WorkspaceSetupScreen,
+  firstSync: () => require('../screens/sync/FirstSyncScreen').FirstSyncScreen,
+  memberRemoved: () => require('../screens/account/MemberRemovedScreen').MemberRemovedScreen,
+  deviceRevoked: () => require('../screens/account/DeviceRevokedScreen').DeviceRevokedScreen,
 };
 
 const Stack = createNativeStackNavigator<Record<Stage, undefined>>();
@@ -32,7 +28,7 @@ export function AccountStack({ stage }: AccountStackProps): ReactElement {
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, animation: 'fade' }}
     >
-      <Stack.Screen name={stage} component={SCREEN_BY_STAGE[stage]} />
+      <Stack.Screen name={stage} getComponent={SCREEN_LOADERS[stage]} />
     </Stack.Navigator>
   );
 }

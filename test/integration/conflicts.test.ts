@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { FIRST_PAGE } from '../../src/database/paging';
 import { getRecord } from '../../src/database/recordStorage';
