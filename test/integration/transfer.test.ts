@@ -89,6 +89,20 @@ describe('push', () => {
   });
 });
 
+it('pulls pages of 500 records once the first sync is complete', async () => {
+  const owner = await createOwnerDevice();
+  const member = await createMemberDevice(owner);
+  await insertClients(owner, 501);
+  await syncDevices(owner);
+  const interceptor = jest.fn(passRequest);
+  member.interceptNext('/sync/pull', interceptor);
+
+  await syncDevices(member);
+
+  const response = await interceptor.mock.results[0]?.value;
+  expect(response.data.records.clients).toHaveLength(500);
+});
+
 describe('a pull of two pages', () => {
   let owner: SyncDevice;
   let device: SyncDevice;

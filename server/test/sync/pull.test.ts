@@ -122,6 +122,18 @@ describe('pull of 6,000 records', () => {
     );
   });
 
+  it('limits a page to pageSize records', async () => {
+    const { body } = await requestPull(owner).query({ pageSize: 500 });
+
+    expect(body.records.clients).toHaveLength(500);
+  });
+
+  it.each([0, 5001, 'many'])('refuses pageSize %s', async (pageSize) => {
+    const { body } = await requestPull(owner).query({ pageSize });
+
+    expect(body.error.code).toBe('validation_failed');
+  });
+
   it('reports how many records remain', async () => {
     const [firstPage, lastPage] = await pullPages(owner);
 

@@ -3,6 +3,7 @@ import { TRANSFER_TIMEOUT_MS, type ApiClient } from './apiClient';
 import { hasErrorCode } from './apiError';
 import type {
   MissingFile,
+  PullQuery,
   PullResponse,
   PushRequest,
   PushResponse,
@@ -24,11 +25,11 @@ export async function pushChanges(
 
 export async function pullPage(
   apiClient: ApiClient,
-  cursor: string | undefined,
+  query: PullQuery,
   signal: AbortSignal,
 ): Promise<PullResponse> {
   const { data } = await apiClient.get<PullResponse>('/sync/pull', {
-    params: { since: cursor },
+    params: query,
     signal,
     timeout: TRANSFER_TIMEOUT_MS,
   });

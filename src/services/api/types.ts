@@ -1,4 +1,4 @@
-import type { components } from '../../types/api';
+import type { components, operations } from '../../types/api';
 
 type Schemas = components['schemas'];
 
@@ -20,6 +20,7 @@ export type JoinWorkspaceRequest = Schemas['JoinWorkspaceRequest'];
 export type Member = Schemas['Member'];
 export type MissingFile = Schemas['MissingFile'];
 export type PeriodTotals = Schemas['PeriodTotals'];
+export type PullQuery = operations['pullChanges']['parameters']['query'];
 export type PullResponse = Schemas['PullResponse'];
 export type PushRequest = Schemas['PushRequest'];
 export type PushResponse = Schemas['PushResponse'];

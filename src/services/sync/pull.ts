@@ -16,12 +16,17 @@ import type { SyncContext } from './syncContext';
 // Children go first, so that the totals of a new order are computed once, when the order is stored.
 const STORAGE_ORDER = [...SYNCED_TABLE_NAMES].reverse();
 
+// Parsing and storing a page occupies the JavaScript thread. Only the first sync, during which the
+// user cannot work, takes the server's full pages.
+const BACKGROUND_PAGE_SIZE = 500;
+
 async function fetchPage(
-  { database, apiClient, workspaceId, signal }: SyncContext,
+  { database, store, apiClient, workspaceId, signal }: SyncContext,
   cursor: string | undefined,
 ): Promise<PullResponse> {
+  const pageSize = store.getState().account.isFirstSyncComplete ? BACKGROUND_PAGE_SIZE : undefined;
   const page = await requestWithClockCorrection(database, () =>
-    pullPage(apiClient, cursor, signal),
+    pullPage(apiClient, { since: cursor, pageSize }, signal),
   );
   // Without a cursor the server answers for the user's workspace, whichever that is.
   if (page.workspace && page.workspace.id !== workspaceId) {

@@ -102,11 +102,7 @@ it.each(range(FIRST_SEED, FIRST_SEED + RUN_COUNT))(
 
     await runSchedule(seed, model, devices);
 
-    const { records } = await pullPage(
-      devices[0].apiClient,
-      undefined,
-      new AbortController().signal,
-    );
+    const { records } = await pullPage(devices[0].apiClient, {}, new AbortController().signal);
     expectServerToMatchModel(records, model);
     for (const device of devices) {
       await expectDeviceToMatchServer(device, records);

@@ -7,8 +7,6 @@ import { buildRecordJson } from './rows.js';
 import type { TableName } from './schemas.js';
 import { SYNCED_TABLES, TABLE_NAMES, type RecordTable } from './tables.js';
 
-// No two rows of a workspace share a version, so a range of versions bounds the row count too.
-const VERSIONS_PER_PAGE = 5000;
 const MAX_PAGE_BYTES = 4 * BYTES_PER_MEGABYTE;
 
 /** For each table with records, their JSON objects joined by commas. */
@@ -77,14 +75,16 @@ export async function readPage(
   snapshot: Executor,
   workspace: WorkspaceRow,
   afterVersion: number,
+  pageSize: number,
 ): Promise<Page> {
-  const fitsOnePage = workspace.version - afterVersion <= VERSIONS_PER_PAGE;
+  // No two rows of a workspace share a version, so a range of versions bounds the row count too.
+  const fitsOnePage = workspace.version - afterVersion <= pageSize;
   const firstVersion = fitsOnePage
     ? afterVersion + 1
     : await findNextVersion(snapshot, workspace.id, afterVersion);
   if (firstVersion === null) return { records: {}, recordCount: 0, lastVersion: workspace.version };
 
-  const endVersion = Math.min(firstVersion + VERSIONS_PER_PAGE, workspace.version + 1);
+  const endVersion = Math.min(firstVersion + pageSize, workspace.version + 1);
   const candidates = buildUnion(
     (table, tableName) => sql`
       select ${tableName} as table_name, version, ${buildRecordJson(table)} as record

@@ -45,9 +45,15 @@ async function createPageResult(
   snapshot: Executor,
   workspace: WorkspaceRow,
   cursor: Cursor,
+  pageSize: number,
 ): Promise<PullResult> {
   assertCursorNotAhead(cursor, workspace.version);
-  const { records, recordCount, lastVersion } = await readPage(snapshot, workspace, cursor.version);
+  const { records, recordCount, lastVersion } = await readPage(
+    snapshot,
+    workspace,
+    cursor.version,
+    pageSize,
+  );
   const hasMore = lastVersion < workspace.version;
 
   let remainingCount = hasMore ? cursor.remainingCount - recordCount : 0;
@@ -69,6 +75,7 @@ export async function pullChanges(
   database: Database,
   workspaceId: string,
   since: Cursor | undefined,
+  pageSize: number,
 ): Promise<PullResult> {
   // Nearly every poll finds no change, and answering that needs no snapshot.
   const { epoch, version } = await getWorkspaceRow(database, workspaceId);
@@ -78,7 +85,7 @@ export async function pullChanges(
     const workspace = await getWorkspaceRow(snapshot, workspaceId);
     const cursor = since ?? { workspaceId, epoch: workspace.epoch, version: 0, remainingCount: 0 };
     if (cursor.epoch !== workspace.epoch) return createRestoreResult(snapshot, workspace, cursor);
-    return createPageResult(snapshot, workspace, cursor);
+    return createPageResult(snapshot, workspace, cursor, pageSize);
   }, SNAPSHOT_OPTIONS);
 }
 

@@ -24,14 +24,14 @@ export function createSyncRouter({ database }: Dependencies): Router {
   });
 
   router.get('/sync/pull', async (request, response) => {
-    const { since } = parseInput(pullQuerySchema, request.query);
+    const { since, pageSize } = parseInput(pullQuerySchema, request.query);
     const cursor = since ? parseCursor(since) : undefined;
     const { workspaceId } = await requireMembership(
       database,
       response.locals.caller,
       cursor?.workspaceId,
     );
-    const result = await pullChanges(database, workspaceId, cursor);
+    const result = await pullChanges(database, workspaceId, cursor, pageSize);
     response.type('json').send(serializePullResult(result));
   });
 

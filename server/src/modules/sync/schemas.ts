@@ -7,6 +7,7 @@ import { workspaceSchema } from '../workspace/schemas.js';
 import * as fields from './recordSchemas.js';
 
 const MAX_BATCH_SIZE = 1000;
+const MAX_PAGE_SIZE = 5000;
 const MAX_ORDER_NUMBER = 999_999_999;
 
 export const orderNumberSchema = z.int().min(1).max(MAX_ORDER_NUMBER);
@@ -114,7 +115,16 @@ const pushResponseSchema = z
   .object({ results: z.array(changeResultSchema), serverTime: instantSchema })
   .meta({ id: 'PushResponse' });
 
-export const pullQuerySchema = z.object({ since: cursorSchema.optional() });
+export const pullQuerySchema = z.object({
+  since: cursorSchema.optional(),
+  pageSize: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .default(MAX_PAGE_SIZE)
+    .describe('The most records that the page may have'),
+});
 
 export const pullResponseSchema = z
   .object({
