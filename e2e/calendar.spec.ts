@@ -1,3 +1,4 @@
+import { swipeToNextWeek } from './support/calendarSteps';
 import { expect, test } from './support/fixtures';
 
 test('Mine hides the visits of a colleague', async ({ openDevice, demo }) => {
@@ -12,7 +13,7 @@ test('Mine hides the visits of a colleague', async ({ openDevice, demo }) => {
 
 test('an order created from a day of next week appears on that day', async ({ openDevice }) => {
   const { page } = await openDevice({ login: 'owner' });
-  await page.getByRole('button', { name: 'Next week' }).click();
+  await swipeToNextWeek(page);
 
   await page.getByRole('button', { name: 'New order' }).click();
   await page.getByRole('searchbox').fill('8 916 555-01-02');

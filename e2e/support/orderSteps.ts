@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { addDays, format, isSunday } from 'date-fns';
 
+import { swipeToNextWeek } from './calendarSteps';
+
 type Role = Parameters<Page['getByRole']>[0];
 
 // Screens below the top one stay mounted, so text locators must skip hidden elements.
@@ -34,7 +36,7 @@ export async function pickVisitTomorrow(page: Page) {
 
 export async function openTomorrow(page: Page) {
   await tapControl(page, 'Today', 'tab');
-  if (isSunday(new Date())) await tapControl(page, 'Next week');
+  if (isSunday(new Date())) await swipeToNextWeek(page);
   await tapControl(page, new RegExp(`^${format(addDays(new Date(), 1), 'EEEE, d MMMM')}`), 'radio');
 }
 

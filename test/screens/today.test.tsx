@@ -53,6 +53,21 @@ describe('Today', () => {
     expect(await screen.findByRole('radio', { name: 'Week' })).not.toHaveStyle({ flexGrow: 1 });
   });
 
+  it.each([
+    ['Next week', 1],
+    ['Previous week', -1],
+  ])('shows the visits of another week after %s', async (buttonName, weekOffset) => {
+    await createTestOrder(device.database, TODAY_VISIT);
+    const visit = buildTestVisit(addWeeks(getTodayAt(10), weekOffset));
+    await createTestOrder(device.database, { ...visit, fault: 'Door is stuck' });
+    await renderApp(device);
+    fireEvent.press(await screen.findByRole('radio', { name: 'Week' }));
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText(/Door is stuck/)).toBeOnTheScreen();
+  });
+
   it('shows the money taken today', async () => {
     await addTestPayment(device.database, { amountMinor: 240_000 });
     await renderApp(device);

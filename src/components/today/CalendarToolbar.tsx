@@ -10,6 +10,7 @@ import { usePreferences, useUpdatePreferences } from '../../hooks/usePreferences
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { WeekPager } from './WeekPager';
 
 interface CalendarToolbarProps {
   calendar: Calendar;
@@ -21,33 +22,23 @@ const SCOPES = ['mine', 'everyone'] as const;
 export function CalendarToolbar({ calendar }: CalendarToolbarProps): ReactElement {
   const { t } = useTranslation();
   const { members } = useWorkspace();
-  const viewControl = (
-    <SegmentedControl
-      isCompact
-      label={t('today.view.label')}
-      options={VIEWS.map((value) => ({ value, label: t(`today.view.${value}`) }))}
-      value={calendar.view}
-      onChange={calendar.selectView}
-    />
-  );
+  const hasColleagues = members.length > 1;
+  const hasFigures = calendar.visits.length > 0 || calendar.receivedMinor !== 0;
 
-  if (members.length === 1) {
-    return (
-      <Row justify="space-between">
-        <CalendarSummary calendar={calendar} />
-        {viewControl}
-      </Row>
-    );
-  }
   return (
     <>
-      <Row justify="space-between" wrap>
-        <ScopeControl />
-        {viewControl}
+      <Row justify="space-between" wrap={hasColleagues}>
+        {hasColleagues ? <ScopeControl /> : <CalendarSummary calendar={calendar} />}
+        <SegmentedControl
+          isCompact
+          label={t('today.view.label')}
+          options={VIEWS.map((value) => ({ value, label: t(`today.view.${value}`) }))}
+          value={calendar.view}
+          onChange={calendar.selectView}
+        />
       </Row>
-      {(calendar.visits.length > 0 || calendar.receivedMinor !== 0) && (
-        <CalendarSummary calendar={calendar} />
-      )}
+      {calendar.view === 'week' && <WeekPager calendar={calendar} />}
+      {hasColleagues && hasFigures && <CalendarSummary calendar={calendar} />}
     </>
   );
 }

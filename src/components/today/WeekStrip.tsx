@@ -1,14 +1,10 @@
 import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { addCalendarDays, listPeriodDates } from '../../domain/calendar';
+import { listPeriodDates } from '../../domain/calendar';
 import type { Calendar } from '../../hooks/today/useCalendar';
-import { spacing } from '../../theme/tokens';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
 import { WeekStripDay } from './WeekStripDay';
 
 interface WeekStripProps {
@@ -16,14 +12,11 @@ interface WeekStripProps {
 }
 
 const SWIPE_DISTANCE = 24;
+/** Seven days of 48 points do not fit a 320-point screen. */
+const MIN_DAY_WIDTH = 44;
 
 export function WeekStrip({ calendar }: WeekStripProps): ReactElement {
-  const { t } = useTranslation();
-  const { week, today, selectedDate, selectDate, selectView, visitsByDate } = calendar;
-
-  function addWeeks(weekCount: number): void {
-    selectDate(addCalendarDays(selectedDate, weekCount * daysInWeek));
-  }
+  const { week, today, selectedDate, selectDate, selectView, shiftWeek, visitsByDate } = calendar;
 
   function openDay(date: string): void {
     selectDate(date);
@@ -33,18 +26,11 @@ export function WeekStrip({ calendar }: WeekStripProps): ReactElement {
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => addWeeks(translationX < 0 ? 1 : -1));
+    .onEnd(({ translationX }) => shiftWeek(translationX < 0 ? 1 : -1));
 
   return (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} style={styles.strip}>
-        <Touchable
-          aria-label={t('today.previousWeek')}
-          onPress={() => addWeeks(-1)}
-          style={styles.arrow}
-        >
-          <Icon name="chevron-left" size={22} color="onGradient" />
-        </Touchable>
         {listPeriodDates(week).map((date) => (
           <WeekStripDay
             key={date}
@@ -55,19 +41,17 @@ export function WeekStrip({ calendar }: WeekStripProps): ReactElement {
             onPress={() => openDay(date)}
           />
         ))}
-        <Touchable
-          aria-label={t('today.nextWeek')}
-          onPress={() => addWeeks(1)}
-          style={styles.arrow}
-        >
-          <Icon name="chevron-right" size={22} color="onGradient" />
-        </Touchable>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', marginHorizontal: -spacing.lg },
-  arrow: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  strip: {
+    flexDirection: 'row',
+    width: '100%',
+    // On a narrow screen the strip extends into the header's padding.
+    minWidth: daysInWeek * MIN_DAY_WIDTH,
+    alignSelf: 'center',
+  },
 });

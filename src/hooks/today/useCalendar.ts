@@ -1,9 +1,10 @@
+import { daysInWeek } from 'date-fns/constants';
 import { groupBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
 import type { QueryState } from '../../components/ui/state/QueryView';
 import type { CalendarVisit } from '../../database/repositories/calendar';
-import { findCurrentVisit, getWeekPeriod } from '../../domain/calendar';
+import { addCalendarDays, findCurrentVisit, getWeekPeriod } from '../../domain/calendar';
 import { type Period, toCalendarDate } from '../../domain/dates';
 import {
   useCalendarVisitsQuery,
@@ -20,6 +21,8 @@ export interface Calendar {
   selectedDate: string;
   selectDate: (date: string) => void;
   week: Period;
+  /** Selects the same weekday of the previous (-1) or next (1) week. */
+  shiftWeek: (offset: -1 | 1) => void;
   view: CalendarView;
   selectView: (view: CalendarView) => void;
   weekQuery: QueryState<CalendarVisit[]>;
@@ -53,11 +56,16 @@ export function useCalendar(now: Date): Calendar {
   );
   const visits = (view === 'week' ? weekVisits : visitsByDate[selectedDate]) ?? [];
 
+  function selectDate(date: string): void {
+    setPickedDate(date === today ? null : date);
+  }
+
   return {
     today,
     selectedDate,
-    selectDate: (date) => setPickedDate(date === today ? null : date),
+    selectDate,
     week,
+    shiftWeek: (offset) => selectDate(addCalendarDays(selectedDate, offset * daysInWeek)),
     view,
     selectView,
     // The previous week's data has nothing for this date, and would flash "No visits planned".
