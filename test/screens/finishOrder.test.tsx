@@ -130,11 +130,24 @@ describe('payment', () => {
 
   it('is not recorded by default for an order that is already done', async () => {
     await changeOrderStatus(device.database, orderId, 'done');
-    await openFinishOrder();
+    await renderApp(device, 'FinishOrder', { orderId });
 
-    await finishOrder();
+    await pressButton('Save and share certificate');
+    await waitForSharedHtml(device);
 
     expect((await getOrder()).paidMinor).toBe(0);
+  });
+
+  it('is described as still owed on an order that is already done', async () => {
+    await changeOrderStatus(device.database, orderId, 'done');
+
+    await renderApp(device, 'FinishOrder', { orderId });
+
+    expect(
+      await screen.findByText(
+        'A new certificate will be saved. The client will still owe 3,150 ₽.',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('warns about the unpaid remainder before anything is saved', async () => {

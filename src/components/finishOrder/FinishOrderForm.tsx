@@ -22,6 +22,7 @@ export function FinishOrderForm({ details, onFinished }: FinishOrderFormProps): 
   const { t } = useTranslation();
   const { formatOrderNumber } = useFormat();
   const { order, client } = details;
+  const isDone = order.status === 'done';
   const signature = useClientSignature(details);
   const { form, paymentMinor, remainingMinor } = useFinishOrderForm(order, (finishedDetails) =>
     onFinished({
@@ -33,12 +34,12 @@ export function FinishOrderForm({ details, onFinished }: FinishOrderFormProps): 
   return (
     <FormScreen
       form={form}
-      title={t('finishOrder.title')}
+      title={t(isDone ? 'orderCard.menu.warrantyAndSignature' : 'finishOrder.title')}
       subtitle={t('certificate.orderSubtitle', {
         number: formatOrderNumber(order),
         client: client.name,
       })}
-      submitLabel={t('finishOrder.submit')}
+      submitLabel={t(isDone ? 'finishOrder.doneSubmit' : 'finishOrder.submit')}
       submitIcon="share-variant"
       hasUnsavedChanges={form.dirty || signature.strokes.length > 0}
     >
@@ -46,7 +47,11 @@ export function FinishOrderForm({ details, onFinished }: FinishOrderFormProps): 
       <WarrantyCard order={order} />
       <SignatureCard signature={signature} />
       {form.isValid && (
-        <FinishSummary paymentMinor={paymentMinor} remainingMinor={remainingMinor} />
+        <FinishSummary
+          isDone={isDone}
+          paymentMinor={paymentMinor}
+          remainingMinor={remainingMinor}
+        />
       )}
     </FormScreen>
   );

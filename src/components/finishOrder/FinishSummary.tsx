@@ -5,20 +5,25 @@ import { useFormat } from '../../hooks/useFormat';
 import { Notice } from '../ui/Notice';
 
 interface FinishSummaryProps {
+  /** The order is already done, and is opened for its warranty or signature. */
+  isDone: boolean;
   paymentMinor: number;
   remainingMinor: number;
 }
 
 /** Says what the Finish button is going to do. */
-export function FinishSummary({ paymentMinor, remainingMinor }: FinishSummaryProps): ReactElement {
+export function FinishSummary({
+  isDone,
+  paymentMinor,
+  remainingMinor,
+}: FinishSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const keyPrefix = isDone ? 'finishOrder.doneSummary' : 'finishOrder.summary';
 
   if (remainingMinor === 0) {
     const outcome = paymentMinor > 0 ? 'withPayment' : 'withoutPayment';
-    return (
-      <Notice tone="success" icon="check-circle" message={t(`finishOrder.summary.${outcome}`)} />
-    );
+    return <Notice tone="success" icon="check-circle" message={t(`${keyPrefix}.${outcome}`)} />;
   }
   const outcome = remainingMinor > 0 ? 'unpaid' : 'overpaid';
   const amount = formatMoney(Math.abs(remainingMinor));
@@ -26,7 +31,7 @@ export function FinishSummary({ paymentMinor, remainingMinor }: FinishSummaryPro
     <Notice
       tone="warning"
       icon="alert-outline"
-      message={t(`finishOrder.summary.${outcome}`, { amount })}
+      message={t(`${keyPrefix}.${outcome}`, { amount })}
     />
   );
 }

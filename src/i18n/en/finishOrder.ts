@@ -1,6 +1,7 @@
 export const finishOrder = {
   title: 'Finish job',
   submit: 'Finish and share certificate',
+  doneSubmit: 'Save and share certificate',
   finished: 'Job finished, certificate saved',
   payLater: 'Pay later',
   payNow: 'Pay now',
@@ -23,6 +24,12 @@ export const finishOrder = {
     withoutPayment: 'The order will be marked done and the certificate saved.',
     unpaid: 'The order will be marked done, and the client will owe {{amount}}.',
     overpaid: 'The order will be marked done, overpaid by {{amount}}.',
+  },
+  doneSummary: {
+    withPayment: 'The payment will be recorded and a new certificate saved.',
+    withoutPayment: 'A new certificate will be saved.',
+    unpaid: 'A new certificate will be saved. The client will still owe {{amount}}.',
+    overpaid: 'A new certificate will be saved. The order will be overpaid by {{amount}}.',
   },
   unpaid: {
     title: '{{amount}} is still unpaid',
