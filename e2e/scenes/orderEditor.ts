@@ -5,7 +5,7 @@ export const scenes: Scene[] = [
     name: 'client-search',
     open: async ({ page, demo, t, tap }) => {
       await tap(t('orderEditor.newTitle'));
-      await tap(t('labels.applianceCategory.washer'), 'radio');
+      await tap(t('labels.applianceCategoryShort.washer'), 'radio');
       await tap(t('orderEditor.faults.noDrain'));
       await page.getByRole('searchbox').fill(demo.clients.ivanova.phone.slice(0, 9));
       await page.getByText(demo.clients.ivanova.name).filter({ visible: true }).first().waitFor();
@@ -40,6 +40,15 @@ export const scenes: Scene[] = [
       await tap(t('visit.title.schedule'));
       await tap(t('labels.day.tomorrow'), 'radio');
       await tap(/^11:00/, 'radio');
+    },
+  },
+  {
+    name: 'nameplate',
+    open: async ({ device, page, demo, t }) => {
+      await device.openRoute('OrderEditor', { orderId: demo.orders.inProgress.id });
+      await page
+        .getByText(t('orderEditor.applianceAndFault'))
+        .evaluate((heading) => heading.scrollIntoView());
     },
   },
 ];

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import type { Device } from '../../services/api/types';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -22,7 +23,7 @@ export function DeviceCard({ device, onRevoke }: DeviceCardProps): ReactElement 
 
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" style={styles.row}>
         <IconTile
           icon={isCurrent ? 'cellphone-check' : 'cellphone'}
           tone={isCurrent ? 'success' : 'primary'}
@@ -52,5 +53,7 @@ export function DeviceCard({ device, onRevoke }: DeviceCardProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  // The button's touch target extends into the card's padding.
+  row: { marginRight: -spacing.md },
   texts: { flex: 1 },
 });

@@ -24,7 +24,7 @@ export function ApplianceRow({ appliance, onPress }: ApplianceRowProps): ReactEl
       leading={<IconTile icon={getApplianceIcon(category)} />}
       title={formatApplianceName(appliance)}
       subtitle={serial ? t('clients.appliance.serialValue', { serial }) : categoryLabel}
-      trailing={warrantyOrder && <WarrantyBadge />}
+      pill={warrantyOrder && <WarrantyBadge />}
       onPress={onPress}
     />
   );

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useToast } from '../../context/ToastContext';
 import { buildCallUrl, buildRouteUrl } from '../../domain/contactLinks';
 import type { Client } from '../../domain/records';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import { spacing } from '../../theme/tokens';
 import { MessageSheet } from '../message/MessageSheet';
 import { type Action, Button } from '../ui/Button';
@@ -31,13 +32,13 @@ export function ContactActions({
 }: ContactActionsProps): ReactElement {
   const { t } = useTranslation();
   const { mapsApp } = usePreferences();
-  const { width, fontScale } = useWindowDimensions();
+  const windowWidth = useScaledWindowWidth();
   const openUrl = useOpenUrl();
   const { showErrorToast } = useToast();
   const [isMessageOpen, setIsMessageOpen] = useState(false);
 
   function renderButton(action: Action): ReactElement {
-    const style = width / fontScale < MIN_INLINE_WIDTH ? styles.stacked : styles.inline;
+    const style = windowWidth < MIN_INLINE_WIDTH ? styles.stacked : styles.inline;
     return <Button {...action} isCompact variant={variant} style={style} />;
   }
 

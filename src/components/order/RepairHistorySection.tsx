@@ -71,7 +71,7 @@ export function RepairHistorySection({ details }: RepairHistorySectionProps): Re
             icon="package-variant-closed"
             title={fix.name}
             subtitle={describeUsage(fix)}
-            trailing={<AvailabilityPill stockMilli={fix.stockMilli} />}
+            pill={<AvailabilityPill stockMilli={fix.stockMilli} />}
           />
         ))}
         {history.work.map((fix) => (

@@ -6,7 +6,6 @@ import type { OrderWithRelations } from '../../database/repositories/orderRelati
 import { joinText } from '../../domain/text';
 import { usePushOrderCard } from '../../hooks/orderCard/usePushOrderCard';
 import { useFormat } from '../../hooks/useFormat';
-import { AmountWithPill } from '../ui/AmountWithPill';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -21,7 +20,7 @@ export function PreviousOrdersSection({
 }: PreviousOrdersSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatApplianceName, formatOrderNumber, formatShortDate } = useFormat();
+  const { formatApplianceName, formatMoney, formatOrderNumber, formatShortDate } = useFormat();
   const pushOrderCard = usePushOrderCard();
 
   if (previousOrders.length === 0) return null;
@@ -41,12 +40,8 @@ export function PreviousOrdersSection({
             title={`${formatOrderNumber(order)} · ${formatShortDate(order.createdAt)}`}
             subtitle={joinText([appliance && formatApplianceName(appliance), order.fault], ' · ')}
             subtitleLineCount={2}
-            trailing={
-              <AmountWithPill
-                amountMinor={order.totalMinor}
-                pill={<StatusPill status={order.status} />}
-              />
-            }
+            value={formatMoney(order.totalMinor)}
+            pill={<StatusPill status={order.status} />}
             onPress={() => pushOrderCard(order.id)}
           />
         ))}

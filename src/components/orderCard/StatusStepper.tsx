@@ -7,10 +7,13 @@ import type { ColorName } from '../../theme/colors';
 import { radius, size, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';
+import { StatusPill } from '../ui/StatusPill';
 import { Touchable } from '../ui/Touchable';
 
 interface StatusStepperProps {
   status: Exclude<OrderStatus, 'cancelled'>;
+  /** Shows the status as a pill before the bars, instead of a label under each bar. */
+  isCompact: boolean;
   onPress: () => void;
 }
 
@@ -21,7 +24,7 @@ const PROGRESS_COLORS: Partial<Record<OrderStatus, ColorName>> = {
   done: 'success',
 };
 
-export function StatusStepper({ status, onPress }: StatusStepperProps): ReactElement {
+export function StatusStepper({ status, isCompact, onPress }: StatusStepperProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const currentIndex = STEPS.indexOf(status === 'waiting_parts' ? 'in_progress' : status);
@@ -29,6 +32,11 @@ export function StatusStepper({ status, onPress }: StatusStepperProps): ReactEle
 
   return (
     <View style={styles.stepper}>
+      {isCompact && (
+        <View style={styles.pill}>
+          <StatusPill status={status} />
+        </View>
+      )}
       {STEPS.map((step, index) => (
         <View key={step} aria-hidden style={styles.step}>
           <View
@@ -37,12 +45,14 @@ export function StatusStepper({ status, onPress }: StatusStepperProps): ReactEle
               { backgroundColor: index <= currentIndex ? colors[progressColor] : colors.border },
             ]}
           />
-          <AppText
-            variant={index === currentIndex ? 'captionStrong' : 'caption'}
-            color={index === currentIndex ? progressColor : 'textSecondary'}
-          >
-            {t(`labels.orderStatus.${step}`)}
-          </AppText>
+          {!isCompact && (
+            <AppText
+              variant={index === currentIndex ? 'captionStrong' : 'caption'}
+              color={index === currentIndex ? progressColor : 'textSecondary'}
+            >
+              {t(`labels.orderStatus.${step}`)}
+            </AppText>
+          )}
         </View>
       ))}
       <Touchable
@@ -61,10 +71,10 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
+    alignItems: 'center',
     gap: spacing.xs,
   },
-  step: { flexGrow: 1, minWidth: '23%', gap: 6 },
+  pill: { marginRight: spacing.xs },
+  step: { flex: 1, gap: 6 },
   bar: { height: 5, borderRadius: radius.full },
 });

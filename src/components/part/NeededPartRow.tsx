@@ -23,7 +23,7 @@ export const NeededPartRow = memoByValue(function NeededPartRow({
     <ListRow
       title={neededPart.name}
       subtitle={neededPart.appliance && formatApplianceName(neededPart.appliance)}
-      trailing={
+      pill={
         <Pill
           label={t('orderCard.title', { number: formatOrderNumber(neededPart) })}
           {...STATUS_APPEARANCE.waiting_parts}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { PartRow } from '../../database/schema/parts';
 import { joinText } from '../../domain/text';
 import { useFormat } from '../../hooks/useFormat';
-import { AmountWithPill } from '../ui/AmountWithPill';
 import { ListRow } from '../ui/ListRow';
 import { memoByValue } from '../ui/memoByValue';
 import { StockPill } from './StockPill';
@@ -27,9 +26,8 @@ export const PartListRow = memoByValue(function PartListRow({
         [part.sku, t('parts.cost', { amount: formatMoney(part.purchasePriceMinor) })],
         ' · ',
       )}
-      trailing={
-        <AmountWithPill amountMinor={part.salePriceMinor} pill={<StockPill part={part} />} />
-      }
+      value={formatMoney(part.salePriceMinor)}
+      pill={<StockPill part={part} />}
       onPress={() => navigation.navigate('PartCard', { partId: part.id })}
     />
   );

@@ -38,7 +38,7 @@ export function PriceListCategoryChips({
       {categories.map((category) => (
         <Chip
           key={category}
-          label={t(`labels.applianceCategory.${category}`)}
+          label={t(`labels.applianceCategoryShort.${category}`)}
           detail={itemCountByCategory.get(category) ?? 0}
           isSelected={category === value}
           onPress={() => onChange(category)}

@@ -8,6 +8,7 @@ import { toCalendarDate } from '../../domain/dates';
 import type { Calendar } from '../../hooks/today/useCalendar';
 import { useDatePicker } from '../../hooks/useDatePicker';
 import { useFormat } from '../../hooks/useFormat';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -19,10 +20,13 @@ interface DateTitleProps {
 
 /** Three buttons share the line with the title. */
 const MAX_FONT_SCALE = 1.15;
+/** In a narrower window a date with full names wraps beside the buttons. */
+const MIN_FULL_DATE_WIDTH = 360;
 
 export function DateTitle({ calendar }: DateTitleProps): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatShortDate, formatWeekdayDate } = useFormat();
+  const { formatRelativeDate, formatShortDate, formatWeekday, formatWeekdayDate } = useFormat();
+  const isNarrow = useScaledWindowWidth() < MIN_FULL_DATE_WIDTH;
   const { selectedDate, today, selectDate } = calendar;
   const hasRelativeName =
     Math.abs(differenceInCalendarDays(parseISO(selectedDate), parseISO(today))) <= 1;
@@ -36,7 +40,9 @@ export function DateTitle({ calendar }: DateTitleProps): ReactElement {
     <View style={styles.container}>
       {selectedDate === today ? (
         <AppText variant="secondary" color="onGradient" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatWeekdayDate(today)}
+          {isNarrow
+            ? `${formatWeekday(today)}, ${formatShortDate(today)}`
+            : formatWeekdayDate(today)}
         </AppText>
       ) : (
         <Touchable

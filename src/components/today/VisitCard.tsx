@@ -9,6 +9,7 @@ import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useMemberName } from '../../hooks/member/useMemberName';
 import { useOrderDescription } from '../../hooks/order/useOrderDescription';
 import { useFormat } from '../../hooks/useFormat';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
 import { ContactActions } from '../client/ContactActions';
@@ -31,6 +32,9 @@ interface AssigneeLineProps {
   assignedTo: string | null;
 }
 
+/** In a narrower window the times and the status take the first line, instead of a column each. */
+const MIN_COLUMN_LAYOUT_WIDTH = 360;
+
 export const VisitCard = memoByValue(function VisitCard({
   visit,
   isCurrent,
@@ -41,27 +45,36 @@ export const VisitCard = memoByValue(function VisitCard({
   const styles = useStyles();
   const { order } = visit;
   const description = useOrderDescription(order);
+  const isNarrow = useScaledWindowWidth() < MIN_COLUMN_LAYOUT_WIDTH;
+  const pill = visit.isEarlierVisit ? (
+    <Pill icon="history" label={t('orderCard.details.earlierVisit')} />
+  ) : (
+    <StatusPill status={order.status} />
+  );
 
   return (
     <Card style={[styles.card, isCurrent && styles.current]}>
       <Touchable
         onPress={() => navigation.navigate('OrderCard', { orderId: order.id })}
-        style={styles.summary}
+        style={[styles.summary, isNarrow && styles.narrowSummary]}
       >
-        <View style={styles.times}>
-          <AppText variant="bodyStrong">{formatTime(visit.visitStart)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {formatTime(visit.visitEnd)}
-          </AppText>
-        </View>
-        <View style={styles.details}>
+        {isNarrow ? (
+          <Row gap="xs" justify="space-between" wrap>
+            <AppText variant="bodyStrong">{`${formatTime(visit.visitStart)}–${formatTime(visit.visitEnd)}`}</AppText>
+            {pill}
+          </Row>
+        ) : (
+          <View style={styles.times}>
+            <AppText variant="bodyStrong">{formatTime(visit.visitStart)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatTime(visit.visitEnd)}
+            </AppText>
+          </View>
+        )}
+        <View style={[styles.details, !isNarrow && styles.detailsColumn]}>
           <Row gap="xs" justify="space-between" wrap>
             <AppText variant="bodyStrong">{order.clientName}</AppText>
-            {visit.isEarlierVisit ? (
-              <Pill icon="history" label={t('orderCard.details.earlierVisit')} />
-            ) : (
-              <StatusPill status={order.status} />
-            )}
+            {!isNarrow && pill}
           </Row>
           <IconText
             icon={getApplianceIcon(order.applianceCategory)}
@@ -114,7 +127,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: 0, padding: 0, borderWidth: 2, borderColor: colors.surface },
   current: { borderColor: colors.primary },
   summary: { flexDirection: 'row', gap: 10, paddingHorizontal: 14, paddingVertical: spacing.md },
+  narrowSummary: { flexDirection: 'column', gap: spacing.xxs },
   times: { minWidth: 48, paddingTop: 1 },
-  details: { flex: 1, gap: spacing.xxs },
+  details: { gap: spacing.xxs },
+  detailsColumn: { flex: 1 },
   actions: { paddingHorizontal: 14, paddingBottom: 14 },
 }));

@@ -12,7 +12,7 @@ interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export const AppText = memo(function AppText({
   variant = 'body',

@@ -23,7 +23,7 @@ export const ApplianceCategoryPicker = memo(function ApplianceCategoryPicker({
         <OptionTile
           key={category}
           icon={getApplianceIcon(category)}
-          label={t(`labels.applianceCategory.${category}`)}
+          label={t(`labels.applianceCategoryShort.${category}`)}
           isSelected={category === value}
           onPress={() => onChange(category)}
         />

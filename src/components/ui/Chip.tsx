@@ -18,8 +18,6 @@ interface ChipProps {
   isLabelHidden?: boolean;
   /** When defined, the chip has the radio role; otherwise it is a button. */
   isSelected?: boolean;
-  /** Trades its padding for a share of the row, so that short chips fit one line. */
-  isStretched?: boolean;
   tone?: Tone;
   disabled?: boolean;
   onPress: () => void;
@@ -34,7 +32,6 @@ export function Chip({
   icon,
   isLabelHidden = false,
   isSelected,
-  isStretched = false,
   tone,
   disabled,
   onPress,
@@ -53,11 +50,7 @@ export function Chip({
       hitSlop={{ top: CHIP_HIT_SLOP, bottom: CHIP_HIT_SLOP }}
       onLayout={handleLayout}
       onPress={onPress}
-      style={[
-        styles.chip,
-        isStretched && styles.stretched,
-        { backgroundColor: colors[background] },
-      ]}
+      style={[styles.chip, { backgroundColor: colors[background] }]}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}
       {!isLabelHidden && (
@@ -87,5 +80,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.sheet,
   },
-  stretched: { flexGrow: 1, minWidth: size.chip, paddingHorizontal: spacing.xs },
 });

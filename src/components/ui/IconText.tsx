@@ -23,7 +23,7 @@ export function IconText({
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
-        <Icon name={icon} size={18} color={iconColor} />
+        <Icon allowFontScaling name={icon} size={18} color={iconColor} />
       </View>
       <AppText variant="secondary" color={color} numberOfLines={numberOfLines}>
         {text}

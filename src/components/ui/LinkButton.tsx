@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     minWidth: size.touchTarget,
     // The touch target extends into the surrounding gap, so the link is laid out like a line of text.
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
     marginHorizontal: -spacing.sm,
     paddingHorizontal: spacing.sm,
     flexShrink: 1,

@@ -36,7 +36,7 @@ export function Notice({
   const content = (
     <>
       <View style={styles.main}>
-        {icon && <Icon name={icon} size={20} color={foreground} />}
+        {icon && <Icon allowFontScaling name={icon} size={20} color={foreground} />}
         <View style={styles.body}>
           <View style={styles.texts}>
             {title ? (

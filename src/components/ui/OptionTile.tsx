@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radius, spacing } from '../../theme/tokens';
@@ -15,12 +14,8 @@ interface OptionTileProps {
   onPress: () => void;
 }
 
-/** Fits the longest Russian word and wraps two-word names. */
-const MAX_LABEL_WIDTH = 112;
-
 export function OptionTile({ icon, label, isSelected, onPress }: OptionTileProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const handleLayout = useScrollIntoChipRow(isSelected);
   const color = isSelected ? 'onPrimaryTint' : 'text';
   return (
@@ -33,12 +28,7 @@ export function OptionTile({ icon, label, isSelected, onPress }: OptionTileProps
       style={[styles.tile, isSelected && styles.selected]}
     >
       <Icon name={icon} size={26} color={color} />
-      <AppText
-        variant="caption"
-        color={color}
-        align="center"
-        style={{ maxWidth: MAX_LABEL_WIDTH * fontScale }}
-      >
+      <AppText variant="caption" color={color}>
         {label}
       </AppText>
     </Touchable>

@@ -23,7 +23,8 @@ export function Row({
     flexWrap: wrap ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
-    gap: spacing[gap],
+    columnGap: spacing[gap],
+    rowGap: spacing[gap],
   };
   return <View {...viewProps} style={[rowStyle, style]} />;
 }

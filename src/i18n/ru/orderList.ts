@@ -1,5 +1,5 @@
 export const orderList = {
-  search: 'Имя, телефон или адрес',
+  search: 'Имя, телефон, адрес',
   create: 'Создать заказ',
   filter: {
     active: 'Активные',

@@ -15,25 +15,25 @@ interface ChipFieldProps<Value> extends ConnectedProps<Value> {
   label?: string;
   hint?: string;
   options: readonly ChipOption<Value>[];
-  isStretched?: boolean;
+  /** Keeps the chips on one line that scrolls, instead of wrapping them. */
+  isScrollable?: boolean;
 }
 
 export const ChipField = connectField(function ChipField<Value extends string | number | null>({
   options,
-  isStretched,
+  isScrollable = false,
   field: { value, setValue },
   ...fieldProps
 }: ChipFieldProps<Value>): ReactElement {
   return (
     <Field {...fieldProps}>
-      <ChipRow wrap>
+      <ChipRow wrap={!isScrollable}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}
-            isStretched={isStretched}
             onPress={() => setValue(option.value)}
           />
         ))}

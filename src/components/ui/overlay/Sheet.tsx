@@ -83,8 +83,9 @@ export function Sheet({
               </Row>
             </View>
           </GestureDetector>
-          <SheetContent scrollRef={scrollRef}>{children}</SheetContent>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <SheetContent scrollRef={scrollRef} footer={footer}>
+            {children}
+          </SheetContent>
           <KeyboardSpacer />
         </Animated.View>
       </View>
@@ -111,5 +112,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   titleBar: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   titles: { flex: 1, paddingVertical: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 }));
