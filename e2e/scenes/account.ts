@@ -22,6 +22,12 @@ async function requestEmailCode({ device, page, t, tap }: SceneContext) {
   return email;
 }
 
+async function openRejoinSheet({ device, page, t, tap }: SceneContext) {
+  await refusePulls(page, 'workspace_required');
+  await device.syncNow();
+  await tap(new RegExp(t('account.notices.rejoin.title')));
+}
+
 export const scenes: Scene[] = [
   { name: 'sign-in', start: 'signedOut' },
   {
@@ -110,15 +116,7 @@ export const scenes: Scene[] = [
       await page.getByText(t('account.lastMember.message')).waitFor();
     },
   },
-  {
-    name: 'rejoin',
-    start: 'emptyWorkspace',
-    open: async ({ device, page, t, tap }) => {
-      await refusePulls(page, 'workspace_required');
-      await device.syncNow();
-      await tap(new RegExp(t('account.notices.rejoin.title')));
-    },
-  },
+  { name: 'rejoin', start: 'emptyWorkspace', open: openRejoinSheet },
   {
     name: 'member-removed',
     start: 'member',
@@ -149,6 +147,30 @@ export const scenes: Scene[] = [
       await refusePulls(page, 'device_revoked');
       await device.restartApp();
       await page.getByText(t('account.revoked.title')).waitFor();
+    },
+  },
+  {
+    name: 'setup-offline',
+    start: 'signedOut',
+    open: async (context) => {
+      await openWorkspaceSetup(context);
+      await context.device.setOffline(true);
+    },
+  },
+  {
+    name: 'devices-offline',
+    start: 'emptyWorkspace',
+    open: async ({ device }) => {
+      await device.setOffline(true);
+      await device.openRoute('Devices');
+    },
+  },
+  {
+    name: 'rejoin-by-code',
+    start: 'emptyWorkspace',
+    open: async (context) => {
+      await openRejoinSheet(context);
+      await context.tap(new RegExp(context.t('account.rejoin.byCode')));
     },
   },
 ];

@@ -101,4 +101,9 @@ export const scenes: Scene[] = [
       await waitForPdf(context);
     },
   },
+  {
+    name: 'finish-job-cancelled',
+    open: ({ device, demo }) =>
+      device.openRoute('FinishOrder', { orderId: demo.orders.cancelled.id }),
+  },
 ];

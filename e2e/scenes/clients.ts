@@ -88,4 +88,17 @@ export const scenes: Scene[] = [
       await device.openRoute('ContactImport');
     },
   },
+  {
+    name: 'failed',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.setFailingServices(['database']);
+      await tap(t('labels.tab.Clients'), 'tab');
+    },
+  },
+  {
+    name: 'editor',
+    open: ({ device, demo }) =>
+      device.openRoute('ClientEditor', { clientId: demo.clients.ivanova.id }),
+  },
 ];

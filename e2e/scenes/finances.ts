@@ -37,4 +37,12 @@ export const scenes: Scene[] = [
       await tap(`${t('finances.expense.order')}: ${t('finances.expense.noOrder')}`);
     },
   },
+  {
+    name: 'failed',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.setFailingServices(['database']);
+      await tap(t('labels.tab.Finances'), 'tab');
+    },
+  },
 ];

@@ -1,5 +1,6 @@
 import type { Demo } from '../../dev/demo/seedDemo';
 import type { DemoSceneContext, Scene } from '../support/scene';
+import { saveOrderOffline } from '../support/sceneSteps';
 
 function createOrderScene(
   name: string,
@@ -92,4 +93,17 @@ export const scenes: Scene[] = [
   createOrderScene('payment-sheet', 'partlyPaid', ({ t, tap }) =>
     tap(t('orderCard.nextStep.takePayment')),
   ),
+  createOrderScene('edit-refund-sheet', 'refunded', ({ t, tap }) =>
+    tap(new RegExp(`^${t('labels.paymentKind.refund')}`)),
+  ),
+  createOrderScene('cancel-sheet', 'inProgress', (context) =>
+    tapMenuAction(context, context.t('orderCard.cleanup.cancel.confirm')),
+  ),
+  createOrderScene('return-visit-sheet', 'waitingParts', ({ t, tap }) =>
+    tap(t('orderCard.nextStep.planReturnVisit')),
+  ),
+  createOrderScene('details', 'inProgress', (context) =>
+    scrollToHeading(context, context.t('orderCard.details.title')),
+  ),
+  { name: 'offline', start: 'emptyWorkspace', open: saveOrderOffline },
 ];

@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from '../support/scene';
+import { saveOrderOffline } from '../support/sceneSteps';
 
 function openOrders({ t, tap }: SceneContext) {
   return tap(t('labels.tab.Orders'), 'tab');
@@ -26,6 +27,22 @@ export const scenes: Scene[] = [
     open: async (context) => {
       await context.device.setFailingServices(['database']);
       await openOrders(context);
+    },
+  },
+  {
+    name: 'empty-filter',
+    start: 'emptyWorkspace',
+    open: async (context) => {
+      await saveOrderOffline(context);
+      await context.device.openRoute('Tabs', { screen: 'Orders', params: { filter: 'unpaid' } });
+    },
+  },
+  {
+    name: 'offline',
+    start: 'emptyWorkspace',
+    open: async (context) => {
+      await saveOrderOffline(context);
+      await context.device.openRoute('Tabs', { screen: 'Orders' });
     },
   },
 ];

@@ -54,4 +54,40 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'editor', start: 'emptyWorkspace', open: ({ device }) => device.openRoute('PartEditor') },
+  {
+    name: 'editor-filled',
+    open: ({ device, demo }) => device.openRoute('PartEditor', { partId: demo.parts.drainPump.id }),
+  },
+  {
+    name: 'low-stock-empty',
+    start: 'emptyWorkspace',
+    open: async ({ t, tap }) => {
+      await tap(t('labels.tab.Parts'), 'tab');
+      await tap(t('parts.filter.lowStock'), 'radio');
+    },
+  },
+  {
+    name: 'to-buy-empty',
+    start: 'emptyWorkspace',
+    open: async ({ t, tap }) => {
+      await tap(t('labels.tab.Parts'), 'tab');
+      await tap(t('parts.filter.toBuy'), 'radio');
+    },
+  },
+  {
+    name: 'receive-sheet-empty',
+    start: 'emptyWorkspace',
+    open: async ({ t, tap }) => {
+      await tap(t('labels.tab.Parts'), 'tab');
+      await tap(t('parts.receive.title'));
+    },
+  },
+  {
+    name: 'failed',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.setFailingServices(['database']);
+      await tap(t('labels.tab.Parts'), 'tab');
+    },
+  },
 ];

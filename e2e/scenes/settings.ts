@@ -84,4 +84,12 @@ export const scenes: Scene[] = [
       await tap(t('help.topics.orderNumber.question'));
     },
   },
+  {
+    name: 'members-offline',
+    start: 'emptyWorkspace',
+    open: async ({ device }) => {
+      await device.setOffline(true);
+      await device.openRoute('Members');
+    },
+  },
 ];

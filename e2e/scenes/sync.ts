@@ -56,4 +56,14 @@ export const scenes: Scene[] = [
       await context.device.setOffline(true);
     },
   },
+  {
+    name: 'server-unreachable',
+    start: 'emptyWorkspace',
+    open: async ({ device, page, t, tap }) => {
+      await page.route('**/sync/pull*', (route) => route.abort());
+      await device.openRoute('Sync');
+      await tap(t('sync.syncNow'));
+      await page.getByText(t('sync.status.failing')).waitFor();
+    },
+  },
 ];

@@ -12,6 +12,11 @@ const DISPLAYS = [
 
 defineSceneTests(async (device, title) => {
   const { page } = device;
+  // A toast from a step that led to the scene would cover it. One with Undo is part of the scene.
+  await page
+    .getByRole('status')
+    .filter({ hasNot: page.getByRole('button') })
+    .waitFor({ state: 'hidden' });
   const session = await page.context().newCDPSession(page);
   for (const { width, height, insets } of DISPLAYS) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });

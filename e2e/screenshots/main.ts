@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 const { values: options, positionals: filters } = parseArgs({
   allowPositionals: true,
   options: {
-    variant: { type: 'string', multiple: true, default: ['en', 'ru'] },
+    variant: { type: 'string', multiple: true, default: ['en', 'ru', 'long'] },
     'reuse-export': { type: 'boolean', default: false },
   },
 });

@@ -13,7 +13,7 @@ export async function drawSignature(pad: Locator) {
   for (const index of range(POINT_COUNT)) {
     const progress = index / POINT_COUNT;
     await mouse.move(
-      box.x + box.width * (0.15 + 0.7 * progress + 0.06 * Math.cos(index)),
+      box.x + box.width * (0.14 + 0.55 * progress + 0.06 * Math.cos(index)),
       box.y + box.height * (0.5 + 0.32 * (1.1 - progress) * Math.sin(-index)),
     );
     if (index === 0) await mouse.down();
