@@ -75,11 +75,13 @@ export function ListRowBody({
         {!hasTitleLine && titleText}
         {subtitleText}
       </View>
-      {hasFigures && (
+      {valueText ? (
         <View style={styles.figures}>
           {valueText}
           {pill}
         </View>
+      ) : (
+        pill
       )}
     </View>
   );

@@ -21,5 +21,5 @@ export function WarrantyTermField({ name, hint }: WarrantyTermFieldProps): React
     label: getWarrantyLabel(months),
   }));
 
-  return <ChipField isScrollable name={name} hint={hint} options={options} />;
+  return <ChipField name={name} hint={hint} options={options} />;
 }

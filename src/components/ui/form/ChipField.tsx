@@ -15,19 +15,16 @@ interface ChipFieldProps<Value> extends ConnectedProps<Value> {
   label?: string;
   hint?: string;
   options: readonly ChipOption<Value>[];
-  /** Keeps the chips on one line that scrolls, instead of wrapping them. */
-  isScrollable?: boolean;
 }
 
 export const ChipField = connectField(function ChipField<Value extends string | number | null>({
   options,
-  isScrollable = false,
   field: { value, setValue },
   ...fieldProps
 }: ChipFieldProps<Value>): ReactElement {
   return (
     <Field {...fieldProps}>
-      <ChipRow wrap={!isScrollable}>
+      <ChipRow wrap>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
