@@ -31,14 +31,12 @@ export function PartForm({ part, initialName = '' }: PartFormProps): ReactElemen
       )}
       <Card>
         <TextField name="name" label={t('labels.field.name')} autoFocus={part === null} />
-        <FieldRow>
-          <IdentifierField name="sku" label={t('parts.field.sku')} />
-          <TextField
-            name="category"
-            label={t('parts.field.category')}
-            placeholder={t('parts.field.categoryPlaceholder')}
-          />
-        </FieldRow>
+        <IdentifierField name="sku" label={t('parts.field.sku')} />
+        <TextField
+          name="category"
+          label={t('parts.field.category')}
+          placeholder={t('parts.field.categoryPlaceholder')}
+        />
       </Card>
       <Card title={t('parts.editor.prices')}>
         <FieldRow>

@@ -30,6 +30,7 @@ export function StockPartPicker({
   const { formatMoney, formatQuantity } = useFormat();
   const [{ value: partId }, , { setValue: setPartId }] = useField<string | null>('partId');
   const suggestionsQuery = usePartSuggestionsQuery(useDebouncedSearchQuery(searchText));
+  const emptyHint = t(searchText === '' ? 'parts.empty.all.title' : 'parts.notInStock');
 
   function handleSearch(text: string): void {
     // The new results may not include the selected part, and a hidden selection must not be saved.
@@ -39,10 +40,7 @@ export function StockPartPicker({
 
   return (
     <>
-      <Field
-        name="partId"
-        hint={suggestionsQuery.data?.length === 0 ? t('parts.notInStock') : undefined}
-      >
+      <Field name="partId" hint={suggestionsQuery.data?.length === 0 ? emptyHint : undefined}>
         <SearchField
           placeholder={t('parts.search')}
           value={searchText}

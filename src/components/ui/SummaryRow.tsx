@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
@@ -14,7 +15,7 @@ interface SummaryRowProps {
 export function SummaryRow({ label, value, isTotal = false }: SummaryRowProps): ReactElement {
   const variant = isTotal ? 'heading' : 'secondary';
   return (
-    <Row accessible role="group" aria-label={`${label}: ${value}`} gap="xxs" wrap>
+    <Row accessible role="group" aria-label={`${label}: ${value}`} gap="md" wrap style={styles.row}>
       <AppText variant={variant} color={isTotal ? 'text' : 'textSecondary'}>
         {label}
       </AppText>
@@ -26,5 +27,6 @@ export function SummaryRow({ label, value, isTotal = false }: SummaryRowProps): 
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: spacing.xxs },
   value: { flexGrow: 1 },
 });
