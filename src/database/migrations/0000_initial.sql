@@ -170,8 +170,7 @@ CREATE INDEX `orders_visit` ON `orders` (`visit_start`);--> statement-breakpoint
 CREATE INDEX `orders_created` ON `orders` (`created_at`,`deleted`,`client_id`,`search_text`);--> statement-breakpoint
 CREATE INDEX `orders_temporary_number` ON `orders` (`temporary_number`);--> statement-breakpoint
 CREATE INDEX `orders_status_changed` ON `orders` (`status`,`deleted`,`status_changed_at`);--> statement-breakpoint
-CREATE INDEX `orders_status_balance` ON `orders` (`status`,`deleted`,`balance_minor`,`client_id`);--> statement-breakpoint
-CREATE INDEX `orders_active` ON `orders` (case status when 'in_progress' then 0 when 'scheduled' then 1 when 'waiting_parts' then 2 when 'new' then 3 end,visit_start is null,`visit_start`,created_at desc) WHERE case status when 'in_progress' then 0 when 'scheduled' then 1 when 'waiting_parts' then 2 when 'new' then 3 end is not null;--> statement-breakpoint
+CREATE INDEX `orders_status_balance` ON `orders` (`status`,`deleted`,`balance_minor`);--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -197,12 +196,10 @@ CREATE TABLE `parts` (
 	`purchase_price_minor` integer NOT NULL,
 	`sale_price_minor` integer NOT NULL,
 	`search_text` text NOT NULL,
-	`stock_milli` integer DEFAULT 0 NOT NULL,
-	`last_used_at` text
+	`stock_milli` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `parts_search` ON `parts` (`search_text`,`deleted`,`id`);--> statement-breakpoint
-CREATE INDEX `parts_last_used` ON `parts` (last_used_at desc,`search_text`);--> statement-breakpoint
 CREATE TABLE `price_list_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
