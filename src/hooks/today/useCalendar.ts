@@ -1,5 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useMemo, useState } from 'react';
 
 import type { QueryState } from '../../components/ui/state/QueryView';
