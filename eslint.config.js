@@ -20,6 +20,11 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
   message: `Imports point one way: ${LAYERS.map((row) => row.join(', ')).join(' → ')}.`,
 }));
 
+const libraryIndexes = ['date-fns', 'date-fns/locale', 'es-toolkit'].map((name) => ({
+  name,
+  message: 'This loads hundreds of modules. Import one: date-fns/addDays, es-toolkit/array/uniq.',
+}));
+
 const HERMES_MESSAGE = 'Hermes lacks this on at least one platform, although Node has it.';
 
 const hermesRules = {
@@ -107,11 +112,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: [...APP_FILES, '{dev,test}/**/*.{ts,tsx}'],
+    rules: { 'no-restricted-imports': ['error', { paths: libraryIndexes }] },
+  },
+  {
     files: ['src/domain/**/*.ts'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
+          paths: libraryIndexes,
           patterns: [
             {
               regex: '^@?(react|expo|drizzle|reduxjs)',
