@@ -41,6 +41,8 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 
 // React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+// It also reads this clock for each component, and the preset's mock would record every call.
+performance.now = Date.now;
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
