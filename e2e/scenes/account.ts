@@ -29,7 +29,7 @@ async function openRejoinSheet({ device, page, t, tap }: SceneContext) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'sign-in', start: 'signedOut' },
+  { name: 'sign-in', isPrimary: true, start: 'signedOut' },
   {
     name: 'sign-in-offline',
     start: 'signedOut',
@@ -38,7 +38,7 @@ export const scenes: Scene[] = [
       await device.setOffline(true);
     },
   },
-  { name: 'setup-create', start: 'signedOut', open: openWorkspaceSetup },
+  { name: 'setup-create', isPrimary: true, start: 'signedOut', open: openWorkspaceSetup },
   {
     name: 'setup-join-invalid',
     start: 'signedOut',
@@ -60,12 +60,14 @@ export const scenes: Scene[] = [
   },
   {
     name: 'recovery-email',
+    isPrimary: true,
     start: 'emptyWorkspace',
     open: ({ device }) => device.openRoute('RecoveryEmail'),
   },
   { name: 'email-code', start: 'emptyWorkspace', open: requestEmailCode },
   {
     name: 'devices',
+    isPrimary: true,
     start: 'emptyWorkspace',
     open: async ({ device, page, t }) => {
       await page.route('**/account', async (route) => {
@@ -119,6 +121,7 @@ export const scenes: Scene[] = [
   { name: 'rejoin', start: 'emptyWorkspace', open: openRejoinSheet },
   {
     name: 'member-removed',
+    isPrimary: true,
     start: 'member',
     open: async (context) => {
       const { device, page, demo, t } = context;
@@ -142,6 +145,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'device-revoked',
+    isPrimary: true,
     start: 'emptyWorkspace',
     open: async ({ device, page, t }) => {
       await refusePulls(page, 'device_revoked');

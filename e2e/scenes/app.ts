@@ -5,6 +5,7 @@ import type { Scene } from '../support/scene';
 export const scenes: Scene[] = [
   {
     name: 'startup-failed',
+    isPrimary: true,
     start: 'signedOut',
     open: async ({ device, page, t }) => {
       await device.setFailingServices(['database']);

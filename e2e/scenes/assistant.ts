@@ -33,6 +33,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'diagnose',
+    isPrimary: true,
     open: async ({ device, page, demo, t, tap }) => {
       await device.openRoute('Assistant', { orderId: demo.orders.inProgress.id });
       await tap(t('assistant.send'));
@@ -92,6 +93,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'error-code',
+    isPrimary: true,
     open: ({ device, demo }) =>
       device.openRoute('ErrorCode', { orderId: demo.orders.inProgress.id }),
   },

@@ -8,6 +8,7 @@ function waitForPdf({ page, t }: SceneContext) {
 export const scenes: Scene[] = [
   {
     name: 'finish-job',
+    isPrimary: true,
     open: async ({ device, demo, page, t }) => {
       await device.openRoute('FinishOrder', { orderId: demo.orders.inProgress.id });
       await drawSignature(page.getByRole('img', { name: t('finishOrder.signature.pad') }));
@@ -52,6 +53,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'preview',
+    isPrimary: true,
     open: async (context) => {
       await context.device.openRoute('Certificate', { orderId: context.demo.orders.done.id });
       await waitForPdf(context);
@@ -96,6 +98,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'estimate',
+    isPrimary: true,
     open: async (context) => {
       await context.device.openRoute('Estimate', { orderId: context.demo.orders.inProgress.id });
       await waitForPdf(context);

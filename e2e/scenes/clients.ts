@@ -1,7 +1,7 @@
 import type { Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
-  { name: 'list', open: ({ t, tap }) => tap(t('labels.tab.Clients'), 'tab') },
+  { name: 'list', isPrimary: true, open: ({ t, tap }) => tap(t('labels.tab.Clients'), 'tab') },
   {
     name: 'list-empty',
     start: 'emptyWorkspace',
@@ -17,6 +17,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'card',
+    isPrimary: true,
     open: ({ device, demo }) =>
       device.openRoute('ClientCard', { clientId: demo.clients.ivanova.id }),
   },
@@ -75,6 +76,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'contacts',
+    isPrimary: true,
     open: async ({ device, tap }) => {
       await device.openRoute('ContactImport');
       await tap(/Alla Gromova/, 'checkbox');
@@ -98,6 +100,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'editor',
+    isPrimary: true,
     open: ({ device, demo }) =>
       device.openRoute('ClientEditor', { clientId: demo.clients.ivanova.id }),
   },

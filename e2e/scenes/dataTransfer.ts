@@ -42,7 +42,12 @@ export const scenes: Scene[] = [
     start: 'emptyWorkspace',
     open: (context) => pickStockFile(context, ['Buy two belts']),
   },
-  { name: 'import-preview', start: 'emptyWorkspace', open: (context) => pickStockFile(context) },
+  {
+    name: 'import-preview',
+    isPrimary: true,
+    start: 'emptyWorkspace',
+    open: (context) => pickStockFile(context),
+  },
   {
     name: 'import-without-header',
     start: 'emptyWorkspace',
@@ -58,6 +63,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'export',
+    isPrimary: true,
     start: 'emptyWorkspace',
     open: async ({ device, t, tap }) => {
       await device.openRoute('Export');

@@ -3,6 +3,7 @@ import type { Scene } from '../support/scene';
 export const scenes: Scene[] = [
   {
     name: 'summary',
+    isPrimary: true,
     open: async ({ t, tap }) => {
       await tap(t('labels.tab.Finances'), 'tab');
       await tap(t('finances.period.lastMonth'), 'radio');
@@ -23,10 +24,11 @@ export const scenes: Scene[] = [
     start: 'emptyWorkspace',
     open: ({ t, tap }) => tap(t('labels.tab.Finances'), 'tab'),
   },
-  { name: 'debts', open: ({ device }) => device.openRoute('Debts') },
+  { name: 'debts', isPrimary: true, open: ({ device }) => device.openRoute('Debts') },
   { name: 'debts-empty', start: 'emptyWorkspace', open: ({ device }) => device.openRoute('Debts') },
   {
     name: 'expense-editor',
+    isPrimary: true,
     open: ({ device, demo }) =>
       device.openRoute('ExpenseEditor', { expenseId: demo.records.expenses[0]?.id }),
   },

@@ -34,7 +34,7 @@ async function openPartPicker({ t, tap }: DemoSceneContext) {
 }
 
 export const scenes: Scene[] = [
-  createOrderScene('in-progress', 'inProgress'),
+  { ...createOrderScene('in-progress', 'inProgress'), isPrimary: true },
   createOrderScene('waiting-for-parts', 'waitingParts'),
   createOrderScene('new', 'new'),
   createOrderScene('cancelled', 'cancelled'),

@@ -3,6 +3,7 @@ import type { Scene } from '../support/scene';
 export const scenes: Scene[] = [
   {
     name: 'client-search',
+    isPrimary: true,
     open: async ({ page, demo, t, tap }) => {
       await tap(t('orderEditor.newTitle'));
       await tap(t('labels.applianceCategoryShort.washer'), 'radio');

@@ -6,7 +6,7 @@ function openOrders({ t, tap }: SceneContext) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'active', open: openOrders },
+  { name: 'active', isPrimary: true, open: openOrders },
   {
     name: 'unpaid',
     open: ({ device }) =>

@@ -1,7 +1,11 @@
 import type { Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
-  { name: 'list', open: ({ device }) => device.openRoute('Tabs', { screen: 'Parts' }) },
+  {
+    name: 'list',
+    isPrimary: true,
+    open: ({ device }) => device.openRoute('Tabs', { screen: 'Parts' }),
+  },
   {
     name: 'empty',
     start: 'emptyWorkspace',
@@ -25,6 +29,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'card',
+    isPrimary: true,
     open: ({ device, demo }) => device.openRoute('PartCard', { partId: demo.parts.drainPump.id }),
   },
   {
@@ -53,7 +58,12 @@ export const scenes: Scene[] = [
       await tap(t('parts.recount.title'));
     },
   },
-  { name: 'editor', start: 'emptyWorkspace', open: ({ device }) => device.openRoute('PartEditor') },
+  {
+    name: 'editor',
+    isPrimary: true,
+    start: 'emptyWorkspace',
+    open: ({ device }) => device.openRoute('PartEditor'),
+  },
   {
     name: 'editor-filled',
     open: ({ device, demo }) => device.openRoute('PartEditor', { partId: demo.parts.drainPump.id }),

@@ -30,7 +30,7 @@ export const scenes: Scene[] = [
       await tap(t('photos.takeKind', { kind: t('photos.kind.nameplate') }));
     },
   },
-  { name: 'viewer', open: openViewer },
+  { name: 'viewer', isPrimary: true, open: openViewer },
   {
     name: 'viewer-offline',
     open: async (context) => {

@@ -1,7 +1,7 @@
 import type { Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
-  { name: 'list', open: ({ device }) => device.openRoute('PriceList') },
+  { name: 'list', isPrimary: true, open: ({ device }) => device.openRoute('PriceList') },
   { name: 'empty', start: 'emptyWorkspace', open: ({ device }) => device.openRoute('PriceList') },
   {
     name: 'item-sheet',

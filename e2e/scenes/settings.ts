@@ -11,7 +11,7 @@ async function openMemberMenu({ device, t, tap }: SceneContext) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'main', open: ({ device }) => device.openRoute('Settings') },
+  { name: 'main', isPrimary: true, open: ({ device }) => device.openRoute('Settings') },
   {
     name: 'profile-offline',
     start: 'emptyWorkspace',
@@ -23,6 +23,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'workspace',
+    isPrimary: true,
     start: 'emptyWorkspace',
     open: ({ device }) => device.openRoute('WorkspaceSettings'),
   },
@@ -49,8 +50,12 @@ export const scenes: Scene[] = [
     start: 'member',
     open: ({ device }) => device.openRoute('WorkspaceSettings'),
   },
-  { name: 'certificate-header', open: ({ device }) => device.openRoute('CertificateHeader') },
-  { name: 'members', open: ({ device }) => device.openRoute('Members') },
+  {
+    name: 'certificate-header',
+    isPrimary: true,
+    open: ({ device }) => device.openRoute('CertificateHeader'),
+  },
+  { name: 'members', isPrimary: true, open: ({ device }) => device.openRoute('Members') },
   { name: 'members-read-only', start: 'member', open: ({ device }) => device.openRoute('Members') },
   {
     name: 'members-review-expired-code',
@@ -78,6 +83,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'help',
+    isPrimary: true,
     start: 'emptyWorkspace',
     open: async ({ device, t, tap }) => {
       await device.openRoute('Help');

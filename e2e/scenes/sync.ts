@@ -31,6 +31,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'rejected',
+    isPrimary: true,
     open: async (context) => {
       await rejectPushedChanges(context.page);
       await editClientNotes(context);
@@ -48,7 +49,7 @@ export const scenes: Scene[] = [
       await device.syncNow();
     },
   },
-  { name: 'first-sync', open: startFirstSync },
+  { name: 'first-sync', isPrimary: true, open: startFirstSync },
   {
     name: 'first-sync-offline',
     open: async (context) => {

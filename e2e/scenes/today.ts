@@ -3,7 +3,7 @@ import type { Scene } from '../support/scene';
 import { fillNewOrder } from '../support/sceneSteps';
 
 export const scenes: Scene[] = [
-  { name: 'day' },
+  { name: 'day', isPrimary: true },
   { name: 'week', open: ({ t, tap }) => tap(t('today.view.week'), 'radio') },
   {
     name: 'free-day-offline',

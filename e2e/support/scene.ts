@@ -27,14 +27,24 @@ export interface DemoSceneContext extends SceneContext {
   demo: Demo;
 }
 
+interface BaseScene {
+  name: string;
+  /** Each screen has one primary scene. `npm test` leaves the others to `npm run test:scenes`. */
+  isPrimary?: boolean;
+}
+
+interface DemoScene extends BaseScene {
+  start?: TestLogin;
+  open?: (context: DemoSceneContext) => Promise<unknown>;
+}
+
+interface EmptyScene extends BaseScene {
+  start: 'emptyWorkspace' | 'signedOut';
+  open?: (context: SceneContext) => Promise<unknown>;
+}
+
 /** A screen, sheet or state. Each scene has a device and a workspace of its own, and may edit them. */
-export type Scene =
-  | { name: string; start?: TestLogin; open?: (context: DemoSceneContext) => Promise<unknown> }
-  | {
-      name: string;
-      start: 'emptyWorkspace' | 'signedOut';
-      open?: (context: SceneContext) => Promise<unknown>;
-    };
+export type Scene = DemoScene | EmptyScene;
 
 const SCENES_DIRECTORY = path.join(__dirname, '../scenes');
 
@@ -51,7 +61,8 @@ function createContext(device: Device, dataSet: DataSet): SceneContext {
 }
 
 function defineSceneTest(title: string, scene: Scene, inspectScene: SceneInspector) {
-  test(title, async ({ openDevice, demoId, dataSet }) => {
+  const tag = scene.isPrimary ? '@primary' : '@secondary';
+  test(title, { tag }, async ({ openDevice, demoId, dataSet }) => {
     let device: Device;
     if (scene.start === 'emptyWorkspace' || scene.start === 'signedOut') {
       device = await openDevice({ login: scene.start === 'signedOut' ? undefined : 'owner' });
