@@ -33,10 +33,12 @@ interface TableState {
 type WorkingSet = Record<TableName, TableState>;
 
 function listParentReferences({ table, payload }: RecordWrite): ParentReference[] {
-  return Object.entries(SYNCED_TABLES[table].parents ?? {}).flatMap(([field, parentTable]) => {
+  const references: ParentReference[] = [];
+  for (const [field, parentTable] of Object.entries(SYNCED_TABLES[table].parents ?? {})) {
     const id = payload[field];
-    return typeof id === 'string' ? [{ field, table: parentTable, id }] : [];
-  });
+    if (typeof id === 'string') references.push({ field, table: parentTable, id });
+  }
+  return references;
 }
 
 async function loadWorkingSet(

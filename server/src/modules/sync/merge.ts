@@ -66,13 +66,13 @@ function createRow({ table, recordId, payload, updatedAt }: RecordWrite, version
   }
 
   return {
-    ...fields,
     id: recordId,
     version,
     updatedAt,
     initialTimestampMs: Date.parse(updatedAt),
     restoredVersion: 0,
     fieldEdits: {},
+    ...fields,
   };
 }
 

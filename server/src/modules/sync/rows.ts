@@ -83,21 +83,19 @@ export async function saveRows(
   rows: Row[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns: Record<string, Column> = getTableColumns(table);
+  const columns: Record<string, Column> = omit(getTableColumns(table), ['workspaceId']);
   const definitions = Object.entries(columns).map(
     ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
   );
-  const json = JSON.stringify(rows.map((row) => ({ ...row, workspaceId })));
+  const source = sql`json_to_recordset(${JSON.stringify(rows)}) as fields(${sql.join(definitions, sql`, `)})`;
 
   await transaction
     .insert(table)
-    .select(
-      sql`select * from json_to_recordset(${json}) as fields(${sql.join(definitions, sql`, `)})`,
-    )
+    .select(sql`select ${workspaceId}::uuid, * from ${source}`)
     .onConflictDoUpdate({
       target: [table.workspaceId, table.id],
       set: mapValues(
-        omit(columns, ['workspaceId', 'id']),
+        omit(columns, ['id']),
         (_column, field) => sql`excluded.${sql.identifier(snakeCase(String(field)))}`,
       ),
     });

@@ -56,6 +56,7 @@ export function clampFutureTimestamps<Write extends RecordWrite>(
     latestTimestampMs = Math.max(latestTimestampMs, timestampMs);
   }
 
+  if (replacements.size === 0) return { writes, latestTimestampMs };
   return {
     writes: writes.map((write) => replaceTimestamps(write, replacements)),
     latestTimestampMs,
