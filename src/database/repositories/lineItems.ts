@@ -1,4 +1,4 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit/array/compact';
 import { difference } from 'es-toolkit/array/difference';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
@@ -9,6 +9,7 @@ import { calculateLineAmount, calculateSubtotal, type PricedLine } from '../../d
 import { listIds, type Fields, type LineItem } from '../../domain/records';
 import { RuleError } from '../../domain/ruleError';
 import type { Database } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { getRecord, getRecords } from '../recordStorage';
 import {
   insertRecord,
@@ -31,12 +32,17 @@ export type LineItemChanges = Partial<
   Pick<LineItem, 'name' | 'qtyMilli' | 'unitPriceMinor' | 'unitCostMinor'>
 >;
 
-export async function listLineItems(database: Database, orderId: string): Promise<LineItem[]> {
-  return database.orm
+const getListQuery = definePreparedQuery((orm) =>
+  orm
     .select()
     .from(lineItems)
-    .where(and(eq(lineItems.orderId, orderId), not(lineItems.deleted)))
-    .orderBy(lineItems.createdAt, lineItems.id);
+    .where(and(eq(lineItems.orderId, sql.placeholder('orderId')), not(lineItems.deleted)))
+    .orderBy(lineItems.createdAt, lineItems.id)
+    .prepare(),
+);
+
+export function listLineItems(database: Database, orderId: string): Promise<LineItem[]> {
+  return getListQuery(database.orm).all({ orderId });
 }
 
 /** Each of `changedLines` is new, or replaces the order's line item with the same id. */

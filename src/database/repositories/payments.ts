@@ -1,9 +1,10 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 
 import { calculateWaivedAmount } from '../../domain/balance';
 import type { Fields, Order, Payment } from '../../domain/records';
 import { RuleError } from '../../domain/ruleError';
 import type { Database } from '../database';
+import { definePreparedQuery } from '../preparedQuery';
 import { getRecord } from '../recordStorage';
 import { insertRecord, updateRecord } from '../recordWrites';
 import { payments } from '../schema/finances';
@@ -13,12 +14,17 @@ export type PaymentChanges = Partial<
   Pick<Payment, 'amountMinor' | 'method' | 'paidAt' | 'deleted'>
 >;
 
-export async function listPayments(database: Database, orderId: string): Promise<Payment[]> {
-  return database.orm
+const getListQuery = definePreparedQuery((orm) =>
+  orm
     .select()
     .from(payments)
-    .where(and(eq(payments.orderId, orderId), not(payments.deleted)))
-    .orderBy(payments.paidAt, payments.createdAt);
+    .where(and(eq(payments.orderId, sql.placeholder('orderId')), not(payments.deleted)))
+    .orderBy(payments.paidAt, payments.createdAt)
+    .prepare(),
+);
+
+export function listPayments(database: Database, orderId: string): Promise<Payment[]> {
+  return getListQuery(database.orm).all({ orderId });
 }
 
 /** A merge can leave the paid amount negative, so a write that does not lower it is accepted. */

@@ -48,6 +48,7 @@ export async function findLatestRecountTimes(
 
 /** Stock depends on the order of moves, so a new move follows every known one, whatever the clock says. */
 export async function createStockTimestamp(database: Database, partIds: string[]): Promise<string> {
+  if (partIds.length === 0) return database.clock.createTimestamp();
   const isOfParts = isOneOf(sql`part_id`, partIds);
   const [latestMoveTime] = await database.orm.get<[string | null]>(sql`
     select max(moved_at) from (
