@@ -89,15 +89,15 @@ describe('pull', () => {
     expect(getOutcome(await requestPull(device, '2024-03-05'))).toBe('invalid_cursor');
   });
 
-  it('ends a page of large records at 4 MB', async () => {
-    await applyChanges(
-      device,
+  it('ends a page of large records at 8 MB', async () => {
+    const batches = buildList(2, () =>
       buildList(450, () => buildClient({ notes: 'я'.repeat(5000) })),
     );
+    for (const batch of batches) await applyChanges(device, batch);
 
     const pages = await pullPages(device);
 
-    expect(pages.map((page) => page.records.clients.length)).toEqual([409, 41]);
+    expect(pages.map((page) => page.records.clients.length)).toEqual([819, 81]);
   });
 });
 
@@ -128,7 +128,7 @@ describe('pull of 6,000 records', () => {
     expect(body.records.clients).toHaveLength(500);
   });
 
-  it.each([0, 5001, 'many'])('refuses pageSize %s', async (pageSize) => {
+  it.each([0, 20_001, 'many'])('refuses pageSize %s', async (pageSize) => {
     const { body } = await requestPull(owner).query({ pageSize });
 
     expect(body.error.code).toBe('validation_failed');

@@ -16,15 +16,19 @@ import type { SyncContext } from './syncContext';
 // Children go first, so that the totals of a new order are computed once, when the order is stored.
 const STORAGE_ORDER = [...SYNCED_TABLE_NAMES].reverse();
 
-// Parsing and storing a page occupies the JavaScript thread. Only the first sync, during which the
-// user cannot work, takes the server's full pages.
+// Parsing and storing a page occupies the JavaScript thread, so pages are small while the user works.
 const BACKGROUND_PAGE_SIZE = 500;
+// Each commit rewrites much of every index, so the first sync makes few. A run starts with a
+// smaller page, which shows progress early and still arrives on a slow connection.
+const FIRST_SYNC_PAGE_SIZES = { first: 5000, next: 20_000 };
 
 async function fetchPage(
   { database, store, apiClient, workspaceId, signal }: SyncContext,
   cursor: string | undefined,
+  position: 'first' | 'next',
 ): Promise<PullResponse> {
-  const pageSize = store.getState().account.isFirstSyncComplete ? BACKGROUND_PAGE_SIZE : undefined;
+  const { isFirstSyncComplete } = store.getState().account;
+  const pageSize = isFirstSyncComplete ? BACKGROUND_PAGE_SIZE : FIRST_SYNC_PAGE_SIZES[position];
   const page = await requestWithClockCorrection(database, () =>
     pullPage(apiClient, { since: cursor, pageSize }, signal),
   );
@@ -62,7 +66,7 @@ async function storePageAndFetchNext(
   context: SyncContext,
   page: PullResponse,
 ): Promise<PullResponse> {
-  const nextPage = fetchPage(context, page.cursor);
+  const nextPage = fetchPage(context, page.cursor, 'next');
   // Yielding lets the request leave, and a frame render, before storing occupies the thread.
   const storage = delay(0).then(() => storePage(context, page));
   // The run must not end, even with a failure, while either of the two is in progress.
@@ -72,7 +76,7 @@ async function storePageAndFetchNext(
 }
 
 async function pullPages(context: SyncContext, cursor?: string): Promise<PullResponse['restore']> {
-  let page = await fetchPage(context, cursor);
+  let page = await fetchPage(context, cursor, 'first');
   while (page.hasMore) page = await storePageAndFetchNext(context, page);
   // An idle poll returns the cursor that it was given.
   if (!page.restore && page.cursor !== cursor) await storePage(context, page);

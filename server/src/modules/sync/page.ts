@@ -7,7 +7,7 @@ import { buildRecordJson } from './rows.js';
 import type { TableName } from './schemas.js';
 import { SYNCED_TABLES, TABLE_NAMES, type RecordTable } from './tables.js';
 
-const MAX_PAGE_BYTES = 4 * BYTES_PER_MEGABYTE;
+const MAX_PAGE_BYTES = 8 * BYTES_PER_MEGABYTE;
 
 /** For each table with records, their JSON objects joined by commas. */
 export type SerializedRecords = Partial<Record<TableName, string>>;

@@ -7,7 +7,8 @@ import { workspaceSchema } from '../workspace/schemas.js';
 import * as fields from './recordSchemas.js';
 
 const MAX_BATCH_SIZE = 1000;
-const MAX_PAGE_SIZE = 5000;
+const DEFAULT_PAGE_SIZE = 5000;
+const MAX_PAGE_SIZE = 20_000;
 const MAX_ORDER_NUMBER = 999_999_999;
 
 export const orderNumberSchema = z.int().min(1).max(MAX_ORDER_NUMBER);
@@ -122,7 +123,7 @@ export const pullQuerySchema = z.object({
     .int()
     .min(1)
     .max(MAX_PAGE_SIZE)
-    .default(MAX_PAGE_SIZE)
+    .default(DEFAULT_PAGE_SIZE)
     .describe('The most records that the page may have'),
 });
 
