@@ -4,11 +4,13 @@ import { createDatabase, type Database, type DatabaseOptions } from './database'
 import bundledMigrations from './migrations/bundle.json';
 
 const PRAGMAS = [
+  // Larger pages make the first sync's commits cheaper. This applies only to a new database.
+  'page_size = 16384',
   'journal_mode = WAL',
   // An unsynced payment has no other copy, so a commit must survive a dead battery.
   'synchronous = FULL',
   // A negative size is in KiB.
-  'cache_size = -32000',
+  'cache_size = -64000',
 ];
 
 /** Applies the `migrations` (each a list of statements) that `user_version` does not count yet. */
