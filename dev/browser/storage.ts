@@ -1,3 +1,5 @@
+import { asyncNoop } from 'es-toolkit/function/asyncNoop';
+
 import type { FileStorage, SecureStorage } from '../../src/services/device/types';
 
 const FILE_CACHE_NAME = 'documents';
@@ -44,6 +46,9 @@ export const browserFiles: FileStorage = {
       }
     }
   },
+
+  // A browser keeps no copy of a printed, shared or picked file.
+  deleteCachedFiles: asyncNoop,
 
   async appendFileToForm(form, path, mimeType) {
     form.append('file', new Blob([await readFile(path)], { type: mimeType }));

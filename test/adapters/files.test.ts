@@ -70,6 +70,33 @@ describe('expoFiles', () => {
   });
 });
 
+describe('expoFiles.deleteCachedFiles', () => {
+  function createCachedFile(path: string) {
+    const file = new File(Paths.cache, path);
+    file.create({ intermediates: true, overwrite: true });
+    return file;
+  }
+
+  it.each(['shared/Act.pdf', 'Print/a.pdf', 'ImagePicker/a.jpg', 'DocumentPicker/a.csv'])(
+    'deletes %s',
+    async (path) => {
+      const file = createCachedFile(path);
+
+      await expoFiles.deleteCachedFiles();
+
+      expect(file.exists).toBe(false);
+    },
+  );
+
+  it('keeps a cached font', async () => {
+    const file = createCachedFile('ExponentAsset-1.ttf');
+
+    await expoFiles.deleteCachedFiles();
+
+    expect(file.exists).toBe(true);
+  });
+});
+
 describe('expoSharing.shareFile', () => {
   function getSharedFile() {
     return new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');

@@ -169,6 +169,19 @@ describe('account settings', () => {
     expect(await screen.findByText('2 changes have not synced')).toBeOnTheScreen();
   });
 
+  it('deletes the cached copies of shared files on signing out', async () => {
+    const device = await createTestDevice();
+    const { deleteCachedFiles } = device.services.files;
+    await renderApp(device, 'Settings');
+    await pressButton('Sign out');
+    deleteCachedFiles.mockClear();
+
+    await pressButton('Sign out and erase');
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(deleteCachedFiles).toHaveBeenCalled();
+  });
+
   it('shares the unsynced changes again when the share promise never settles', async () => {
     const device = await createTestDevice();
     const { shareText } = device.services.sharing;

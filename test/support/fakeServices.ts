@@ -44,6 +44,7 @@ function createFakeFiles() {
       const paths = [...bytesByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
       paths.forEach((path) => bytesByPath.delete(path));
     }),
+    deleteCachedFiles: jest.fn(async () => {}),
     appendFileToForm: jest.fn(async (form: FormData, path: string, mimeType: string) => {
       form.append('file', new Blob([(await readFile(path)).slice()], { type: mimeType }));
     }),

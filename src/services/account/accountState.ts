@@ -42,6 +42,7 @@ export async function resetDeviceData(
 ): Promise<void> {
   const nextState = { ...SIGNED_OUT_STATE, ...nextValues };
   await services.files.deleteDirectory(FILES_DIRECTORY);
+  await services.files.deleteCachedFiles();
   await database.runTransaction(async (transaction) => {
     await deleteWorkspaceData(transaction);
     await storedAccountState.write(transaction, nextState);

@@ -9,6 +9,16 @@ declare global {
   }
 }
 
+export const SHARED_FILES_DIRECTORY = 'shared';
+
+// The last three belong to expo-print, expo-image-picker and expo-document-picker. The rest of the
+// cache directory holds files that the running app needs, such as its fonts.
+const CACHE_DIRECTORIES = [SHARED_FILES_DIRECTORY, 'Print', 'ImagePicker', 'DocumentPicker'];
+
+function deleteIfExists(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
 export const expoFiles: FileStorage = {
   hasFile: async (path) => new File(Paths.document, path).exists,
 
@@ -24,11 +34,10 @@ export const expoFiles: FileStorage = {
 
   getFileUri: async (path) => new File(Paths.document, path).uri,
 
-  async deleteDirectory(path) {
-    const directory = new Directory(Paths.document, path);
-    if (directory.exists) {
-      directory.delete();
-    }
+  deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
+
+  async deleteCachedFiles() {
+    for (const name of CACHE_DIRECTORIES) deleteIfExists(new Directory(Paths.cache, name));
   },
 
   async appendFileToForm(form, path, mimeType) {

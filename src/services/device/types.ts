@@ -32,6 +32,8 @@ export interface FileStorage {
   /** Returns a URI that an `Image` can show. It is valid for this run of the app only. */
   getFileUri: (path: string) => Promise<string>;
   deleteDirectory: (path: string) => Promise<void>;
+  /** Deletes the copies that printing, sharing and picking a file leave in the cache directory. */
+  deleteCachedFiles: () => Promise<void>;
   /** Appends the file to a multipart body as the part named `file`. */
   appendFileToForm: (form: FormData, path: string, mimeType: string) => Promise<void>;
 }
