@@ -8,10 +8,7 @@ import type { Scene, SceneContext } from '../support/scene';
 import { editClientNotes } from '../support/sceneSteps';
 import { refusePulls, rejectPushedChanges } from '../support/serverFailures';
 
-async function openWorkspaceSetup({ page, t, tap }: SceneContext) {
-  await tap(t('account.signIn.submit'));
-  await page.getByText(t('account.setup.title')).waitFor();
-}
+const OTHER_DEVICE_NAME = 'Samsung Galaxy A54';
 
 async function requestEmailCode({ device, page, t, tap }: SceneContext) {
   const email = `sergey_${randomUUID().slice(0, 6)}@example.com`;
@@ -28,36 +25,27 @@ async function openRejoinSheet({ device, page, t, tap }: SceneContext) {
   await tap(new RegExp(t('account.notices.rejoin.title')));
 }
 
+async function openTwoDevices({ device, page, t }: SceneContext) {
+  await page.route('**/account', async (route) => {
+    const response = await route.fetch();
+    const { devices } = await response.json();
+    const otherDevice = { ...devices[0], id: 'other', name: OTHER_DEVICE_NAME, isCurrent: false };
+    await route.fulfill({ response, json: { devices: [...devices, otherDevice] } });
+  });
+  await device.openRoute('Devices');
+  await page.getByText(t('account.devices.current')).waitFor();
+}
+
+async function openRemovalDialog(
+  { device, page, t, tap }: SceneContext,
+  kind: 'leave' | 'deletion',
+) {
+  await device.openRoute('Settings');
+  await tap(t(`account.${kind}.action`));
+  await page.getByRole('dialog').waitFor();
+}
+
 export const scenes: Scene[] = [
-  { name: 'sign-in', isPrimary: true, start: 'signedOut' },
-  {
-    name: 'sign-in-offline',
-    start: 'signedOut',
-    open: async ({ device }) => {
-      await device.waitForIdle();
-      await device.setOffline(true);
-    },
-  },
-  { name: 'setup-create', isPrimary: true, start: 'signedOut', open: openWorkspaceSetup },
-  {
-    name: 'setup-join-invalid',
-    start: 'signedOut',
-    open: async (context) => {
-      const { page, t, tap } = context;
-      await openWorkspaceSetup(context);
-      await tap(t('account.setup.mode.join'), 'radio');
-      await page.getByLabel(t('account.fields.inviteCode')).fill('K7M2Q');
-      await tap(t('account.setup.join'));
-    },
-  },
-  {
-    name: 'recover',
-    start: 'signedOut',
-    open: async (context) => {
-      await openWorkspaceSetup(context);
-      await context.tap(context.t('account.setup.recover'));
-    },
-  },
   {
     name: 'recovery-email',
     isPrimary: true,
@@ -65,24 +53,13 @@ export const scenes: Scene[] = [
     open: ({ device }) => device.openRoute('RecoveryEmail'),
   },
   { name: 'email-code', start: 'emptyWorkspace', open: requestEmailCode },
+  { name: 'devices', isPrimary: true, start: 'emptyWorkspace', open: openTwoDevices },
   {
-    name: 'devices',
-    isPrimary: true,
+    name: 'revoke-device-dialog',
     start: 'emptyWorkspace',
-    open: async ({ device, page, t }) => {
-      await page.route('**/account', async (route) => {
-        const response = await route.fetch();
-        const { devices } = await response.json();
-        const otherDevice = {
-          ...devices[0],
-          id: 'other',
-          name: 'Samsung Galaxy A54',
-          isCurrent: false,
-        };
-        await route.fulfill({ response, json: { devices: [...devices, otherDevice] } });
-      });
-      await device.openRoute('Devices');
-      await page.getByText(t('account.devices.current')).waitFor();
+    open: async (context) => {
+      await openTwoDevices(context);
+      await context.tap(context.t('account.devices.revokeLabel', { name: OTHER_DEVICE_NAME }));
     },
   },
   {
@@ -112,11 +89,18 @@ export const scenes: Scene[] = [
   {
     name: 'delete',
     start: 'emptyWorkspace',
-    open: async ({ device, page, t, tap }) => {
-      await device.openRoute('Settings');
-      await tap(t('account.deletion.action'));
-      await page.getByText(t('account.lastMember.message')).waitFor();
-    },
+    open: (context) => openRemovalDialog(context, 'deletion'),
+  },
+  {
+    name: 'delete-as-member',
+    start: 'member',
+    open: (context) => openRemovalDialog(context, 'deletion'),
+  },
+  { name: 'leave', start: 'member', open: (context) => openRemovalDialog(context, 'leave') },
+  {
+    name: 'leave-as-owner',
+    start: 'owner',
+    open: (context) => openRemovalDialog(context, 'leave'),
   },
   { name: 'rejoin', start: 'emptyWorkspace', open: openRejoinSheet },
   {
@@ -151,14 +135,6 @@ export const scenes: Scene[] = [
       await refusePulls(page, 'device_revoked');
       await device.restartApp();
       await page.getByText(t('account.revoked.title')).waitFor();
-    },
-  },
-  {
-    name: 'setup-offline',
-    start: 'signedOut',
-    open: async (context) => {
-      await openWorkspaceSetup(context);
-      await context.device.setOffline(true);
     },
   },
   {

@@ -120,4 +120,21 @@ export const scenes: Scene[] = [
     name: 'error-code-no-brand',
     open: (context) => openErrorCodeAfterEdit(context, 'labels.field.brand', ''),
   },
+  {
+    name: 'clear-dialog',
+    start: 'emptyWorkspace',
+    open: async (context) => {
+      await sendExample(context, 'finance');
+      await context.tap(context.t('assistant.clear.action'));
+    },
+  },
+  {
+    name: 'message-too-long',
+    start: 'emptyWorkspace',
+    open: async ({ device, page, t }) => {
+      await device.openRoute('Assistant');
+      const text = t('assistant.diagnose.emptyMessage').repeat(100);
+      await page.getByRole('textbox', { name: t('assistant.message') }).fill(text);
+    },
+  },
 ];

@@ -109,4 +109,15 @@ export const scenes: Scene[] = [
     open: ({ device, demo }) =>
       device.openRoute('FinishOrder', { orderId: demo.orders.cancelled.id }),
   },
+  {
+    name: 'with-refund',
+    open: async (context) => {
+      await context.device.openRoute('Certificate', { orderId: context.demo.orders.refunded.id });
+      await waitForPdf(context);
+    },
+  },
+  {
+    name: 'no-items',
+    open: ({ device, demo }) => device.openRoute('Certificate', { orderId: demo.orders.new.id }),
+  },
 ];

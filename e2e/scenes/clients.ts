@@ -104,4 +104,21 @@ export const scenes: Scene[] = [
     open: ({ device, demo }) =>
       device.openRoute('ClientEditor', { clientId: demo.clients.ivanova.id }),
   },
+  {
+    name: 'choose-phone-dialog',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.openRoute('ClientEditor');
+      await tap(t('clients.contacts.pick'));
+    },
+  },
+  {
+    name: 'contacts-denied-dialog',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.setDeniedPermissions(['contacts']);
+      await device.openRoute('ClientEditor');
+      await tap(t('clients.contacts.pick'));
+    },
+  },
 ];

@@ -102,5 +102,8 @@ export const scenes: Scene[] = [
   createOrderScene('return-visit-sheet', 'waitingParts', ({ t, tap }) =>
     tap(t('orderCard.nextStep.planReturnVisit')),
   ),
+  createOrderScene('details', 'underWarranty', (context) =>
+    scrollToHeading(context, context.t('certificate.history.title')),
+  ),
   { name: 'offline', start: 'emptyWorkspace', open: saveOrderOffline },
 ];

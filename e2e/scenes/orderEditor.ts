@@ -1,4 +1,5 @@
 import type { Scene } from '../support/scene';
+import { fillNewOrder } from '../support/sceneSteps';
 
 export const scenes: Scene[] = [
   {
@@ -50,6 +51,17 @@ export const scenes: Scene[] = [
       await page
         .getByText(t('orderEditor.applianceAndFault'))
         .evaluate((heading) => heading.scrollIntoView());
+    },
+  },
+  {
+    name: 'restored',
+    start: 'emptyWorkspace',
+    open: async (context) => {
+      const { device, t, tap } = context;
+      await fillNewOrder(context);
+      await device.waitForIdle();
+      await device.restartApp();
+      await tap(t('today.unfinishedOrder'));
     },
   },
 ];

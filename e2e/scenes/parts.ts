@@ -100,4 +100,11 @@ export const scenes: Scene[] = [
       await tap(t('labels.tab.Parts'), 'tab');
     },
   },
+  {
+    name: 'delete-dialog',
+    open: async ({ device, demo, t, tap }) => {
+      await device.openRoute('PartCard', { partId: demo.parts.drainPump.id });
+      await tap(t('parts.card.delete'));
+    },
+  },
 ];

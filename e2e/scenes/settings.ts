@@ -98,4 +98,41 @@ export const scenes: Scene[] = [
       await device.openRoute('Members');
     },
   },
+  {
+    name: 'transfer-ownership',
+    open: async (context: SceneContext) => {
+      await openMemberMenu(context);
+      await context.tap(context.t('settings.members.transferOwnership.action'));
+    },
+  },
+  {
+    name: 'renew-invite-code',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.openRoute('Members');
+      await tap(t('settings.invite.renew'));
+    },
+  },
+  {
+    name: 'maps-app-sheet',
+    start: 'emptyWorkspace',
+    open: async ({ device, t, tap }) => {
+      await device.openRoute('Settings');
+      await tap(new RegExp(t('settings.device.mapsApp')));
+    },
+  },
+  {
+    name: 'certificate-header-read-only',
+    start: 'member',
+    open: ({ device }) => device.openRoute('CertificateHeader'),
+  },
+  {
+    name: 'feedback-offline',
+    start: 'emptyWorkspace',
+    open: async ({ device, page, t }) => {
+      await device.setOffline(true);
+      await device.openRoute('Help');
+      await page.getByText(t('help.feedback.offline')).scrollIntoViewIfNeeded();
+    },
+  },
 ];

@@ -19,6 +19,12 @@ async function startFirstSync({ device, page, t, tap }: DemoSceneContext) {
   await page.locator('[role=progressbar][aria-valuenow]:not([aria-valuenow="0"])').waitFor();
 }
 
+async function openRejectedChange(context: DemoSceneContext) {
+  await rejectPushedChanges(context.page);
+  await editClientNotes(context);
+  await context.device.openRoute('Sync');
+}
+
 export const scenes: Scene[] = [
   { name: 'up-to-date', start: 'emptyWorkspace', open: ({ device }) => device.openRoute('Sync') },
   {
@@ -29,15 +35,7 @@ export const scenes: Scene[] = [
       await context.device.openRoute('Sync');
     },
   },
-  {
-    name: 'rejected',
-    isPrimary: true,
-    open: async (context) => {
-      await rejectPushedChanges(context.page);
-      await editClientNotes(context);
-      await context.device.openRoute('Sync');
-    },
-  },
+  { name: 'rejected', isPrimary: true, open: openRejectedChange },
   {
     name: 'banner-and-rejoin-offer',
     open: async (context) => {
@@ -65,6 +63,28 @@ export const scenes: Scene[] = [
       await device.openRoute('Sync');
       await tap(t('sync.syncNow'));
       await page.getByText(t('sync.status.failing')).waitFor();
+    },
+  },
+  {
+    name: 'discard-dialog',
+    open: async (context) => {
+      await openRejectedChange(context);
+      await context.tap(context.t('sync.discard.action'));
+    },
+  },
+  {
+    name: 'access-review',
+    start: 'emptyWorkspace',
+    open: async ({ device, page, t }) => {
+      // A restore cannot be caused from the app. A pull without a cursor includes the workspace.
+      await page.route('**/sync/pull*', async (route) => {
+        const response = await route.fetch({ url: route.request().url().split('?')[0] });
+        const json = await response.json();
+        const workspace = { ...json.workspace, needsReview: true };
+        await route.fulfill({ response, json: { ...json, workspace, cursor: 'restored' } });
+      });
+      await device.syncNow();
+      await page.getByText(t('account.notices.review.title')).waitFor();
     },
   },
 ];

@@ -4,9 +4,13 @@ import type { PushRequest, ServerErrorCode } from '../../src/services/api/types'
 
 const headers = { 'Access-Control-Allow-Origin': '*' };
 
-export function refusePulls(page: Page, code: ServerErrorCode) {
+export function refuseRequests(page: Page, urlPattern: string, code: ServerErrorCode) {
   const json = { error: { code, message: 'Refused by the test' } };
-  return page.route('**/sync/pull*', (route) => route.fulfill({ status: 403, headers, json }));
+  return page.route(urlPattern, (route) => route.fulfill({ status: 403, headers, json }));
+}
+
+export function refusePulls(page: Page, code: ServerErrorCode) {
+  return refuseRequests(page, '**/sync/pull*', code);
 }
 
 export function rejectPushedChanges(page: Page) {
