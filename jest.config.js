@@ -66,6 +66,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which on two cores runs every file in a single process.
   maxWorkers: '100%',
+  // Restarts a worker after the screen tests. With their heap it would outlast Jest's exit timeout.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     createNodeProject('node', ['domain', 'database', 'services']),
     createNodeProject('integration', ['integration']),
