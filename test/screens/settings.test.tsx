@@ -217,7 +217,7 @@ describe('Help', () => {
   it('opens the answer to a question', async () => {
     await renderApp(await createDevice('owner'), 'Help');
 
-    await pressButton('What is a number like T-7K2Q?');
+    await pressButton('What is order T-7K2Q?');
 
     expect(screen.getByText(/^A temporary order number/)).toBeOnTheScreen();
   });

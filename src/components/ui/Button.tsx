@@ -52,6 +52,8 @@ export function Button({
   const { foreground, background } = VARIANT_COLORS[variant];
   const handlePress = useExclusiveCallback(() => (isLoading ? undefined : onPress()));
 
+  // With no icon to replace, a spinner beside the label would widen the button and wrap its row.
+  const isLabelCovered = isLoading && !icon;
   return (
     <Touchable
       aria-label={accessibleName}
@@ -65,12 +67,19 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {isLoading && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[foreground]}
+          style={isLabelCovered && StyleSheet.absoluteFill}
+        />
+      )}
       {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
       <AppText
         variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
         color={foreground}
         align="center"
+        style={isLabelCovered && styles.coveredLabel}
       >
         {label}
       </AppText>
@@ -90,4 +99,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { minHeight: size.touchTarget, gap: 6, paddingHorizontal: spacing.sm },
+  coveredLabel: { opacity: 0 },
 });

@@ -28,12 +28,12 @@ interface VisitFieldsProps {
   orderId?: string;
 }
 
-/** Edits the `VisitSelection` values of the enclosing form. */
 interface VisitPickerProps extends VisitFieldsProps {
   visit: VisitSelection;
   setValues: FormikHelpers<VisitSelection>['setValues'];
 }
 
+/** Edits the `VisitSelection` values of the enclosing form. */
 export function VisitFields(props: VisitFieldsProps): ReactElement {
   const { values, setValues } = useFormikContext<VisitSelection>();
   const visit = pick(values, ['visitDate', 'visitStart', 'visitEnd']);

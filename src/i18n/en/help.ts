@@ -13,7 +13,7 @@ export const help = {
         'Add the work and parts to the order and tap Finish job. One more tap takes the payment, saves the certificate and opens Share. Saved certificates stay in the order.',
     },
     orderNumber: {
-      question: 'What is a number like T-7K2Q?',
+      question: 'What is order T-7K2Q?',
       answer:
         'A temporary order number. The order gets its real one at the next sync, and search finds it by both.',
     },

@@ -23,7 +23,7 @@ export const orderEditor = {
   showNameplate: 'Brand, model, serial, error code',
   errorCode: 'Error code',
   whenAndWhere: 'When and where',
-  clearVisit: 'No visit yet',
+  clearVisit: 'Remove visit',
   address: { placeholder: 'Street, house, flat' },
   notes: {
     placeholder: 'Door code, floor, what to bring',

@@ -23,7 +23,7 @@ export const orderEditor = {
   showNameplate: 'Марка, модель, номер, код ошибки',
   errorCode: 'Код ошибки',
   whenAndWhere: 'Когда и куда',
-  clearVisit: 'Без даты',
+  clearVisit: 'Убрать выезд',
   address: { placeholder: 'Улица, дом, квартира' },
   notes: {
     placeholder: 'Домофон, этаж, что взять с собой',

@@ -69,6 +69,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 380,
     maxHeight: '90%',
+    // In the dark theme the scrim barely separates a dialog from a sheet under it.
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
