@@ -23,8 +23,10 @@ export interface ParsedItems<Write> {
   rejections: Rejections;
 }
 
+// A push parses each of its changes with these schemas, so they are compiled.
+const compiledChangeSchema = z.compile(changeSchema);
 const PAYLOAD_SCHEMAS = mapValues(SYNCED_TABLES, ({ fieldsSchema }) =>
-  z.object(fieldsSchema.shape).partial(),
+  z.compile(z.object(fieldsSchema.shape).partial()),
 );
 
 const numberedRecordSchema = z.object({ number: orderNumberSchema.nullish() });
@@ -36,7 +38,7 @@ function parsePayload(tableName: TableName, payload: Fields): Fields {
 }
 
 export function parseChange(item: Item): RecordWrite {
-  const { id, table, recordId, op, payload, updatedAt } = parseInput(changeSchema, item);
+  const { id, table, recordId, op, payload, updatedAt } = parseInput(compiledChangeSchema, item);
   const fields = op === 'delete' ? { ...payload, deleted: true } : (payload ?? {});
   return { id, table, recordId, payload: parsePayload(table, fields), updatedAt };
 }

@@ -1,4 +1,5 @@
-import { pick } from 'es-toolkit';
+import { mapValues, pick } from 'es-toolkit';
+import { z } from 'zod';
 import type { FieldEdits } from '../../database/schema/syncColumns.js';
 import { ApiError } from '../../errors.js';
 import { createValidationError, parseInput } from '../../validation.js';
@@ -34,6 +35,8 @@ export interface Row extends Fields {
   fieldEdits: FieldEdits;
 }
 
+const ROW_SCHEMAS = mapValues(SYNCED_TABLES, ({ fieldsSchema }) => z.compile(fieldsSchema));
+
 // Fields that form one value share one entry of `fieldEdits`, so they win or lose together.
 const EDIT_KEY_BY_FIELD: Record<string, string> = {
   visitStart: 'visit',
@@ -51,9 +54,8 @@ function listEditableFields(payload: Fields): string[] {
 }
 
 function createRow({ table, recordId, payload, updatedAt }: RecordWrite, version: number): Row {
-  const { fieldsSchema } = SYNCED_TABLES[table];
   const input: Fields = { createdAt: updatedAt, ...payload };
-  const { data: fields, error } = fieldsSchema.safeParse(input);
+  const { data: fields, error } = ROW_SCHEMAS[table].safeParse(input);
   if (error) {
     const missingFields = error.issues
       .map((issue) => String(issue.path[0]))
@@ -79,7 +81,7 @@ function createRow({ table, recordId, payload, updatedAt }: RecordWrite, version
 function updateRow(row: Row, write: RecordWrite, winningFields: string[], version: number): Row {
   const mergedRow = { ...row, ...pick(write.payload, winningFields) };
   // Fields that are valid alone can contradict the rest of the row.
-  parseInput(SYNCED_TABLES[write.table].fieldsSchema, mergedRow);
+  parseInput(ROW_SCHEMAS[write.table], mergedRow);
 
   const updatedAt = write.updatedAt > row.updatedAt ? write.updatedAt : row.updatedAt;
   return { ...mergedRow, version, updatedAt };
