@@ -15,11 +15,15 @@ const SUCRASE_PACKAGES = [
   'use-debounce',
 ];
 
+// In the app's own code only Reanimated's worklets and the DOM component need Babel.
+const BABEL_SOURCES = '/src/components/(ui|photo|pdf)/';
+
 // With a cold cache, Babel would take longer than the tests.
 const SUCRASE = ['@sucrase/jest-plugin', { jsxRuntime: 'automatic', production: true }];
 
 // `npm run test:app` sets this variable. Without it each screen test file loads the app for itself.
-const SCREEN_TESTS = process.env.COMBINE_SCREEN_TESTS
+const areScreenTestsCombined = Boolean(process.env.COMBINE_SCREEN_TESTS);
+const SCREEN_TESTS = areScreenTestsCombined
   ? '<rootDir>/test/combinedScreens.test.ts'
   : '<rootDir>/test/screens/*.test.tsx';
 
@@ -51,7 +55,11 @@ function createDeviceProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
-    transform: { [`/node_modules/(${SUCRASE_PACKAGES.join('|')}).*\\.[jt]sx?$`]: SUCRASE },
+    // A file that matches neither pattern gets the preset's Babel.
+    transform: {
+      [`/node_modules/(${SUCRASE_PACKAGES.join('|')}).*\\.[jt]sx?$`]: SUCRASE,
+      [`^(?!.*(/node_modules/|${BABEL_SOURCES})).*\\.tsx?$`]: SUCRASE,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${[...BABEL_PACKAGES, ...SUCRASE_PACKAGES].join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
@@ -66,8 +74,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which on two cores runs every file in a single process.
   maxWorkers: '100%',
-  // Restarts a worker after the screen tests. With their heap it would outlast Jest's exit timeout.
-  workerIdleMemoryLimit: '500MB',
+  // Restarts a worker after the combined tests, with whose heap it would outlast Jest's exit timeout.
+  ...(areScreenTestsCombined && { workerIdleMemoryLimit: '300MB' }),
   projects: [
     createNodeProject('node', ['domain', 'database', 'services']),
     createNodeProject('integration', ['integration']),
