@@ -48,10 +48,10 @@ export function Dialog({ dialog }: DialogProps): ReactElement {
   );
 
   // When a sheet unmounts with a second Modal over it, UIKit dismisses only the upper one and the
-  // sheet's keeps blocking touches. Android needs the Modal for its back button.
-  if (Platform.OS === 'ios') {
+  // sheet's keeps blocking touches. Only Android needs the Modal, for its back button.
+  if (Platform.OS !== 'android') {
     return (
-      <View aria-modal style={StyleSheet.absoluteFill}>
+      <View role="dialog" aria-label={title} aria-modal style={StyleSheet.absoluteFill}>
         {content}
       </View>
     );
